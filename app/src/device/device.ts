@@ -1,0 +1,11 @@
+import type { MapViewComponent } from './map';
+import type { Dialogs, PhotoPicker, Scanner, SecureStorage } from './parts';
+
+/** What only a phone can do. `index.ts` hands the real parts to `App`. */
+export interface Device {
+  MapView: MapViewComponent;
+  secureStorage: SecureStorage;
+  scanner: Scanner;
+  photoPicker: PhotoPicker;
+  dialogs: Dialogs;
+}

@@ -1,0 +1,49 @@
+/** Why one field was refused. The app has a sentence for each, in both languages. */
+export const FIELD_CODES = [
+  'required',
+  'invalid',
+  'unknown_field',
+  'out_of_range',
+  'too_long',
+  'name_too_long',
+  'invalid_email',
+  'email_taken',
+  'password_too_short',
+  'password_too_long',
+  'wrong_code',
+  'invalid_imei',
+  'invalid_pairing_code',
+  'invalid_birth_year',
+  'invalid_time_zone',
+  'consent_required',
+] as const;
+export type FieldCode = (typeof FIELD_CODES)[number];
+export type FieldErrors = Record<string, FieldCode>;
+
+/** Why a request was refused, with its HTTP status and the sentence that API callers read. */
+export const ERRORS = {
+  invalid_input: [400, 'Some fields are not valid.'],
+  malformed_body: [400, 'The body could not be read.'],
+  not_a_photo: [400, 'The file is not a whole JPEG, PNG or WebP photo.'],
+  unauthorized: [401, 'Sign in first.'],
+  wrong_credentials: [401, 'The e-mail address or the password is wrong.'],
+  forbidden: [403, 'You do not have this right in this family.'],
+  not_found: [404, 'There is no such record.'],
+  unknown_watch: [404, 'No watch has this IMEI and pairing code.'],
+  email_taken: [409, 'An account already has this e-mail address.'],
+  already_paired: [409, 'This watch is already paired.'],
+  pairing_closed: [409, 'Tap Pair on the watch, then try again.'],
+  watch_limit: [409, 'This family has as many watches as it may.'],
+  idempotency_mismatch: [409, 'This key was used for another request.'],
+  too_large: [413, 'The request is too large.'],
+  rate_limited: [429, 'Too many attempts. Try again later.'],
+  server_error: [500, 'Something went wrong on our side. Try again.'],
+  unavailable: [503, 'The service is not ready. Try again.'],
+} as const satisfies Record<string, readonly [number, string]>;
+export type ErrorCode = keyof typeof ERRORS;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  fields?: FieldErrors;
+}

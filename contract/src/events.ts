@@ -1,0 +1,31 @@
+import type { Command } from './commands';
+import type { ErrorBody } from './errors';
+import type { Position } from './positions';
+import type { WatchStatus } from './watches';
+
+/** The lists of a family that another member, or the server, can change. */
+export const FAMILY_SUBJECTS = [
+  // Each is also the last part of that list's path.
+  'watches',
+] as const;
+export type FamilySubject = (typeof FAMILY_SUBJECTS)[number];
+
+/** What the server tells a phone. Events are hints: a phone that reconnects refetches. */
+export interface ServerEvents {
+  'position.new': Position;
+  /** Only the fields that changed. */
+  'watch.status': Partial<WatchStatus> & { watchId: string };
+  /** A command was acknowledged, or has failed. */
+  'command.ack': Command;
+  'family.changed': { familyId: string; subject: FamilySubject };
+  /** This user's place in the family changed: drop what is cached of it, and refetch. */
+  'rights.changed': { familyId: string };
+}
+
+/** The same events in the shape that Socket.IO's types take. */
+export type ServerEventListeners = {
+  [Name in keyof ServerEvents]: (payload: ServerEvents[Name]) => void;
+};
+
+/** How the server acknowledges an event from a phone. */
+export type Acknowledgement<T> = T | ErrorBody;

@@ -1,0 +1,33 @@
+import { DAY, MINUTE, SECOND } from './time';
+
+const KIB = 1024;
+const MIB = 1024 * KIB;
+
+/** Every size, count and duration that the app, the server and the watch must agree on. */
+export const LIMITS = {
+  bodyBytes: 64 * KIB,
+  nameLength: 60,
+  passwordMinLength: 8,
+  passwordMaxLength: 128,
+  resetCodeDigits: 8,
+  resetCodeLifeMs: 15 * MINUTE,
+  tokenLifeMs: 90 * DAY,
+
+  photoBytes: 10 * MIB,
+  photoPixels: 50_000_000,
+
+  watchesPerFamily: 8,
+  oldestChildYears: 17,
+  pairingWindowMs: 10 * MINUTE,
+  watchSecretMinLength: 32,
+
+  frameIdLength: 64,
+  framesUnanswered: 100,
+  helloWithinMs: 10 * SECOND,
+  commandAckWithinMs: 5 * MINUTE,
+
+  usableAccuracyM: 200,
+  fixAheadMs: 2 * MINUTE,
+  freshFixMs: 10 * MINUTE,
+  historyMs: 7 * DAY,
+} as const;
