@@ -1,5 +1,12 @@
 import type { MapViewComponent } from './map';
-import type { Dialogs, PhotoPicker, Scanner, SecureStorage } from './parts';
+import type {
+  Dialogs,
+  Files,
+  Links,
+  PhotoPicker,
+  Scanner,
+  SecureStorage,
+} from './parts';
 
 /** What only a phone can do. `index.ts` hands the real parts to `App`. */
 export interface Device {
@@ -8,4 +15,6 @@ export interface Device {
   scanner: Scanner;
   photoPicker: PhotoPicker;
   dialogs: Dialogs;
+  files: Files;
+  links: Links;
 }

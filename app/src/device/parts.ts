@@ -37,3 +37,20 @@ export interface Question {
 export interface Dialogs {
   confirm: (question: Question) => Promise<boolean>;
 }
+
+export interface Files {
+  /** Adds the file to a multipart body. */
+  attach: (form: FormData, field: string, file: LocalFile) => Promise<void>;
+  /** Deletes a file that was sent or given up. One already gone is no fault. */
+  discard: (file: LocalFile) => Promise<void>;
+  /** A local `uri` for what is at `url`, which never changes. Rejects unless the server answers 2xx. */
+  download: (url: string, headers: Record<string, string>) => Promise<string>;
+  clearDownloads: () => Promise<void>;
+}
+
+/** The `mitaine://` links that open the app. */
+export interface Links {
+  /** The link that started the app, if one did. */
+  initial: () => Promise<string | null>;
+  subscribe: (onLink: (url: string) => void) => () => void;
+}
