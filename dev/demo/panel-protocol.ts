@@ -1,0 +1,47 @@
+import type { WatchAction, WatchView } from '../watch/slices';
+
+export type { WatchAction, WatchView };
+
+/** Where the control WebSocket listens, on the page's own origin. Each message is one JSON object. */
+export type PanelPath = '/demo/panel';
+
+export interface PanelWatch extends WatchView {
+  /** What is printed on its back. */
+  imei: string;
+  pairingCode: string;
+  /** The demo child who wears it, or null for the spare. */
+  wearer: string | null;
+}
+
+export interface PanelMail {
+  id: string;
+  to: string;
+  subject: string;
+  text: string;
+  receivedAt: string;
+}
+
+export interface PanelLogin {
+  displayName: string;
+  /** What this person can do, in a few words. */
+  description: string;
+  email: string;
+  password: string;
+}
+
+export interface PanelState {
+  watches: PanelWatch[];
+  /** Newest first. */
+  mails: PanelMail[];
+  logins: PanelLogin[];
+}
+
+/** From the demo: the whole state on connecting and after each change, and why an action was refused. */
+export type PanelMessage =
+  { type: 'state'; state: PanelState } | { type: 'refused'; reason: string };
+
+/** From the page: `{imei, action: {feature: 'battery', type: 'set', percent: 14}}`. */
+export interface PanelRequest {
+  imei: string;
+  action: WatchAction;
+}

@@ -1,0 +1,22 @@
+import type { BatterySlice } from './battery';
+import type { MovementSlice } from './movement';
+import type { PairingSlice } from './pairing';
+import type { RadioSlice } from './radio';
+import type { TrackingSlice } from './tracking';
+
+/** What each feature of the watch shows and can be asked. Types only, so that a browser can import them. */
+export interface WatchSlices {
+  radio: RadioSlice;
+  pairing: PairingSlice;
+  battery: BatterySlice;
+  movement: MovementSlice;
+  tracking: TrackingSlice;
+}
+
+export type FeatureName = keyof WatchSlices;
+
+export type WatchView = { [Name in FeatureName]: WatchSlices[Name]['state'] };
+
+export type WatchAction<Name extends FeatureName = FeatureName> = {
+  [Each in Name]: { feature: Each } & WatchSlices[Each]['action'];
+}[Name];
