@@ -1,0 +1,144 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, space, type Tint } from '../styles/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Tappable } from './Tappable';
+import { ToggleTrack } from './Toggle';
+
+export interface RowProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  tint?: Tint;
+  /** In place of the icon tile: an avatar, a number. */
+  leading?: ReactNode;
+  value?: string;
+  trailing?: ReactNode;
+  destructive?: boolean;
+  /** Under the detail: a chip. Never another control. */
+  children?: ReactNode;
+}
+
+function RowContent({
+  title,
+  detail,
+  icon,
+  destructive,
+  tint = destructive ? 'red' : 'navy',
+  leading,
+  value,
+  trailing,
+  children,
+}: RowProps) {
+  return (
+    <>
+      {icon ? <IconTile icon={icon} tint={tint} /> : leading}
+      <View style={styles.texts}>
+        <AppText variant="strong" color={destructive ? 'danger' : 'text'}>
+          {title}
+        </AppText>
+        {!!detail && (
+          <AppText variant="detail" color="textSecondary">
+            {detail}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {!!value && (
+        <AppText variant="detail" color="textSecondary" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+    </>
+  );
+}
+
+interface ListRowProps extends RowProps {
+  onPress?: () => void;
+  /** False for a row that acts at once and opens nothing. */
+  chevron?: boolean;
+}
+
+export function ListRow({ onPress, chevron = true, ...row }: ListRowProps) {
+  if (!onPress) {
+    return (
+      <View style={styles.row}>
+        <RowContent {...row} />
+      </View>
+    );
+  }
+  return (
+    <Tappable onPress={() => onPress()} style={styles.row}>
+      <RowContent {...row} />
+      {chevron && !row.destructive && (
+        <Icon name="chevron-right" color={colors.textSecondary} />
+      )}
+    </Tappable>
+  );
+}
+
+interface ToggleRowProps extends RowProps {
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+  /** Disables the row, and takes the place of its detail. */
+  disabledReason?: string;
+}
+
+/** The whole row is the switch. */
+export function ToggleRow({
+  checked,
+  onChange,
+  disabledReason,
+  ...row
+}: ToggleRowProps) {
+  return (
+    <Tappable
+      role="switch"
+      aria-checked={checked}
+      disabled={!!disabledReason}
+      onPress={() => onChange(!checked)}
+      style={styles.row}
+    >
+      <RowContent {...row} detail={disabledReason ?? row.detail} />
+      <ToggleTrack checked={checked} disabled={!!disabledReason} />
+    </Tappable>
+  );
+}
+
+interface RadioRowProps extends RowProps {
+  checked: boolean;
+  onPress: () => void;
+}
+
+export function RadioRow({ checked, onPress, ...row }: RadioRowProps) {
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={checked}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <RowContent {...row} />
+      <Icon
+        name={checked ? 'check-circle' : 'circle'}
+        color={checked ? colors.primary : colors.textSecondary}
+      />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+});

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space, tones, type Tone } from '../styles/theme';
+import { AppText } from './AppText';
+import { Button, type Action } from './Button';
+import { Icon, type IconName } from './Icon';
+
+const ICONS: Record<Tone, IconName> = {
+  neutral: 'info',
+  info: 'info',
+  success: 'check-circle',
+  warning: 'alert-triangle',
+  danger: 'alert-circle',
+};
+
+interface Props {
+  message: string;
+  detail?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+}
+
+export function Notice({
+  message,
+  detail,
+  tone = 'info',
+  icon = ICONS[tone],
+  action,
+}: Props) {
+  const { ground, ink } = tones[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: ground }]}
+    >
+      <Icon name={icon} size={16} color={ink} />
+      <View style={styles.texts}>
+        <AppText variant="chip" style={{ color: ink }}>
+          {message}
+        </AppText>
+        {!!detail && (
+          <AppText variant="detail" style={{ color: ink }}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {action && <Button variant="link" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
+  texts: { flex: 1, gap: 2, paddingVertical: 10 },
+});

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { colors, space } from '../styles/theme';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { useClearance } from './useClearance';
+import { Wash } from './Wash';
+
+interface Props extends PageHeaderProps {
+  /** `stack` has a back button, `tab` a large title, `bare` no header. */
+  variant?: 'stack' | 'tab' | 'bare';
+  wash?: boolean;
+  /** False when the content scrolls by itself, as a `FlatList` does. */
+  scroll?: boolean;
+  /** Pinned under the content, and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen but the full-screen maps. */
+export function Page({
+  variant = 'stack',
+  wash,
+  scroll = true,
+  footer,
+  children,
+  ...header
+}: Props) {
+  const clearance = useClearance();
+  const end = { paddingBottom: footer ? space.lg : clearance.bottom };
+  return (
+    <View style={styles.page}>
+      {wash && <Wash />}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { paddingTop: clearance.top }]}
+      >
+        {variant !== 'bare' && (
+          <PageHeader large={variant === 'tab'} {...header} />
+        )}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, end]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, styles.content, end]}>{children}</View>
+        )}
+        {!!footer && (
+          <View style={[styles.footer, { paddingBottom: clearance.bottom }]}>
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingHorizontal: space.xl,
+    paddingTop: 6,
+  },
+  footer: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.sm },
+});

@@ -1,0 +1,69 @@
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '../styles/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface PageHeaderProps {
+  title?: string;
+  /** At the right: an `IconButton`, the `ChildDropdown`. */
+  action?: ReactNode;
+  /** In place of leaving the screen, as in a form with steps. */
+  onBack?: () => void;
+}
+
+export function PageHeader({
+  title,
+  action,
+  onBack,
+  large,
+}: PageHeaderProps & { large?: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const isPushed = useNavigationState(
+    state => state.type === 'stack' && state.routes[0]?.key !== route.key,
+  );
+  return (
+    <View style={styles.header}>
+      {(isPushed || onBack) && (
+        <IconButton
+          icon="chevron-left"
+          label={t('common.back')}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
+      <View style={styles.title}>
+        {!!title && (
+          <AppText
+            heading
+            variant={large ? 'largeTitle' : 'title'}
+            color="primary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </AppText>
+        )}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: space.xl,
+    paddingBottom: space.sm,
+  },
+  title: { flex: 1, minHeight: sizes.target, justifyContent: 'center' },
+});

@@ -1,0 +1,53 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../styles/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** Filled while its mode is on. The label should say so too. */
+  active?: boolean;
+}
+
+/** A quick action: a square icon over its label. */
+export function Shortcut({ icon, label, onPress, active }: Props) {
+  return (
+    <Tappable onPress={() => onPress()} style={styles.shortcut}>
+      <View style={[styles.square, active && styles.active]}>
+        <Icon
+          name={icon}
+          size={22}
+          color={active ? colors.onColor : colors.accent}
+        />
+      </View>
+      <AppText variant="caption" center>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+export function ShortcutRow({ children }: { children?: ReactNode }) {
+  if (Children.toArray(children).length === 0) return null;
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
+  shortcut: { flexGrow: 1, minWidth: '25%', alignItems: 'center', gap: 6 },
+  square: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.bubble,
+    borderWidth: 1,
+    borderColor: colors.accentLine,
+    backgroundColor: colors.accentSoft,
+  },
+  active: { borderColor: colors.accent, backgroundColor: colors.accent },
+});

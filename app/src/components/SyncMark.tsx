@@ -1,0 +1,36 @@
+import type { SyncState } from '@mitaine/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { Chip } from './Chip';
+
+const LOOKS = {
+  pending: { icon: 'clock', tone: 'neutral' },
+  synced: { icon: 'check', tone: 'success' },
+  failed: { icon: 'alert-circle', tone: 'danger' },
+} as const;
+
+interface Props {
+  state: SyncState;
+  onRetry?: () => void;
+}
+
+/** Whether a setting has reached the watch. */
+export function SyncMark({ state, onRetry }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <View style={styles.chip}>
+        <Chip label={t(`common.sync.${state}`)} {...LOOKS[state]} />
+      </View>
+      {state === 'failed' && onRetry && (
+        <Button variant="link" label={t('common.retry')} onPress={onRetry} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  chip: { flex: 1 },
+});

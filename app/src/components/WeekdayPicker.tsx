@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, sizes } from '../styles/theme';
+import { useFormat } from '../utils/useFormat';
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
+
+const WEEK = [1, 2, 3, 4, 5, 6, 7];
+
+interface Props {
+  label: string;
+  /** 1 is Monday. */
+  weekdays: readonly number[];
+  /** Without it, the days are only shown. */
+  onChange?: (weekdays: number[]) => void;
+}
+
+export function WeekdayPicker({ label, weekdays, onChange }: Props) {
+  const format = useFormat();
+  const toggle = (toggled: number) =>
+    onChange?.(
+      WEEK.filter(day => weekdays.includes(day) !== (day === toggled)),
+    );
+
+  return (
+    <View role="group" aria-label={label} style={styles.week}>
+      {WEEK.map(day => {
+        const checked = weekdays.includes(day);
+        const name = format.weekday(day);
+        return (
+          <Tappable
+            key={day}
+            role="checkbox"
+            aria-label={name}
+            aria-checked={checked}
+            disabled={!onChange}
+            onPress={() => toggle(day)}
+            style={[styles.cell, onChange && styles.target]}
+          >
+            <View style={[styles.day, checked && styles.checked]}>
+              <AppText
+                variant="label"
+                color={checked ? 'onColor' : 'textSoft'}
+                maxFontSizeMultiplier={1.5}
+              >
+                {name.charAt(0).toUpperCase()}
+              </AppText>
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '14.28%', padding: 2 },
+  target: { minWidth: sizes.target },
+  day: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.sunken,
+  },
+  checked: { backgroundColor: colors.primary },
+});

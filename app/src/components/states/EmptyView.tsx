@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../styles/theme';
+import { AppText } from '../AppText';
+import { Button, type Action } from '../Button';
+import { Icon, type IconName } from '../Icon';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  /** What to do next. */
+  message: string;
+  action?: Action;
+}
+
+export function EmptyView({ icon, title, message, action }: Props) {
+  return (
+    <View style={styles.state}>
+      <View style={styles.disc}>
+        <Icon name={icon} size={32} />
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="title" color="primary" center>
+          {title}
+        </AppText>
+        <AppText color="textSoft" center>
+          {message}
+        </AppText>
+      </View>
+      {action && <Button {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xl,
+    padding: space.xl,
+  },
+  disc: {
+    padding: 24,
+    borderRadius: radius.round,
+    backgroundColor: colors.selected,
+  },
+  texts: { alignSelf: 'stretch', gap: space.sm },
+});

@@ -1,0 +1,37 @@
+import type { common as fr } from '../fr/common';
+
+export const common: typeof fr = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  save: 'Save',
+  retry: 'Retry',
+  loading: 'Loading',
+  loadFailed: 'This could not be loaded',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  yesterdayAt: 'yesterday at {{time}}',
+  dayAt: '{{day}} at {{time}}',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  chooseChild: 'Choose a child',
+  chosenChild: '{{name}}, change child',
+  offline: 'No connection. Showing the last data received.',
+  waiting: 'Waiting to be sent',
+  editsWaiting_one: '{{count}} change is waiting to be sent.',
+  editsWaiting_other: '{{count}} changes are waiting to be sent.',
+  editRefused: 'A change was not saved. {{reason}}',
+  sync: {
+    pending: 'Sending to the watch',
+    synced: 'On the watch',
+    failed: 'Not on the watch yet',
+  },
+  leave: {
+    title: 'Leave without saving?',
+    message: 'What you typed will be lost.',
+    confirm: 'Leave',
+    cancel: 'Stay',
+  },
+};

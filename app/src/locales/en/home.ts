@@ -1,0 +1,25 @@
+import type { home as fr } from '../fr/home';
+
+export const home: typeof fr = {
+  map: 'Map of {{name}}’s position',
+  waiting: 'Waiting for first position',
+  waitingHelp: 'Turn the watch on and put it outside or near a window.',
+  hidden: 'The location is not shared with you',
+  hiddenHelp: 'The family’s admin can give you access to it.',
+  fresh: 'Position from {{when}}',
+  stale: 'Last seen {{when}}',
+  battery: 'Battery at {{percent}}',
+  accuracy: 'Accurate to {{distance}}',
+  recentre: 'Re-centre on {{name}}',
+  tilesFailed:
+    'The map is not loading. This is the last position received: {{coordinates}}.',
+  refresh: {
+    action: 'Refresh',
+    asking: 'Asking the watch…',
+    queued: 'The watch is offline. The request will wait 5 minutes for it.',
+    locating: 'The watch is finding its position…',
+    updated: 'Position updated.',
+    unanswered: 'The watch did not answer. Try again.',
+    noFix: 'The watch could not find its position. Try again.',
+  },
+};

@@ -1,0 +1,46 @@
+import { LIMITS, type ErrorCode, type FieldCode } from '@mitaine/contract';
+
+export const errors: Record<ErrorCode | 'offline', string> = {
+  offline:
+    'Une connexion est nécessaire. Vérifiez votre réseau, puis réessayez.',
+  invalid_input: 'Certains renseignements sont à corriger.',
+  malformed_body: 'La demande n’a pas pu être lue. Réessayez.',
+  not_a_photo: 'Ce fichier n’est pas une photo JPEG, PNG ou WebP complète.',
+  unauthorized: 'Votre session est terminée. Reconnectez-vous.',
+  wrong_credentials: 'Le courriel ou le mot de passe est incorrect.',
+  forbidden:
+    'Vous n’avez pas ce droit. Adressez-vous à la personne qui administre la famille.',
+  not_found: 'Cet élément n’existe plus.',
+  unknown_watch:
+    'Aucune montre ne correspond à cet IMEI et à ce code. Vérifiez-les au dos de la montre.',
+  email_taken: 'Un compte utilise déjà ce courriel.',
+  already_paired: 'Cette montre est déjà jumelée',
+  pairing_closed:
+    'Cette montre a déjà servi. Pour confirmer que vous l’avez en main, touchez Jumeler sur son écran, puis réessayez dans les 10 minutes.',
+  watch_limit: `Une famille peut avoir au plus ${LIMITS.watchesPerFamily} montres.`,
+  idempotency_mismatch:
+    'Cette modification n’a pas pu être appliquée. Refaites-la.',
+  too_large: 'Cet envoi est trop volumineux.',
+  rate_limited: 'Trop de tentatives. Réessayez un peu plus tard.',
+  server_error: 'Un problème est survenu de notre côté. Réessayez.',
+  unavailable: 'Le service est momentanément indisponible. Réessayez.',
+};
+
+export const fields: Record<FieldCode, string> = {
+  required: 'Ce champ est obligatoire.',
+  invalid: 'Cette valeur n’est pas valide.',
+  unknown_field: 'Ce champ n’est pas reconnu. Mettez l’application à jour.',
+  out_of_range: 'Cette valeur dépasse les limites permises.',
+  too_long: 'Ce texte est trop long.',
+  name_too_long: `Utilisez au plus ${LIMITS.nameLength} caractères.`,
+  invalid_email: 'Saisissez un courriel comme nom@exemple.ca.',
+  email_taken: errors.email_taken,
+  password_too_short: `Utilisez au moins ${LIMITS.passwordMinLength} caractères.`,
+  password_too_long: `Utilisez au plus ${LIMITS.passwordMaxLength} caractères.`,
+  wrong_code: 'Ce code est incorrect ou expiré.',
+  invalid_imei: 'Vérifiez les 15 chiffres de l’IMEI.',
+  invalid_pairing_code: 'Le code compte 6 lettres ou chiffres.',
+  invalid_birth_year: `Saisissez l’année en 4 chiffres, pour un enfant de ${LIMITS.oldestChildYears} ans ou moins.`,
+  invalid_time_zone: 'Ce fuseau horaire n’est pas reconnu.',
+  consent_required: 'Votre consentement est nécessaire pour jumeler la montre.',
+};

@@ -1,0 +1,23 @@
+export const home = {
+  map: 'Carte de la position {{name, de}}',
+  waiting: 'En attente de la première position',
+  waitingHelp: 'Allumez la montre et placez-la dehors ou près d’une fenêtre.',
+  hidden: 'La position n’est pas partagée avec vous',
+  hiddenHelp: 'La personne qui administre la famille peut vous y donner accès.',
+  fresh: 'Position\u00A0: {{when}}',
+  stale: 'Dernière position\u00A0: {{when}}',
+  battery: 'Pile à {{percent}}',
+  accuracy: 'Précision de {{distance}}',
+  recentre: 'Recentrer sur {{name}}',
+  tilesFailed:
+    'La carte ne se charge pas. Voici la dernière position reçue\u00A0: {{coordinates}}.',
+  refresh: {
+    action: 'Actualiser',
+    asking: 'Demande envoyée à la montre…',
+    queued: 'La montre est hors ligne. La demande l’attend pendant 5 minutes.',
+    locating: 'La montre cherche sa position…',
+    updated: 'Position actualisée.',
+    unanswered: 'La montre n’a pas répondu. Réessayez.',
+    noFix: 'La montre n’a pas trouvé sa position. Réessayez.',
+  },
+};

@@ -1,0 +1,77 @@
+import type { IsoTime, Language, LatLng } from '@mitaine/contract';
+// By path: Metro would bundle every function and locale behind an index.
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { enCA } from 'date-fns/locale/en-CA';
+import { frCA } from 'date-fns/locale/fr-CA';
+import { setISODay } from 'date-fns/setISODay';
+import { subDays } from 'date-fns/subDays';
+import { i18n } from '../locales';
+
+type Instant = IsoTime | number | Date;
+
+const CONVENTIONS = {
+  fr: { locale: frCA, shortDay: 'd MMM', longDay: 'EEEE d MMMM' },
+  en: { locale: enCA, shortDay: 'MMM d', longDay: 'EEEE, MMMM d' },
+};
+
+const unbroken = (...words: (string | number)[]) => words.join('\u00A0');
+
+/** Writes times and numbers for a language. Instants are shown on the phone's clock. */
+export function createFormat(language: Language) {
+  const { locale, shortDay, longDay } = CONVENTIONS[language];
+  const t = i18n.getFixedT(language);
+  const decimals = new Intl.NumberFormat(locale.code, {
+    maximumFractionDigits: 1,
+  });
+  const percents = new Intl.NumberFormat(locale.code, { style: 'percent' });
+  const time = (at: Instant) => format(at, 'HH:mm');
+
+  return {
+    time,
+
+    /** "14:05", "yesterday at 14:05" or "Jan 5 at 14:05". */
+    moment(at: Instant, now: Instant): string {
+      if (isSameDay(at, now)) return time(at);
+      return isSameDay(at, subDays(now, 1))
+        ? t('common.yesterdayAt', { time: time(at) })
+        : t('common.dayAt', {
+            day: format(at, shortDay, { locale }),
+            time: time(at),
+          });
+    },
+
+    /** "Today", "Yesterday" or "Tuesday, January 5". */
+    day(at: Instant, now: Instant): string {
+      if (isSameDay(at, now)) return t('common.today');
+      return isSameDay(at, subDays(now, 1))
+        ? t('common.yesterday')
+        : format(at, longDay, { locale });
+    },
+
+    /** Weekday 1 is Monday. */
+    weekday: (weekday: number) =>
+      format(setISODay(0, weekday), 'EEEE', { locale }),
+
+    /** "23 min" or "13 h 20". */
+    duration(minutes: number): string {
+      const whole = Math.round(minutes);
+      if (whole < 60) return unbroken(whole, 'min');
+      const rest = String(whole % 60).padStart(2, '0');
+      return unbroken(Math.floor(whole / 60), 'h', rest);
+    },
+
+    /** "12 m" or "1.8 km". */
+    distance: (metres: number) =>
+      Math.round(metres) < 1000
+        ? unbroken(Math.round(metres), 'm')
+        : unbroken(decimals.format(metres / 1000), 'km'),
+
+    percent: (value: number) => percents.format(value / 100),
+
+    /** With a decimal point in both languages, as map apps and 911 expect. */
+    coordinates: ({ lat, lng }: LatLng) =>
+      `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+  };
+}
+export type Format = ReturnType<typeof createFormat>;
