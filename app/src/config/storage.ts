@@ -1,0 +1,17 @@
+/**
+ * Everything that the app keeps on the phone. A key names its format's version:
+ * a new format takes a new key, and carries over what the old one holds.
+ */
+export const STORAGE_KEYS = {
+  language: 'mitaine.language.v1',
+  clockOffset: 'mitaine.clock-offset.v1',
+  cache: (userId: string) => `mitaine.cache.v1.${userId}`,
+  chosenChild: (userId: string) => `mitaine.chosen-child.v1.${userId}`,
+  outboxPrefix: (userId: string) => `mitaine.outbox.v1.${userId}.`,
+};
+
+/** The same, for the keychain. */
+export const SECURE_KEYS = {
+  signIn: 'mitaine.sign-in.v1',
+  tokensToRevoke: 'mitaine.tokens-to-revoke.v1',
+};

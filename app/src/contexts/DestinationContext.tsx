@@ -1,0 +1,35 @@
+import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { destinationOf } from '../navigation/links';
+import type { Destination } from '../navigation/types';
+import { useDevice } from './DeviceContext';
+import { requiredContext } from './requiredContext';
+
+interface PendingDestination {
+  /** Where a link asked to go. It waits here until someone is signed in. */
+  destination: Destination | null;
+  setDestination: (destination: Destination | null) => void;
+}
+
+const [DestinationContext, useDestination] =
+  requiredContext<PendingDestination>('Destination');
+export { useDestination };
+
+export function DestinationProvider({ children }: PropsWithChildren) {
+  const { links } = useDevice();
+  const [destination, setDestination] = useState<Destination | null>(null);
+
+  useEffect(() => {
+    function follow(url: string | null) {
+      const found = url && destinationOf(url);
+      if (found) setDestination(found);
+    }
+    void links.initial().then(follow);
+    return links.subscribe(follow);
+  }, [links]);
+
+  const pending = useMemo(
+    () => ({ destination, setDestination }),
+    [destination],
+  );
+  return <DestinationContext value={pending}>{children}</DestinationContext>;
+}

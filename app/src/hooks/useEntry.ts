@@ -1,0 +1,26 @@
+import type {
+  ResetConfirmDto,
+  ResetRequestDto,
+  SignInDto,
+  SignUpDto,
+} from '@mitaine/contract';
+import { useServices } from '../contexts/ServicesContext';
+import * as accounts from '../services/api/accounts';
+import { useStore } from './useStore';
+
+/** The ways into an account. Each needs a connection, and throws a `Failure`. */
+export function useEntry() {
+  const services = useServices();
+  const { http } = services;
+  return {
+    wasSignedOut: useStore(services.wasSignedOut),
+    signIn: async (credentials: SignInDto) =>
+      services.beginSession(await accounts.signIn(http, credentials)),
+    signUp: async (account: SignUpDto) =>
+      services.beginSession(await accounts.signUp(http, account)),
+    requestReset: (request: ResetRequestDto) =>
+      accounts.requestReset(http, request),
+    confirmReset: (reset: ResetConfirmDto) =>
+      accounts.confirmReset(http, reset),
+  };
+}

@@ -1,0 +1,60 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Signed out. */
+export type AuthStackParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: { email: string };
+};
+
+/** What any signed-in user can open, with or without a family. */
+export type AccountStackParams = {
+  PairWatch: { imei?: string; code?: string } | undefined;
+};
+
+/** Signed in, with no family yet. */
+export type SetupStackParams = AccountStackParams & {
+  Settings: undefined;
+};
+
+export type TabParams = {
+  Map: undefined;
+  Watch: undefined;
+  Settings: undefined;
+};
+
+/** A member of a family: the tabs, and the screens that open over them. */
+export type FamilyStackParams = AccountStackParams & {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+};
+
+export type RootStackParams = {
+  Auth: NavigatorScreenParams<AuthStackParams> | undefined;
+  Setup: NavigatorScreenParams<SetupStackParams> | undefined;
+  Family: NavigatorScreenParams<FamilyStackParams> | undefined;
+};
+export type Flow = keyof RootStackParams;
+
+/** A screen that something outside the app, such as a link, can open. */
+export type Destination = {
+  [Name in keyof FamilyStackParams]: {
+    screen: Name;
+    params: FamilyStackParams[Name];
+  };
+}[keyof FamilyStackParams];
+
+export type AuthScreenProps<Name extends keyof AuthStackParams> =
+  NativeStackScreenProps<AuthStackParams, Name>;
+
+export type FamilyScreenProps<Name extends keyof FamilyStackParams> =
+  NativeStackScreenProps<FamilyStackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types `useNavigation`
+  namespace ReactNavigation {
+    interface RootParamList
+      extends AuthStackParams, SetupStackParams, FamilyStackParams {}
+  }
+}

@@ -1,0 +1,12 @@
+/** Every query key. All that belongs to a family starts alike, so it can be dropped at once. */
+export const keys = {
+  me: ['me'] as const,
+  family: (familyId: string) => ['families', familyId] as const,
+  /** `family.changed` refetches everything under its subject. */
+  subject: (familyId: string, subject: string, ...rest: string[]) =>
+    ['families', familyId, subject, ...rest] as const,
+  commands: ['commands'] as const,
+  command: (commandId?: string) => ['commands', commandId] as const,
+  downloads: ['downloads'] as const,
+  download: (path: string | null) => ['downloads', path] as const,
+};

@@ -1,0 +1,130 @@
+import { LIMITS } from '@mitaine/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type Persister,
+} from '@tanstack/react-query-persist-client';
+import { STORAGE_KEYS } from '../../config/storage';
+import { TIMING } from '../../config/timing';
+import type { Files } from '../../device/parts';
+import { isPassing } from '../api/failure';
+import type { ServerClock } from '../serverClock';
+import { keys } from './keys';
+import { readSnapshot, writeSnapshot } from './snapshot';
+
+/** Spread into a query's options to keep it off the disk. */
+export const MEMORY_ONLY = { meta: { memoryOnly: true } };
+
+function createQueryClient() {
+  const client = new QueryClient({
+    defaultOptions: {
+      // 'always': a request made offline fails and says so, where a paused one would spin.
+      mutations: { networkMode: 'always', gcTime: 0 },
+      queries: {
+        networkMode: 'always',
+        staleTime: TIMING.staleAfterMs,
+        gcTime: LIMITS.historyMs,
+        refetchOnReconnect: 'always',
+        refetchOnWindowFocus: 'always',
+        retry: (failures, error) => failures < 1 && isPassing(error),
+        retryDelay: TIMING.firstRetryMs,
+        refetchInterval: ({ state }) =>
+          !!state.error && isPassing(state.error) && TIMING.longestRetryMs,
+      },
+    },
+  });
+  client.setQueryDefaults(keys.commands, MEMORY_ONLY);
+  return client;
+}
+
+/** What one user's phone knows of the server: React Query's cache, with its copy on disk. */
+export class ServerCache {
+  readonly client = createQueryClient();
+  private readonly persister: Persister;
+  private stopSaving?: () => void;
+
+  constructor(
+    userId: string,
+    clock: ServerClock,
+    private readonly files: Files,
+  ) {
+    this.persister = createAsyncStoragePersister({
+      key: STORAGE_KEYS.cache(userId),
+      serialize: writeSnapshot,
+      deserialize: row => readSnapshot(row, clock.now()),
+      storage: {
+        getItem: key => AsyncStorage.getItem(key),
+        removeItem: key => AsyncStorage.removeItem(key),
+        // Saves are throttled, and a late one must not undo a wipe.
+        setItem: (key, row) =>
+          this.stopSaving && AsyncStorage.setItem(key, row),
+      },
+    });
+  }
+
+  async open() {
+    const options = { queryClient: this.client, persister: this.persister };
+    // The library deletes a row that it cannot read, and the server refills it.
+    await persistQueryClientRestore({
+      ...options,
+      maxAge: LIMITS.historyMs,
+    }).catch(() => undefined);
+    this.stopSaving = persistQueryClientSubscribe({
+      ...options,
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ state, meta }) =>
+          state.data !== undefined && !meta?.memoryOnly,
+      },
+    });
+  }
+
+  /**
+   * Changes cached data. A fetch under way may bring back what was true before,
+   * so `change` runs again on its answer, and must be harmless to repeat.
+   */
+  patch<T>(queryKey: QueryKey, change: (data: T) => T) {
+    const apply = () =>
+      this.client.setQueryData<T>(queryKey, data => data && change(data));
+    const query = this.client.getQueryCache().find({ queryKey });
+    if (!query) return;
+
+    const { isInvalidated, fetchStatus } = query.state;
+    apply();
+    // One patch does not make up for the events that a stale query missed.
+    if (isInvalidated) query.invalidate();
+    if (fetchStatus !== 'idle') query.promise?.then(apply, () => undefined);
+  }
+
+  /** Refetches what is shown under this key, or everything; the rest when it is next shown. */
+  refresh(queryKey?: QueryKey) {
+    // Invalidating alone would settle for a first fetch that began before the change.
+    void this.client
+      .cancelQueries({ queryKey })
+      .then(() => this.client.invalidateQueries({ queryKey }));
+  }
+
+  /** Forgets a family at once, on screen and on disk, and asks again for what is shown. */
+  dropFamily(familyId: string) {
+    void Promise.allSettled([
+      // The next save, which the reset brings about, puts the other families back.
+      this.eraseDisk().then(() => this.refresh(keys.downloads)),
+      this.client.resetQueries({ queryKey: keys.family(familyId) }),
+    ]);
+  }
+
+  close() {
+    this.stopSaving?.();
+    this.stopSaving = undefined;
+    this.client.clear();
+  }
+
+  async eraseDisk() {
+    await Promise.all([
+      this.persister.removeClient(),
+      this.files.clearDownloads(),
+    ]);
+  }
+}

@@ -1,0 +1,9 @@
+import { followFamilies } from './families';
+import { followWatches } from './watches';
+
+/** Each keeps one subject of the cache in step with the server's events. */
+export const FOLLOWERS = [
+  // One to a file, beside this one.
+  followFamilies,
+  followWatches,
+];
