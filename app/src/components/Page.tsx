@@ -6,6 +6,7 @@ import {
   View,
 } from 'react-native';
 import { colors, space } from '../styles/theme';
+import { AppBanners } from './AppBanners';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { useClearance } from './useClearance';
 import { Wash } from './Wash';
@@ -42,6 +43,7 @@ export function Page({
         {variant !== 'bare' && (
           <PageHeader large={variant === 'tab'} {...header} />
         )}
+        <AppBanners />
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -18,11 +18,11 @@ export const common: typeof fr = {
   hidePassword: 'Hide password',
   chooseChild: 'Choose a child',
   chosenChild: '{{name}}, change child',
-  offline: 'No connection. Showing the last data received.',
+  connection: {
+    offline: 'No connection. What you see may be out of date.',
+    slow: 'Slow connection. What you see may be out of date.',
+  },
   waiting: 'Waiting to be sent',
-  editsWaiting_one: '{{count}} change is waiting to be sent.',
-  editsWaiting_other: '{{count}} changes are waiting to be sent.',
-  editRefused: 'A change was not saved. {{reason}}',
   sync: {
     pending: 'Sending to the watch',
     synced: 'On the watch',

@@ -6,7 +6,7 @@ export const home: typeof fr = {
   waitingHelp: 'Turn the watch on and put it outside or near a window.',
   hidden: 'The location is not shared with you',
   hiddenHelp: 'The family’s admin can give you access to it.',
-  fresh: 'Position from {{when}}',
+  fresh: 'Position from {{time}}',
   stale: 'Last seen {{when}}',
   battery: 'Battery at {{percent}}',
   accuracy: 'Accurate to {{distance}}',
@@ -17,9 +17,7 @@ export const home: typeof fr = {
     action: 'Refresh',
     asking: 'Asking the watch…',
     queued: 'The watch is offline. The request will wait 5 minutes for it.',
-    locating: 'The watch is finding its position…',
     updated: 'Position updated.',
     unanswered: 'The watch did not answer. Try again.',
-    noFix: 'The watch could not find its position. Try again.',
   },
 };

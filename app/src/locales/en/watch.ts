@@ -8,7 +8,7 @@ export const watch: typeof fr = {
     unknown: 'Status unknown',
   },
   about: 'About',
-  lastSignal: 'Last signal',
+  lastSignal: 'last signal {{when}}',
   imei: 'IMEI',
   timeZone: 'Time zone',
   add: 'Add a watch',

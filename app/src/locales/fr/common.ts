@@ -16,11 +16,11 @@ export const common = {
   hidePassword: 'Masquer le mot de passe',
   chooseChild: 'Choisir un enfant',
   chosenChild: '{{name}}, changer d’enfant',
-  offline: 'Aucune connexion. Voici les dernières données reçues.',
+  connection: {
+    offline: 'Aucune connexion. Ce que vous voyez peut ne plus être à jour.',
+    slow: 'Connexion lente. Ce que vous voyez peut ne plus être à jour.',
+  },
   waiting: 'En attente d’envoi',
-  editsWaiting_one: '{{count}} modification en attente d’envoi.',
-  editsWaiting_other: '{{count}} modifications en attente d’envoi.',
-  editRefused: 'Une modification n’a pas été enregistrée. {{reason}}',
   sync: {
     pending: 'Envoi à la montre',
     synced: 'Sur la montre',

@@ -4,7 +4,7 @@ export const home = {
   waitingHelp: 'Allumez la montre et placez-la dehors ou près d’une fenêtre.',
   hidden: 'La position n’est pas partagée avec vous',
   hiddenHelp: 'La personne qui administre la famille peut vous y donner accès.',
-  fresh: 'Position\u00A0: {{when}}',
+  fresh: 'Position de {{time}}',
   stale: 'Dernière position\u00A0: {{when}}',
   battery: 'Pile à {{percent}}',
   accuracy: 'Précision de {{distance}}',
@@ -15,9 +15,7 @@ export const home = {
     action: 'Actualiser',
     asking: 'Demande envoyée à la montre…',
     queued: 'La montre est hors ligne. La demande l’attend pendant 5 minutes.',
-    locating: 'La montre cherche sa position…',
     updated: 'Position actualisée.',
     unanswered: 'La montre n’a pas répondu. Réessayez.',
-    noFix: 'La montre n’a pas trouvé sa position. Réessayez.',
   },
 };

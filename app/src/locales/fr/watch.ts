@@ -6,7 +6,7 @@ export const watch = {
     unknown: 'État inconnu',
   },
   about: 'À propos',
-  lastSignal: 'Dernier signal',
+  lastSignal: 'dernier signal\u00A0: {{when}}',
   imei: 'IMEI',
   timeZone: 'Fuseau horaire',
   add: 'Ajouter une montre',

@@ -1,0 +1,17 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../styles/theme';
+import { Notice } from './Notice';
+
+/** A notice pinned at the top of a screen, within the page's margins. */
+export function Banner(notice: ComponentProps<typeof Notice>) {
+  return (
+    <View style={styles.banner}>
+      <Notice {...notice} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: space.xl, marginBottom: space.sm },
+});

@@ -1,0 +1,111 @@
+import type {
+  BottomTabBarProps,
+  BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Badge } from '../components/Badge';
+import { Gradient } from '../components/Gradient';
+import { Tappable } from '../components/Tappable';
+import { useClearance } from '../components/useClearance';
+import { colors, radius, shadows, sizes, space } from '../styles/theme';
+
+interface TabProps {
+  options?: BottomTabNavigationOptions;
+  focused: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ options = {}, focused, onPress }: TabProps) {
+  const { t } = useTranslation();
+  const { title = '', tabBarIcon, tabBarBadge = 0 } = options;
+  const unread = Number(tabBarBadge);
+  const icon = tabBarIcon?.({
+    focused,
+    size: 22,
+    color: focused ? colors.onColor : colors.textSecondary,
+  });
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={focused}
+      aria-label={
+        unread > 0 ? t('tabs.withUnread', { tab: title, unread }) : title
+      }
+      onPress={onPress}
+      style={styles.tab}
+    >
+      {focused ? (
+        <Gradient name="sky" style={styles.tile}>
+          {icon}
+        </Gradient>
+      ) : (
+        <>
+          {icon}
+          <AppText
+            variant="tiny"
+            color="textSecondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </AppText>
+        </>
+      )}
+      <Badge count={unread} style={styles.badge} />
+    </Tappable>
+  );
+}
+
+export function FloatingTabs({
+  state,
+  descriptors,
+  navigation,
+}: BottomTabBarProps) {
+  const { bottom } = useClearance();
+  return (
+    <View role="tablist" style={[styles.bar, { bottom }]}>
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          options={descriptors[route.key]?.options}
+          focused={index === state.index}
+          onPress={() => {
+            const press = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!press.defaultPrevented)
+              navigation.navigate(route.name, route.params);
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: sizes.floatingMargin,
+    right: sizes.floatingMargin,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.panel,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  tile: {
+    width: 42,
+    height: 42,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
+  badge: { position: 'absolute', top: 3, left: '55%' },
+});

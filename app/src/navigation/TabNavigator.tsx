@@ -1,0 +1,51 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { Icon, type IconName } from '../components/Icon';
+import { HomeScreen } from '../screens/Home';
+import { SettingsScreen } from '../screens/Settings';
+import { WatchScreen } from '../screens/Watch';
+import { FloatingTabs } from './FloatingTabs';
+import type { TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const tab = (
+  title: string,
+  icon: IconName,
+  unread?: number,
+): BottomTabNavigationOptions => ({
+  title,
+  tabBarBadge: unread,
+  tabBarIcon: ({ color, size }) => (
+    <Icon name={icon} color={color} size={size} />
+  ),
+});
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator
+      tabBar={props => <FloatingTabs {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen
+        name="Map"
+        component={HomeScreen}
+        options={tab(t('tabs.map'), 'map-pin')}
+      />
+      <Tab.Screen
+        name="Watch"
+        component={WatchScreen}
+        options={tab(t('tabs.watch'), 'watch')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tab(t('tabs.settings'), 'settings')}
+      />
+    </Tab.Navigator>
+  );
+}

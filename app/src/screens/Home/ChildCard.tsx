@@ -1,0 +1,61 @@
+import { may } from '@mitaine/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import type { WatchNow } from '../../components/child/useWatchNow';
+import { IconButton } from '../../components/IconButton';
+import { useChosenChild } from '../../contexts/ChosenChildContext';
+import { useLocate, type Child } from '../../hooks/useWatches';
+import { space } from '../../styles/theme';
+import { ChildShortcuts } from './ChildShortcuts';
+import { FixAge } from './FixAge';
+import { RefreshOutcome } from './RefreshOutcome';
+import { StatusChips } from './StatusChips';
+
+interface Props {
+  child: Child;
+  watch: WatchNow;
+}
+
+export function ChildCard({ child, watch }: Props) {
+  const { t } = useTranslation();
+  const { membership } = useChosenChild();
+  const { state, failure, locate } = useLocate(child);
+  const watchOffline = watch.link === 'offline';
+  const locating =
+    state === 'sending' || (state === 'waiting' && !watchOffline);
+  const seesLocation = may(membership, 'seeLocation');
+  return (
+    <Card variant="floating">
+      <View style={styles.header}>
+        <View style={styles.texts}>
+          <AppText heading variant="title" color="primary" numberOfLines={2}>
+            {child.childName}
+          </AppText>
+          <FixAge watch={watch} seesLocation={seesLocation} />
+        </View>
+        {seesLocation && (
+          <IconButton
+            icon="refresh-cw"
+            label={t('home.refresh.action')}
+            busy={locating}
+            onPress={locate}
+          />
+        )}
+      </View>
+      <StatusChips watch={watch} />
+      <RefreshOutcome
+        state={state}
+        failure={failure}
+        watchOffline={watchOffline}
+      />
+      <ChildShortcuts />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', gap: space.md },
+  texts: { flex: 1, gap: 2 },
+});

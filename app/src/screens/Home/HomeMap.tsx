@@ -1,0 +1,64 @@
+import type { Position } from '@mitaine/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChildMarker } from '../../components/child/ChildMarker';
+import { IconButton } from '../../components/IconButton';
+import { useDevice } from '../../contexts/DeviceContext';
+import type { MapCircle, MapMarker, MapViewProps } from '../../device/map';
+import type { Child } from '../../hooks/useWatches';
+import { colors, sizes, translucent } from '../../styles/theme';
+import { useFollowingCamera } from './useFollowingCamera';
+
+interface Props extends Required<Pick<MapViewProps, 'covered' | 'onTiles'>> {
+  child: Child;
+  position: Position;
+  fresh: boolean;
+}
+
+export function HomeMap({ child, position, fresh, covered, onTiles }: Props) {
+  const { t } = useTranslation();
+  const { MapView } = useDevice();
+  const camera = useFollowingCamera(position);
+  const point = { lat: position.lat, lng: position.lng };
+
+  const marker: MapMarker = {
+    ...point,
+    id: child.id,
+    anchor: 'bottom',
+    view: <ChildMarker child={child} state={fresh ? 'fresh' : 'stale'} />,
+  };
+  const accuracyRing: MapCircle = {
+    ...point,
+    id: child.id,
+    radiusM: position.accuracyM,
+    fill: translucent(fresh ? colors.primary : colors.stale, 0.2),
+  };
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <MapView
+        accessibilityLabel={t('home.map', { name: child.childName })}
+        focus={camera.focus}
+        covered={covered}
+        markers={[marker]}
+        circles={[accuracyRing]}
+        onPan={camera.pan}
+        onTiles={onTiles}
+      />
+      {camera.panned && (
+        <View style={[styles.recentre, { bottom: covered.bottom }]}>
+          <IconButton
+            variant="floating"
+            icon="crosshair"
+            label={t('home.recentre', { name: child.childName })}
+            onPress={camera.recentre}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  recentre: { position: 'absolute', right: sizes.floatingMargin },
+});

@@ -1,0 +1,47 @@
+import { isUsable } from '@mitaine/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { WatchNow } from '../../components/child/useWatchNow';
+import { Chip } from '../../components/Chip';
+import { useFormat } from '../../utils/useFormat';
+
+const LOW_BATTERY_PERCENT = 15;
+
+const LINK_LOOKS = {
+  online: { icon: 'wifi', tone: 'success' },
+  offline: { icon: 'wifi-off', tone: 'warning' },
+  unknown: { icon: 'help-circle', tone: 'neutral' },
+} as const;
+
+export function StatusChips({ watch }: { watch: WatchNow }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { link, battery, position } = watch;
+  return (
+    <View style={styles.chips}>
+      <Chip label={t(`watch.link.${link}`)} {...LINK_LOOKS[link]} />
+      {battery !== null && (
+        <Chip
+          icon="battery"
+          tone={battery <= LOW_BATTERY_PERCENT ? 'danger' : 'neutral'}
+          label={format.percent(battery)}
+          spokenAs={t('home.battery', { percent: format.percent(battery) })}
+        />
+      )}
+      {position && (
+        <Chip
+          icon="crosshair"
+          tone={isUsable(position) ? 'neutral' : 'warning'}
+          label={`± ${format.distance(position.accuracyM)}`}
+          spokenAs={t('home.accuracy', {
+            distance: format.distance(position.accuracyM),
+          })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

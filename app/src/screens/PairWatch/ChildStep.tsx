@@ -1,0 +1,64 @@
+import { FormikProvider } from 'formik';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { TextField } from '../../components/form/TextField';
+import { PhotoChooser } from './PhotoChooser';
+import { StepPage } from './StepPage';
+import type { Pairing } from './usePairing';
+
+export function ChildStep({ pairing }: { pairing: Pairing }) {
+  const { t } = useTranslation();
+  const yearInput = useRef<TextInput>(null);
+  const { form } = pairing.child;
+  const next = () => void pairing.confirmChild();
+  return (
+    <StepPage
+      step={2}
+      onBack={() => pairing.goTo('label')}
+      footer={<Button label={t('common.continue')} onPress={next} />}
+    >
+      <AppText heading aria-level={2} variant="title">
+        {t('pairing.child.heading')}
+      </AppText>
+      <PhotoChooser
+        name={form.values.childName}
+        photo={pairing.photo}
+        onChange={pairing.setPhoto}
+      />
+      <FormikProvider value={form}>
+        <TextField
+          name="childName"
+          label={t('pairing.child.name')}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="next"
+          onSubmitEditing={() => yearInput.current?.focus()}
+        />
+        <TextField
+          ref={yearInput}
+          name="birthYear"
+          label={t('pairing.child.birthYear')}
+          inputMode="numeric"
+          autoComplete="off"
+          enterKeyHint="done"
+          onSubmitEditing={next}
+        />
+        {pairing.families.length > 1 && (
+          <ChoiceField
+            name="familyId"
+            label={t('pairing.child.family')}
+            options={pairing.families.map(family => ({
+              value: family.familyId,
+              label: family.familyName,
+            }))}
+          />
+        )}
+      </FormikProvider>
+    </StepPage>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ChildDropdown } from '../../components/child/ChildDropdown';
+import { NoChildPage } from '../../components/child/NoChildPage';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { useChosenChild } from '../../contexts/ChosenChildContext';
+import { WatchCard } from './WatchCard';
+import { WatchFacts } from './WatchFacts';
+
+export function WatchScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { watch: child } = useChosenChild();
+  if (!child) return <NoChildPage title={t('tabs.watch')} />;
+
+  return (
+    <Page variant="tab" wash title={t('tabs.watch')} action={<ChildDropdown />}>
+      <WatchCard child={child} />
+      <ListGroup>
+        <ListRow
+          icon="plus"
+          tint="sky"
+          title={t('watch.add')}
+          detail={t('watch.addDetail')}
+          onPress={() => navigation.navigate('PairWatch')}
+        />
+      </ListGroup>
+      <WatchFacts child={child} />
+    </Page>
+  );
+}
