@@ -33,7 +33,7 @@ export function useDtoForm<Dto extends object, Values extends FormikValues>({
     return errors as FormikErrors<Values>;
   }
 
-  async function submit(values: Values) {
+  async function send(values: Values) {
     const { value } = parse(values);
     setFailure(undefined);
     try {
@@ -52,9 +52,9 @@ export function useDtoForm<Dto extends object, Values extends FormikValues>({
     validate,
     // The keyboard's Go key still works while the button is busy.
     onSubmit: (values): Promise<void> =>
-      (submission.current ??= submit(values).finally(() => {
+      (submission.current ??= send(values).finally(() => {
         submission.current = null;
       })),
   });
-  return { form, failure };
+  return { form, failure, submit: () => void form.submitForm() };
 }

@@ -4,8 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 /** Signed out. */
 export type AuthStackParams = {
   Welcome: undefined;
-  SignIn: undefined;
-  SignUp: undefined;
+  SignIn: { passwordChanged: true } | undefined;
+  SignUp: { email: string };
   ResetPassword: { email: string };
 };
 

@@ -1,0 +1,73 @@
+import type { ExpoConfig } from 'expo/config';
+
+const ID = 'ca.mitaine.app';
+
+const PROMPTS = {
+  fr: {
+    NSCameraUsageDescription:
+      'Mitaine utilise l’appareil photo pour lire le code QR de la montre et prendre la photo de votre enfant.',
+    NSPhotoLibraryUsageDescription:
+      'Mitaine n’accède qu’aux photos que vous choisissez.',
+    NSMicrophoneUsageDescription:
+      'Mitaine utilise le micro pour vos appels et vos messages vocaux.',
+  },
+  en: {
+    NSCameraUsageDescription:
+      'Mitaine uses the camera to read the watch’s QR code and take your child’s photo.',
+    NSPhotoLibraryUsageDescription:
+      'Mitaine sees only the photos that you choose.',
+    NSMicrophoneUsageDescription:
+      'Mitaine uses the microphone for your calls and voice messages.',
+  },
+};
+
+const config: ExpoConfig = {
+  name: 'Mitaine',
+  slug: 'mitaine',
+  scheme: 'mitaine',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './src/assets/icon.png',
+  locales: { fr: { ios: PROMPTS.fr }, en: { ios: PROMPTS.en } },
+  ios: {
+    bundleIdentifier: ID,
+    infoPlist: { ...PROMPTS.en, CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: ID,
+    // A backup would copy the child's positions out of Canada.
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    adaptiveIcon: {
+      foregroundImage: './src/assets/adaptive-icon.png',
+      backgroundColor: '#0D4C92',
+    },
+  },
+  plugins: [
+    'expo-camera',
+    'expo-font',
+    'expo-image-picker',
+    ['expo-localization', { supportedLocales: Object.keys(PROMPTS) }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './src/assets/logo.png',
+        imageWidth: 128,
+        backgroundColor: '#F8FAFC',
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+      },
+    ],
+  ],
+  extra: { serverUrl: process.env.PUBLIC_URL ?? 'http://localhost:3000' },
+};
+
+export default config;

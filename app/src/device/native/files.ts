@@ -1,0 +1,62 @@
+import {
+  CryptoDigestAlgorithm,
+  digestStringAsync,
+  randomUUID,
+} from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import type { Files, LocalFile } from '../parts';
+
+function folder(parent: Directory, name: string) {
+  const directory = new Directory(parent, name);
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+const outgoing = () => folder(Paths.document, 'outgoing');
+const downloads = () => folder(Paths.cache, 'downloads');
+
+/** By name, because iOS moves the app's folders at each update. */
+const locate = ({ uri }: LocalFile) =>
+  new File(outgoing(), Paths.basename(uri));
+
+/** Moves a file out of the cache, which the system may empty before it is sent. */
+export async function keepForUpload(
+  uri: string,
+  mimeType: string,
+): Promise<LocalFile> {
+  const kept = locate({ uri, mimeType });
+  await new File(uri).move(kept);
+  return { uri: kept.uri, mimeType };
+}
+
+export const files: Files = {
+  async attach(form, field, file) {
+    const { exists, uri, name } = locate(file);
+    // The network layer would call a missing file a lost connection, for ever.
+    if (!exists) throw new Error('The file to send is gone.');
+    // React Native's FormData streams a part described this way from the disk.
+    form.append(field, { uri, name, type: file.mimeType } as unknown as Blob);
+  },
+
+  async discard(file) {
+    const kept = locate(file);
+    if (kept.exists) kept.delete();
+  },
+
+  async download(url, headers) {
+    const name = await digestStringAsync(CryptoDigestAlgorithm.SHA256, url);
+    // iOS's image loader adds ".png" to a path that has no extension.
+    const file = new File(downloads(), `${name}.media`);
+    if (!file.exists) {
+      // Android leaves half a file behind when the connection drops.
+      const partial = new File(downloads(), randomUUID());
+      await File.downloadFileAsync(url, partial, { headers });
+      await partial.move(file, { overwrite: true });
+    }
+    return file.uri;
+  },
+
+  async clearDownloads() {
+    downloads().delete();
+  },
+};

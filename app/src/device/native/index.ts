@@ -1,0 +1,18 @@
+import type { Device } from '../device';
+import { dialogs } from './dialogs';
+import { files } from './files';
+import { GoogleMap } from './GoogleMap';
+import { links } from './links';
+import { photoPicker } from './photoPicker';
+import { scanner } from './scanner';
+import { secureStorage } from './secureStorage';
+
+export const nativeDevice: Device = {
+  MapView: GoogleMap,
+  secureStorage,
+  scanner,
+  photoPicker,
+  dialogs,
+  files,
+  links,
+};

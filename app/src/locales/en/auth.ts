@@ -1,0 +1,45 @@
+import type { auth as fr } from '../fr/auth';
+
+export const auth: typeof fr = {
+  email: 'Email',
+  password: 'Password',
+  passwordHint: '{{length}} characters or more.',
+  welcome: {
+    tagline: 'Always a thread between you and your child.',
+    start: 'Get started',
+    promise: 'Data hosted in Canada, never sold',
+  },
+  signIn: {
+    title: 'Sign in',
+    intro: 'Sign in to be back with your family.',
+    submit: 'Sign in',
+    forgot: 'Forgot your password?',
+    newcomer: 'New to Mitaine?',
+  },
+  signUp: {
+    title: 'Create an account',
+    intro:
+      'This account is yours. You will pair your child’s watch right after.',
+    name: 'Your first name',
+    nameHint: 'Your family will see it.',
+    submit: 'Create my account',
+  },
+  reset: {
+    title: 'Forgotten password',
+    intro:
+      'Enter your account’s email. We will send you a code to choose a new password.',
+    send: 'Send the code',
+    codeTitle: 'Check your email',
+    codeIntro:
+      'If {{email}} has an account, we have just sent it a code of {{digits}} digits.',
+    code: 'Code',
+    codeHint: 'It works for {{minutes}} minutes. Check your junk folder too.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+    passwordTitle: 'Choose a password',
+    passwordIntro: 'Your other devices will be signed out.',
+    password: 'New password',
+    submit: 'Change the password',
+    done: 'Your password has been changed. Use it to sign in.',
+  },
+};

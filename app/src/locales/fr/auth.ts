@@ -1,0 +1,44 @@
+export const auth = {
+  email: 'Courriel',
+  password: 'Mot de passe',
+  passwordHint: '{{length}} caractères ou plus.',
+  welcome: {
+    tagline: 'Toujours un fil entre vous et votre enfant.',
+    start: 'Commencer',
+    promise: 'Données hébergées au Canada, jamais vendues',
+  },
+  signIn: {
+    title: 'Connexion',
+    intro: 'Connectez-vous pour retrouver votre famille.',
+    submit: 'Se connecter',
+    forgot: 'Mot de passe oublié?',
+    newcomer: 'Première visite?',
+  },
+  signUp: {
+    title: 'Créer un compte',
+    intro:
+      'Ce compte est le vôtre. Vous jumellerez la montre de votre enfant juste après.',
+    name: 'Votre prénom',
+    nameHint: 'Votre famille le verra.',
+    submit: 'Créer mon compte',
+  },
+  reset: {
+    title: 'Mot de passe oublié',
+    intro:
+      'Saisissez le courriel de votre compte. Nous vous enverrons un code pour choisir un nouveau mot de passe.',
+    send: 'Envoyer le code',
+    codeTitle: 'Consultez vos courriels',
+    codeIntro:
+      'Si un compte existe pour {{email}}, nous venons d’y envoyer un code de {{digits}} chiffres.',
+    code: 'Code',
+    codeHint:
+      'Il est valide {{minutes}} minutes. Pensez à vérifier vos indésirables.',
+    resend: 'Envoyer un nouveau code',
+    resent: 'Un nouveau code est en route.',
+    passwordTitle: 'Choisir un mot de passe',
+    passwordIntro: 'Vos autres appareils seront déconnectés.',
+    password: 'Nouveau mot de passe',
+    submit: 'Changer le mot de passe',
+    done: 'Votre mot de passe est changé. Utilisez-le pour vous connecter.',
+  },
+};

@@ -1,0 +1,20 @@
+export const settings = {
+  title: 'Réglages',
+  account: 'Compte',
+  language: 'Langue',
+  watches: 'Montres',
+  addWatch: 'Ajouter une montre',
+  addWatchDetail: 'Avec le code QR au dos de la montre',
+  signOut: {
+    action: 'Se déconnecter',
+    title: 'Se déconnecter?',
+    message:
+      'Ce téléphone ne montrera plus votre enfant et ne recevra plus ses alertes.',
+    unsent_one: '{{count}} envoi attendra votre prochaine connexion.',
+    unsent_other: '{{count}} envois attendront votre prochaine connexion.',
+  },
+  refused: {
+    message: '{{label}}\u00A0: modification non enregistrée',
+    dismiss: 'Abandonner',
+  },
+};

@@ -1,0 +1,82 @@
+import { SignInDto } from '@mitaine/contract';
+import { FormikProvider } from 'formik';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FormError } from '../../components/form/FormError';
+import { PasswordField } from '../../components/form/PasswordField';
+import { Logo } from '../../components/Logo';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { useDtoForm } from '../../hooks/useDtoForm';
+import { useEntry } from '../../hooks/useEntry';
+import type { AuthScreenProps } from '../../navigation/types';
+import { space } from '../../styles/theme';
+import { EmailField } from './EmailField';
+
+export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const password = useRef<TextInput>(null);
+  const { form, failure, submit } = useDtoForm({
+    dto: SignInDto,
+    initialValues: { email: '', password: '' },
+    onSubmit: useEntry().signIn,
+  });
+  const { email } = form.values;
+
+  return (
+    <FormikProvider value={form}>
+      <Page title={t('auth.signIn.title')} wash>
+        <View style={styles.greeting}>
+          <Logo size={72} />
+          <AppText color="textSoft" center>
+            {t('auth.signIn.intro')}
+          </AppText>
+        </View>
+        {route.params?.passwordChanged && (
+          <Notice tone="success" message={t('auth.reset.done')} />
+        )}
+        <EmailField
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => password.current?.focus()}
+        />
+        <PasswordField
+          ref={password}
+          name="password"
+          label={t('auth.password')}
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+        <FormError code={failure} />
+        <Button
+          label={t('auth.signIn.submit')}
+          busy={form.isSubmitting}
+          onPress={submit}
+        />
+        <Button
+          variant="link"
+          label={t('auth.signIn.forgot')}
+          onPress={() => navigation.navigate('ResetPassword', { email })}
+        />
+        <View style={styles.newcomer}>
+          <AppText variant="detail" color="textSoft" center>
+            {t('auth.signIn.newcomer')}
+          </AppText>
+          <Button
+            variant="outlined"
+            label={t('auth.signUp.title')}
+            onPress={() => navigation.navigate('SignUp', { email })}
+          />
+        </View>
+      </Page>
+    </FormikProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: { alignItems: 'center', gap: space.md, marginVertical: space.sm },
+  newcomer: { flexGrow: 1, justifyContent: 'flex-end', gap: space.sm },
+});

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Logo } from '../../components/Logo';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { Segmented } from '../../components/Segmented';
+import { LANGUAGE_OPTIONS } from '../../config/languages';
+import { useEntry } from '../../hooks/useEntry';
+import { currentLanguage } from '../../locales';
+import type { AuthScreenProps } from '../../navigation/types';
+import { showLanguage } from '../../services/language';
+import { colors, space } from '../../styles/theme';
+
+export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
+  const { t } = useTranslation();
+  const { wasSignedOut } = useEntry();
+  return (
+    <Page variant="bare" wash>
+      <View style={styles.brand}>
+        <Logo />
+        <AppText variant="display" color="primary" heading style={styles.name}>
+          Mitaine
+        </AppText>
+        <AppText variant="lead" color="textSoft" center style={styles.tagline}>
+          {t('auth.welcome.tagline')}
+        </AppText>
+      </View>
+      {wasSignedOut && (
+        <Notice tone="warning" message={t('errors.unauthorized')} />
+      )}
+      <Segmented
+        label={t('settings.language')}
+        options={LANGUAGE_OPTIONS}
+        value={currentLanguage()}
+        onChange={showLanguage}
+      />
+      <Button
+        label={t('auth.welcome.start')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+      <View style={styles.promise}>
+        <Icon name="lock" size={14} color={colors.textSoft} />
+        <AppText variant="detail" color="textSoft" style={styles.promiseText}>
+          {t('auth.welcome.promise')}
+        </AppText>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingVertical: space.xl,
+  },
+  name: { marginTop: space.md },
+  tagline: { maxWidth: 230 },
+  promise: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
+  promiseText: { flexShrink: 1 },
+});
