@@ -1,0 +1,1 @@
+module.exports = { extends: '../../app/babel.config.js' };

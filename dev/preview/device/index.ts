@@ -1,0 +1,18 @@
+import type { Device } from '@mitaine/app/src/device/device';
+import { dialogs } from './dialogs';
+import { files } from './files';
+import { links } from './links';
+import { SchematicMap } from './map/SchematicMap';
+import { photoPicker } from './photoPicker';
+import { scanner } from './scanner';
+import { secureStorage } from './secureStorage';
+
+export const browserDevice: Device = {
+  MapView: SchematicMap,
+  dialogs,
+  files,
+  links,
+  photoPicker,
+  scanner,
+  secureStorage,
+};

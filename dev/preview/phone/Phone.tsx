@@ -1,0 +1,13 @@
+import { App } from '@mitaine/app/App';
+import { browserDevice } from '../device';
+import { FRAMED_PHONE_PATH } from './protocol';
+import { SystemBars } from './SystemBars';
+
+export function Phone() {
+  return (
+    <>
+      <App device={browserDevice} serverUrl={location.origin} />
+      {location.pathname === FRAMED_PHONE_PATH && <SystemBars />}
+    </>
+  );
+}

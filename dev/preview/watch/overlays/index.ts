@@ -1,0 +1,7 @@
+import type { WatchOverlay } from '../types';
+import { unpaired } from './unpaired';
+
+export const OVERLAYS: WatchOverlay[] = [
+  // The first that applies is shown.
+  unpaired,
+];
