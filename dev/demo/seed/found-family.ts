@@ -1,0 +1,45 @@
+import type {
+  PairWatchDto,
+  SignedIn,
+  SignUpDto,
+  Watch,
+} from '@mitaine/contract';
+import { apiClient } from '../../api-client';
+import { CAMILLE, CHILDREN, TIME_ZONE, type ChildKey } from '../family';
+import type { SeedContext, Stage } from './context';
+
+/** Signs up the admin and pairs both children's watches. */
+export async function foundFamily(stage: Stage): Promise<SeedContext> {
+  const { email, password, displayName } = CAMILLE;
+  const { token, user } = await apiClient(stage.serverUrl)<SignedIn>(
+    'POST',
+    '/auth/signup',
+    { email, password, displayName, language: 'fr' } satisfies SignUpDto,
+  );
+  const api = apiClient(stage.serverUrl, token);
+
+  async function pair(child: ChildKey, familyId?: string): Promise<Watch> {
+    const { identity, link } = stage.watches[child];
+    const watch = await api<Watch>('POST', '/watches/pair', {
+      imei: identity.imei,
+      pairingCode: identity.pairingCode,
+      childName: CHILDREN[child].name,
+      birthYear: new Date().getFullYear() - CHILDREN[child].age,
+      timeZone: TIME_ZONE,
+      consent: true,
+      familyId,
+    } satisfies PairWatchDto);
+    await link.untilPaired();
+    return watch;
+  }
+
+  const lea = await pair('lea');
+  const noah = await pair('noah', lea.familyId);
+  return {
+    ...stage,
+    admin: user,
+    api,
+    familyPath: `/families/${lea.familyId}`,
+    children: { lea, noah },
+  };
+}

@@ -1,0 +1,14 @@
+import type { SeedStep, Stage } from './context';
+import { foundFamily } from './found-family';
+import { sendWeek } from './send-week';
+
+const STEPS: SeedStep[] = [
+  // Whatever the week's fixes are judged against goes before them.
+  sendWeek,
+];
+
+/** Makes the demo family, through the server's own routes and watch link. */
+export async function seedDemo(stage: Stage): Promise<void> {
+  const context = await foundFamily(stage);
+  for (const step of STEPS) await step(context);
+}

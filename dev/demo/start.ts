@@ -1,0 +1,122 @@
+import { systemClock } from '@mitaine/server/config/clock';
+import { readSettings } from '@mitaine/server/config/settings';
+import { createServer } from '@mitaine/server/create-server';
+import { smtpMailer } from '@mitaine/server/mail/smtp-mailer';
+import { Cleanup } from '../cleanup';
+import { startMailbox, type Mailbox } from '../mailbox';
+import { buildPreview } from '../preview-build';
+import { localEnvironment } from '../settings';
+import type { WatchOptions } from '../watch/features';
+import { newIdentity } from '../watch/identity';
+import { SimulatedWatch } from '../watch/simulated-watch';
+import { stockWatches } from '../watch/stock';
+import { CHILD_KEYS, CHILDREN, IDENTITIES, LOGINS } from './family';
+import { openFront } from './front';
+import { Panel } from './panel';
+import type { PanelLogin, PanelPath } from './panel-protocol';
+import { acceptReplay, REPLAY_PATH } from './replay';
+import { seedDemo } from './seed';
+import { createDemoWatches, type DemoWatches } from './watches';
+
+const PANEL_PATH: PanelPath = '/demo/panel';
+
+export interface DemoOptions {
+  /** 0 takes a free one. */
+  port: number;
+  host?: string;
+  databaseUrl: string;
+  /** Whether to make the demo family, which the database must not hold yet. */
+  seed?: boolean;
+  /** A web build of the preview. Without it, one is built. */
+  previewFolder?: string;
+}
+
+export interface Demo {
+  url: string;
+  mailbox: Mailbox;
+  logins: PanelLogin[];
+  watches: DemoWatches;
+  /** One more watch, fresh from the factory and connected. */
+  addWatch(options?: WatchOptions): Promise<SimulatedWatch>;
+  close(): Promise<void>;
+}
+
+/** Starts the real server with its stand-ins, the simulated watches and the page, behind one address. */
+export async function startDemo(options: DemoOptions): Promise<Demo> {
+  const cleanup = new Cleanup();
+  try {
+    return await assemble(options, cleanup);
+  } catch (error) {
+    await cleanup.run();
+    throw error;
+  }
+}
+
+async function assemble(options: DemoOptions, cleanup: Cleanup): Promise<Demo> {
+  const { port, host = '127.0.0.1', databaseUrl, seed = true } = options;
+  const front = cleanup.own(await openFront(host, port));
+  const previewFolder = options.previewFolder ?? (await buildPreview());
+
+  const mailbox = cleanup.own(await startMailbox());
+  const settings = readSettings(
+    localEnvironment({
+      DATABASE_URL: databaseUrl,
+      PUBLIC_URL: front.url,
+      SMTP_URL: mailbox.url,
+      PORT: '0',
+      LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+    }),
+  );
+  const { url: serverUrl } = cleanup.own(
+    await createServer({
+      settings,
+      clock: systemClock,
+      mailer: smtpMailer(settings),
+    }),
+  );
+
+  const panel = new Panel(() => ({
+    mails: mailbox.mails.toReversed(),
+    logins: LOGINS,
+  }));
+  mailbox.onMail(() => panel.refresh());
+
+  function switchOn(watch: SimulatedWatch, wearer: string | null = null) {
+    panel.show(cleanup.own(watch), wearer);
+    return watch.connect();
+  }
+
+  await stockWatches(databaseUrl, Object.values(IDENTITIES));
+  const watches = createDemoWatches(serverUrl);
+  await Promise.all([
+    ...CHILD_KEYS.map(child => switchOn(watches[child], CHILDREN[child].name)),
+    switchOn(watches.spare),
+  ]);
+  if (seed) await seedDemo({ serverUrl, databaseUrl, mailbox, watches });
+  // Only now, since the server would take the week for stale behind a live fix.
+  for (const watch of Object.values(watches)) watch.startClock();
+
+  front.serve({
+    previewFolder,
+    serverUrl,
+    sockets: {
+      [PANEL_PATH]: page => panel.accept(page),
+      [REPLAY_PATH]: acceptReplay(watches),
+    },
+  });
+
+  return {
+    url: front.url,
+    mailbox,
+    logins: LOGINS,
+    watches,
+    async addWatch(watchOptions) {
+      const watch = new SimulatedWatch(serverUrl, newIdentity(), watchOptions);
+      await stockWatches(databaseUrl, [watch.identity]);
+      await switchOn(watch);
+      watch.startClock();
+      return watch;
+    },
+    close: () => cleanup.run(),
+  };
+}

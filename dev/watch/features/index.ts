@@ -1,0 +1,31 @@
+import type { PlaceName } from '../../plateau/places';
+import type { Features } from '../feature';
+import type { WatchLink } from '../link';
+import { Battery } from './battery';
+import { Movement } from './movement';
+import { Pairing } from './pairing';
+import { Radio } from './radio';
+import { Tracking } from './tracking';
+
+export interface WatchOptions {
+  place?: PlaceName;
+  /** Whether the child goes from place to place unasked. */
+  roams?: boolean;
+  batteryPercent?: number;
+}
+
+/** Every feature of the watch, in the order in which they tick. */
+export function createFeatures(
+  link: WatchLink,
+  { place = 'home', roams = false, batteryPercent = 100 }: WatchOptions,
+) {
+  const battery = new Battery(link, batteryPercent);
+  const movement = new Movement(place, roams);
+  return {
+    radio: new Radio(link),
+    pairing: new Pairing(link),
+    battery,
+    movement,
+    tracking: new Tracking(link, movement, battery),
+  } satisfies Features;
+}

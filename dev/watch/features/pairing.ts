@@ -1,0 +1,30 @@
+import { LIMITS, type IsoTime } from '@mitaine/contract';
+import type { Feature } from '../feature';
+import type { WatchLink } from '../link';
+import type { PairingSlice } from '../slices/pairing';
+
+export class Pairing implements Feature<'pairing'> {
+  private openUntil: IsoTime | null = null;
+
+  constructor(private readonly link: WatchLink) {}
+
+  state(): PairingSlice['state'] {
+    return { paired: this.link.paired, openUntil: this.openUntil };
+  }
+
+  act(): void {
+    void this.open();
+  }
+
+  wipe(): void {
+    this.openUntil = null;
+  }
+
+  private async open(): Promise<void> {
+    const outcome = await this.link.send('pairing.open', {});
+    if (outcome.type !== 'ack') return;
+    this.openUntil = new Date(
+      Date.now() + LIMITS.pairingWindowMs,
+    ).toISOString();
+  }
+}
