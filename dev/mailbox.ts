@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface ReceivedMail {
+  id: string;
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  receivedAt: string;
+}
+
+/** A real SMTP server on loopback that keeps what it receives. */
+export async function startMailbox(port = 0) {
+  const mails: ReceivedMail[] = [];
+  const arrivals = new EventEmitter<{ mail: [ReceivedMail] }>();
+
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onData(stream, session, done) {
+      simpleParser(stream).then(parsed => {
+        const mail = {
+          id: randomUUID(),
+          to: session.envelope.rcptTo.map(({ address }) => address).join(', '),
+          subject: parsed.subject ?? '',
+          text: parsed.text ?? '',
+          html: parsed.html || '',
+          receivedAt: new Date().toISOString(),
+        };
+        mails.push(mail);
+        arrivals.emit('mail', mail);
+        done();
+      }, done);
+    },
+  });
+  await once(smtp.listen(port, '127.0.0.1'), 'listening');
+  // A sender that is killed mid-mail resets its connection, and sends again later.
+  smtp.on('error', () => undefined);
+
+  return {
+    url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    mails,
+    onMail(listener: (mail: ReceivedMail) => void) {
+      arrivals.on('mail', listener);
+    },
+    close: () => new Promise<void>(resolve => smtp.close(resolve)),
+  };
+}
+
+export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;

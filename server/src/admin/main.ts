@@ -1,0 +1,25 @@
+import 'reflect-metadata';
+import { program } from 'commander';
+import { readSomeSettings } from '../config/settings';
+import { fail } from '../fail';
+import { importWatches } from './import-watches';
+import { progress, say } from './terminal';
+import { withDatabase } from './with-database';
+
+const settings = () =>
+  readSomeSettings(process.env, ['DATABASE_URL', 'DATA_KEYS']);
+
+program.name('npm run admin --').description("The operator's commands.");
+
+program
+  .command('import-watches')
+  .description('load factory stock')
+  .argument('<file>', 'a CSV file with the columns imei, pairingCode, secret')
+  .action(async (file: string) => {
+    const { added, skipped } = await withDatabase(settings().DATABASE_URL, db =>
+      importWatches(db, file, progress('rows read')),
+    );
+    say(`Watches added: ${added}. Already in stock: ${skipped}.`);
+  });
+
+program.parseAsync().catch(fail);

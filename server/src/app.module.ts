@@ -1,0 +1,52 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { LoggerModule } from 'nestjs-pino';
+import { AuthModule } from './auth/auth.module';
+import { SignedInGuard } from './auth/signed-in.guard';
+import { CommandsModule } from './commands/commands.module';
+import { CoreModule, type ServerParts } from './core.module';
+import type { Database } from './database/database';
+import { FamiliesModule } from './families/families.module';
+import { FamilyGuard } from './families/family.guard';
+import { HealthModule } from './health/health.module';
+import { DtoPipe } from './http/dto.pipe';
+import { ErrorFilter } from './http/error.filter';
+import { IdempotencyInterceptor } from './http/idempotency.interceptor';
+import { logOptions } from './logging/log-options';
+import { PairingModule } from './pairing/pairing.module';
+import { RealtimeModule } from './realtime/realtime.module';
+import { TrackingModule } from './tracking/tracking.module';
+import { UsersModule } from './users/users.module';
+import { WatchLinkModule } from './watch-link/watch-link.module';
+import { WatchesModule } from './watches/watches.module';
+
+@Module({
+  imports: [
+    AuthModule,
+    CommandsModule,
+    FamiliesModule,
+    HealthModule,
+    PairingModule,
+    RealtimeModule,
+    TrackingModule,
+    UsersModule,
+    WatchLinkModule,
+    WatchesModule,
+  ],
+  providers: [
+    { provide: APP_GUARD, useClass: SignedInGuard },
+    { provide: APP_GUARD, useClass: FamilyGuard },
+    { provide: APP_INTERCEPTOR, useClass: IdempotencyInterceptor },
+    { provide: APP_PIPE, useClass: DtoPipe },
+    { provide: APP_FILTER, useClass: ErrorFilter },
+  ],
+})
+export class AppModule {
+  static with(parts: ServerParts, db: Database): DynamicModule {
+    const pinoHttp = logOptions(parts.settings.LOG_LEVEL);
+    return {
+      module: AppModule,
+      imports: [CoreModule.with(parts, db), LoggerModule.forRoot({ pinoHttp })],
+    };
+  }
+}

@@ -1,0 +1,11 @@
+import type { Generated } from 'kysely';
+
+export interface AuthTables {
+  signIns: {
+    id: Generated<string>;
+    userId: string;
+    createdAt: Date;
+    renewedAt: Date;
+  };
+  resetCodes: { userId: string; codeHash: Buffer; expiresAt: Date };
+}

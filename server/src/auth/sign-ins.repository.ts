@@ -1,0 +1,83 @@
+import { Injectable } from '@nestjs/common';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { Clock } from '../config/clock';
+import { Database } from '../database/database';
+import { anyId } from '../database/sql';
+import { FamiliesRepository } from '../families/families.repository';
+import type { Caller, CallerInFamily } from './caller';
+
+@Injectable()
+export class SignInsRepository {
+  constructor(
+    private readonly db: Database,
+    private readonly families: FamiliesRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Undefined if the password changed while it was being checked. */
+  begin(user: {
+    id: string;
+    passwordHash: string;
+  }): Promise<Caller | undefined> {
+    const now = this.clock.now();
+    return this.db.atomically(async () => {
+      const unchanged = await this.db.query
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', user.id)
+        .where('passwordHash', '=', user.passwordHash)
+        .forShare()
+        .executeTakeFirst();
+      return (
+        unchanged &&
+        this.db.query
+          .insertInto('signIns')
+          .values({ userId: user.id, createdAt: now, renewedAt: now })
+          .returning(['id as signInId', 'userId'])
+          .executeTakeFirst()
+      );
+    });
+  }
+
+  /** The one query that a request's rights cost. Undefined if the sign-in has ended. */
+  find(
+    { signInId, userId }: Caller,
+    { familyId, watchId }: { familyId?: string; watchId?: string } = {},
+  ): Promise<CallerInFamily | undefined> {
+    let member = this.families
+      .members()
+      .where('userId', '=', userId)
+      .where('familyId', '=', anyId(familyId ? [familyId] : []));
+    if (watchId) {
+      member = member.where('familyId', '=', ({ selectFrom }) =>
+        selectFrom('watches').select('familyId').where('id', '=', watchId),
+      );
+    }
+    return this.db.query
+      .selectFrom('signIns')
+      .select(['id as signInId', 'userId', jsonObjectFrom(member).as('member')])
+      .where('id', '=', signInId)
+      .executeTakeFirst();
+  }
+
+  async renew(signInId: string): Promise<void> {
+    await this.db.query
+      .updateTable('signIns')
+      .set({ renewedAt: this.clock.now() })
+      .where('id', '=', signInId)
+      .execute();
+  }
+
+  /** Deletes a user's sign-ins, all of them unless told otherwise, and answers their ids. */
+  async remove(
+    userId: string,
+    { only, except }: { only?: string; except?: string },
+  ): Promise<string[]> {
+    let query = this.db.query
+      .deleteFrom('signIns')
+      .where('userId', '=', userId);
+    if (only) query = query.where('id', '=', only);
+    if (except) query = query.where('id', '!=', except);
+    return (await query.returning('id').execute()).map(({ id }) => id);
+  }
+}

@@ -1,0 +1,59 @@
+import { AsyncResource } from 'node:async_hooks';
+import { setImmediate } from 'node:timers/promises';
+
+const BATCH_SIZE = 100;
+
+interface Waiting<Item, Result> {
+  item: Item;
+  resolve: (result: Result) => void;
+  reject: (error: unknown) => void;
+}
+
+/**
+ * Writes whatever is waiting in one go, one batch at a time and in order. It
+ * waits for nothing: an item that comes alone is written at once.
+ */
+export class Batcher<Item, Result = void> {
+  private readonly batches: Waiting<Item, Result>[][] = [];
+  private draining?: Promise<void>;
+
+  /** Bound, so that a batch never joins the transaction of whoever happened to start it. */
+  private readonly drain = AsyncResource.bind(async () => {
+    // Lets the other frames that were read in this turn of the event loop join.
+    await setImmediate();
+    for (let batch; (batch = this.batches.shift());) await this.settle(batch);
+    this.draining = undefined;
+  });
+
+  /** `write` is all or nothing, and answers each item's result in the items' order. */
+  constructor(
+    private readonly write: (items: Item[]) => Promise<Result[] | void>,
+  ) {}
+
+  add(item: Item): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const waiting = { item, resolve, reject };
+      const last = this.batches.at(-1);
+      if (last && last.length < BATCH_SIZE) last.push(waiting);
+      else this.batches.push([waiting]);
+      this.draining ??= this.drain();
+    });
+  }
+
+  async idle(): Promise<void> {
+    await this.draining;
+  }
+
+  private async settle(batch: Waiting<Item, Result>[]): Promise<void> {
+    try {
+      const results = await this.write(batch.map(({ item }) => item));
+      batch.forEach(({ resolve }, index) =>
+        resolve(results?.[index] as Result),
+      );
+    } catch (error) {
+      if (batch.length === 1) return batch[0]?.reject(error);
+      // One bad item must not take the others with it.
+      for (const waiting of batch) await this.settle([waiting]);
+    }
+  }
+}

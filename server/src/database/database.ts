@@ -1,0 +1,106 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { randomUUID } from 'node:crypto';
+import { sql, type Kysely } from 'kysely';
+import type pg from 'pg';
+import { unattended } from '../logging/unattended';
+import { openPool, queryBuilder } from './pool';
+import type { Tables } from './tables';
+
+interface Scope {
+  pooled: Kysely<Tables>;
+  open?: { transaction: Kysely<Tables>; afterCommit: (() => unknown)[] };
+}
+
+/**
+ * The way to PostgreSQL. A transaction follows the calls made inside it, so a
+ * repository, a job and an event join their cause without being handed it.
+ */
+export class Database {
+  /** Names this process's connections, by which other servers tell that it lives. */
+  readonly serverId = randomUUID();
+  /** For libraries that work outside our transactions, and must not wait behind them. */
+  readonly sidePool: pg.Pool;
+
+  private readonly pools: pg.Pool[] = [];
+  private readonly scopes = new AsyncLocalStorage<Scope>();
+  private readonly everyday: Scope;
+  private readonly urgent: Scope;
+
+  constructor(private readonly url: string) {
+    this.everyday = { pooled: queryBuilder(this.addPool({ min: 2, max: 10 })) };
+    this.urgent = { pooled: queryBuilder(this.addPool({ min: 3, max: 3 })) };
+    this.sidePool = this.addPool({ min: 1, max: 4 });
+  }
+
+  /** The current transaction, or else the pool. */
+  get query(): Kysely<Tables> {
+    const { open, pooled } = this.scope;
+    return open?.transaction ?? pooled;
+  }
+
+  /** Runs `work` in a transaction, or in the one that is already open. */
+  async atomically<T>(work: () => Promise<T>): Promise<T> {
+    if (this.scope.open) return work();
+
+    const scope: Scope = { pooled: this.scope.pooled };
+    const afterCommit: (() => unknown)[] = [];
+    const result = await scope.pooled
+      .transaction()
+      .execute(transaction => {
+        scope.open = { transaction, afterCommit };
+        return this.scopes.run(scope, work);
+      })
+      .finally(() => (scope.open = undefined));
+    for (const effect of afterCommit) this.afterCommit(effect);
+    return result;
+  }
+
+  /** Runs `effect` once the current transaction has committed, or now if there is none. */
+  afterCommit(effect: () => unknown): void {
+    if (this.scope.open) this.scope.open.afterCommit.push(effect);
+    else void unattended('An effect', new Promise(done => done(effect())));
+  }
+
+  /** Runs `work` on the connections kept for SOS, which no flood of fixes can take. */
+  urgently<T>(work: () => Promise<T>): Promise<T> {
+    return this.scopes.run(this.urgent, work);
+  }
+
+  /** Runs `work` outside the caller's transaction, on the everyday connections. */
+  apart<T>(work: () => Promise<T>): Promise<T> {
+    return this.scopes.run(this.everyday, work);
+  }
+
+  /** Waits for a named lock, which all servers share, and holds it until the transaction ends. */
+  async lock(name: string): Promise<void> {
+    await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(
+      this.query,
+    );
+  }
+
+  /** Runs `work`, which commits as it goes, on one server at a time. */
+  exclusively<T>(name: string, work: () => Promise<T>): Promise<T> {
+    return this.atomically(async () => {
+      await this.lock(name);
+      return this.apart(work);
+    });
+  }
+
+  addPool(size: { min: number; max: number }): pg.Pool {
+    const pool = openPool({
+      connectionString: this.url,
+      application_name: this.serverId,
+      ...size,
+    });
+    this.pools.push(pool);
+    return pool;
+  }
+
+  async close(): Promise<void> {
+    await Promise.all(this.pools.splice(0).map(pool => pool.end()));
+  }
+
+  private get scope(): Scope {
+    return this.scopes.getStore() ?? this.everyday;
+  }
+}

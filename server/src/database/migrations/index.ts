@@ -1,0 +1,8 @@
+import { accounts } from './010-accounts';
+import { watches } from './020-watches';
+
+/** In order of name. They only go forward: a released one is never edited. */
+export const MIGRATIONS: Record<string, string> = {
+  '010-accounts': accounts,
+  '020-watches': watches,
+};

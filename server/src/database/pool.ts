@@ -1,0 +1,25 @@
+import { SECOND } from '@mitaine/contract';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { logFailure } from '../logging/unattended';
+import type { Tables } from './tables';
+
+export function openPool(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    ...config,
+  });
+  // A cut connection emits on its client, and on the pool if idle. Unheard, either ends the process.
+  pool.on('connect', client =>
+    client.on('error', error => logFailure('A database connection', error)),
+  );
+  pool.on('error', () => undefined);
+  return pool;
+}
+
+export const queryBuilder = (pool: pg.Pool) =>
+  new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });

@@ -1,0 +1,11 @@
+import { sql, type ColumnType } from 'kysely';
+
+/** A json column: read as `T`, written with `json(value)`. */
+export type Json<T> = ColumnType<T, T | undefined, T>;
+
+/** pg would write a JavaScript array as a PostgreSQL one. */
+export const json = <T>(value: T) => sql<T>`${JSON.stringify(value)}::json`;
+
+/** For `where(column, '=', anyId(ids))`: one parameter, however many ids, none included. */
+export const anyId = (ids: readonly string[]) =>
+  sql<string>`any(${ids}::uuid[])`;

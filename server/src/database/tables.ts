@@ -1,0 +1,22 @@
+import type { AuthTables } from '../auth/auth.tables';
+import type { ClusterTables } from '../cluster/cluster.tables';
+import type { CommandTables } from '../commands/commands.tables';
+import type { FamilyTables } from '../families/families.tables';
+import type { IdempotencyTables } from '../http/idempotency.tables';
+import type { PairingTables } from '../pairing/pairing.tables';
+import type { TrackingTables } from '../tracking/tracking.tables';
+import type { UserTables } from '../users/users.tables';
+import type { WatchLinkTables } from '../watch-link/watch-link.tables';
+import type { WatchTables } from '../watches/watches.tables';
+
+/** Every table. Each module describes its own, in camelCase. */
+export type Tables = AuthTables &
+  ClusterTables &
+  CommandTables &
+  FamilyTables &
+  IdempotencyTables &
+  PairingTables &
+  TrackingTables &
+  UserTables &
+  WatchLinkTables &
+  WatchTables;

@@ -1,0 +1,142 @@
+import { DAY, SECOND } from '@mitaine/contract';
+import { CompiledQuery } from 'kysely';
+import type PgBoss from 'pg-boss';
+import type { Clock } from '../config/clock';
+import type { Database } from '../database/database';
+import { logFailure, unattended } from '../logging/unattended';
+
+export interface QueueOptions<Data> {
+  name: string;
+  /** May run twice for one job, so it must be harmless to repeat. Throwing retries it. */
+  handle: (data: Data) => Promise<unknown>;
+  /** How many run at once on one server. A slow job delays no other. */
+  concurrency?: number;
+  /** After this, the job's server is taken for dead and another runs it. */
+  timeoutMs?: number;
+  retryEveryMs?: number;
+  retryForMs?: number;
+  /** Runs on the connections kept for SOS. */
+  urgent?: boolean;
+  /** Also runs on this schedule, in UTC, once across all servers. */
+  cron?: string;
+}
+
+const DEFAULTS = {
+  concurrency: 4,
+  timeoutMs: 30 * SECOND,
+  retryEveryMs: 5 * SECOND,
+  retryForMs: 7 * DAY,
+};
+
+/**
+ * One kind of job. pg-boss's own workers settle a batch as a whole and keep
+ * what is done; this one settles each job alone, and deletes it.
+ */
+export class Queue<Data extends object> {
+  readonly options: QueueOptions<Data> & typeof DEFAULTS;
+  private readonly running = new Set<Promise<void>>();
+  private fetching?: Promise<void>;
+  private mayHaveJobs = false;
+  private working = false;
+
+  /** Sends pg-boss's statements through the current transaction or pool. */
+  private readonly connection = {
+    db: {
+      executeSql: (text: string, values: unknown[]) =>
+        this.db.query.executeQuery(CompiledQuery.raw(text, values)),
+    },
+  };
+
+  constructor(
+    options: QueueOptions<Data>,
+    private readonly boss: PgBoss,
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {
+    this.options = { ...DEFAULTS, ...options };
+  }
+
+  /** Adds jobs in the current transaction. Those with no time start right after the commit. */
+  async enqueue(jobs: Data[], at?: Date): Promise<void> {
+    if (jobs.length === 0) return;
+    const { name, timeoutMs, retryEveryMs, retryForMs } = this.options;
+    // pg-boss keeps PostgreSQL's time, so it is told a delay and not an instant.
+    const delayMs = at ? at.getTime() - this.clock.now().getTime() : 0;
+    await this.boss.insert(
+      jobs.map(data => ({
+        name,
+        data,
+        startAfter: `${Math.max(0, delayMs)} milliseconds`,
+        expireInSeconds: Math.ceil(timeoutMs / SECOND),
+        retryDelay: Math.ceil(retryEveryMs / SECOND),
+        retryLimit: Math.ceil(retryForMs / retryEveryMs),
+      })),
+      this.connection,
+    );
+    if (delayMs <= 0) this.db.afterCommit(() => this.wake());
+  }
+
+  start(): void {
+    this.working = true;
+    this.wake();
+  }
+
+  wake(): void {
+    this.mayHaveJobs = true;
+    this.fill();
+  }
+
+  /** Resolves once nothing is being fetched or run here. */
+  async idle(): Promise<void> {
+    while (this.fetching ?? this.running.size > 0) {
+      await this.fetching;
+      await Promise.all(this.running);
+    }
+  }
+
+  stop(): Promise<void> {
+    this.working = false;
+    return this.idle();
+  }
+
+  private fill(): void {
+    const room = this.options.concurrency - this.running.size;
+    if (!this.working || !this.mayHaveJobs || this.fetching || room <= 0)
+      return;
+    this.mayHaveJobs = false;
+    const take = () => this.take(room);
+    this.fetching = unattended(
+      `Fetching ${this.options.name} jobs`,
+      this.options.urgent ? this.db.urgently(take) : this.db.apart(take),
+    ).then(() => {
+      this.fetching = undefined;
+      this.fill();
+    });
+  }
+
+  private async take(batchSize: number): Promise<void> {
+    const jobs = await this.boss.fetch<Data>(this.options.name, {
+      batchSize,
+      ...this.connection,
+    });
+    if (jobs.length === batchSize) this.mayHaveJobs = true;
+    for (const job of jobs) {
+      const run = unattended('Settling a job', this.run(job)).then(() => {
+        this.running.delete(run);
+        this.fill();
+      });
+      this.running.add(run);
+    }
+  }
+
+  private async run({ id, name, data }: PgBoss.Job<Data>): Promise<void> {
+    try {
+      await this.options.handle(data);
+    } catch (error) {
+      logFailure(`A ${name} job`, error);
+      await this.boss.fail(name, id, {}, this.connection);
+      return;
+    }
+    await this.boss.deleteJob(name, id, this.connection);
+  }
+}

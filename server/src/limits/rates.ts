@@ -1,0 +1,14 @@
+import { HOUR, LIMITS, MINUTE } from '@mitaine/contract';
+
+/** How often each thing may happen, for one subject, across all servers. */
+export const RATES = {
+  failedLoginsPerAccountAndAddress: { count: 10, perMs: 15 * MINUTE },
+  failedLoginsPerAddress: { count: 100, perMs: 15 * MINUTE },
+  signUpsPerAddress: { count: 60, perMs: HOUR },
+  resetCodesPerAccount: { count: 5, perMs: HOUR },
+  wrongResetCodes: { count: 5, perMs: LIMITS.resetCodeLifeMs },
+  wrongPairingCodesPerAccount: { count: 10, perMs: HOUR },
+  wrongPairingCodesPerImei: { count: 20, perMs: HOUR },
+};
+
+export type RateName = keyof typeof RATES;

@@ -1,0 +1,9 @@
+import type { Quota } from './quota';
+
+/**
+ * What each rule remembers of a watch between fixes. It is stored on the
+ * watch's row, which a batch reads and writes anyway, so keep it small.
+ */
+export interface RuleMemory {
+  quota?: Quota;
+}

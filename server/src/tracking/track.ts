@@ -1,0 +1,46 @@
+import type { Position } from '@mitaine/contract';
+import type { RuleMemory } from './rule-memory';
+
+export interface NewFix {
+  position: Position;
+  /** Older than a fix that came before it: it joins the history and moves nothing else. */
+  isLate: boolean;
+}
+
+/** One watch, locked for the length of a batch, with what the batch brought it. */
+export interface Track {
+  watchId: string;
+  familyId: string;
+  lastPosition: Position | null;
+  battery: number | null;
+  /** Steps change it in place, and the batch saves it. */
+  memory: RuleMemory;
+  /** In order of arrival, without duplicates, and already in `positions`. */
+  fixes: NewFix[];
+  /** Each battery level that counts, in order. */
+  batteryLevels: number[];
+}
+
+/** Something that follows from fixes. It runs in their transaction. */
+export interface TrackStep {
+  follow(tracks: Track[]): Promise<void> | void;
+}
+
+/** Adds a fix, a battery level or both to a watch's track. */
+export function extend(
+  track: Track,
+  position: Position | undefined,
+  battery: number | undefined,
+): void {
+  if (position) {
+    const newest = track.lastPosition?.recordedAt ?? '';
+    const isLate = position.recordedAt < newest;
+    track.fixes.push({ position, isLate });
+    if (isLate) return;
+    track.lastPosition = position;
+  }
+  if (battery !== undefined) {
+    track.battery = battery;
+    track.batteryLevels.push(battery);
+  }
+}

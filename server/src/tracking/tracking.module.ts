@@ -1,0 +1,29 @@
+import { Module, type Type } from '@nestjs/common';
+import { AnnounceStep } from './announce.step';
+import { BatchWriter, TRACK_STEPS } from './batch-writer';
+import type { TrackStep } from './track';
+import { TrackingRepository } from './tracking.repository';
+import { TrackingService } from './tracking.service';
+
+const STEPS: Type<TrackStep>[] = [
+  // What follows from a fix, in order.
+  AnnounceStep,
+];
+
+@Module({
+  imports: [
+    // The modules that the steps come from.
+  ],
+  providers: [
+    AnnounceStep,
+    BatchWriter,
+    TrackingRepository,
+    TrackingService,
+    {
+      provide: TRACK_STEPS,
+      inject: STEPS,
+      useFactory: (...steps: TrackStep[]) => steps,
+    },
+  ],
+})
+export class TrackingModule {}

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import {
+  PositionFrameDto,
+  StatusFrameDto,
+  type Position,
+} from '@mitaine/contract';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../config/clock';
+import { Batcher } from '../database/batcher';
+import {
+  fieldsOf,
+  FrameRefusal,
+  type Frame,
+  type PairedWatch,
+} from '../watch-link/frame';
+import { FrameRoutes } from '../watch-link/frame-routes';
+import { BatchWriter, type Report, type Verdict } from './batch-writer';
+import { implausibility } from './plausibility';
+
+/** While PostgreSQL writes one lane's batch, this process prepares another's. */
+const LANES = 2;
+
+/** Takes in what watches report. A watch keeps to one lane, so its reports keep their order. */
+@Injectable()
+export class TrackingService {
+  private readonly lanes: Batcher<Report, Verdict>[] = [];
+
+  constructor(
+    frames: FrameRoutes,
+    private readonly writer: BatchWriter,
+    private readonly clock: Clock,
+  ) {
+    frames.on('position', 'atOnce', (watch, frame) => {
+      const fix = fieldsOf(frame, PositionFrameDto);
+      const position = this.positionOf(watch, fix);
+      return this.report(watch, frame, fix.battery ?? undefined, position);
+    });
+    frames.on('status', 'atOnce', (watch, frame) =>
+      this.report(watch, frame, fieldsOf(frame, StatusFrameDto).battery),
+    );
+  }
+
+  private positionOf(
+    { watchId }: PairedWatch,
+    fix: PositionFrameDto,
+  ): Position {
+    const now = this.clock.now();
+    const fault = implausibility(fix, now.getTime());
+    if (fault) throw new FrameRefusal(fault);
+    return {
+      id: randomUUID(),
+      watchId,
+      lat: fix.lat,
+      lng: fix.lng,
+      accuracyM: Math.ceil(fix.accuracyM),
+      source: fix.source,
+      recordedAt: new Date(fix.recordedAt).toISOString(),
+      receivedAt: now.toISOString(),
+    };
+  }
+
+  private async report(
+    { watchId, imei }: PairedWatch,
+    { id: frameId }: Frame,
+    battery?: number,
+    position?: Position,
+  ): Promise<void> {
+    const report = { watchId, imei, frameId, position, battery };
+    const verdict = await this.laneOf(watchId).add(report);
+    if (verdict) throw new FrameRefusal(verdict);
+  }
+
+  private laneOf(watchId: string): Batcher<Report, Verdict> {
+    const index = parseInt(watchId.slice(-4), 16) % LANES;
+    return (this.lanes[index] ??= new Batcher(reports =>
+      this.writer.write(reports),
+    ));
+  }
+}

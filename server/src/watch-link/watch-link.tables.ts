@@ -1,0 +1,3 @@
+export interface WatchLinkTables {
+  handledFrames: { imei: string; frameId: string; handledAt: Date };
+}

@@ -1,0 +1,67 @@
+import { LIMITS, may, type Watch } from '@mitaine/contract';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../config/clock';
+import type { Member } from '../families/member';
+import { found } from '../http/refusal';
+import { LiveEvents } from '../realtime/live-events';
+import { knownTimeZone } from './local-time';
+import {
+  WatchesRepository,
+  type WatchChanges,
+  type WatchRow,
+} from './watches.repository';
+
+@Injectable()
+export class WatchesService {
+  constructor(
+    private readonly watches: WatchesRepository,
+    private readonly events: LiveEvents,
+    private readonly clock: Clock,
+  ) {}
+
+  async list(member: Member): Promise<Watch[]> {
+    const rows = await this.watches.ofFamily(member.familyId);
+    return rows.map(row => this.shownTo(member, row));
+  }
+
+  async describe(member: Member, watchId: string): Promise<Watch> {
+    return this.shownTo(member, found(await this.watches.find(watchId)));
+  }
+
+  async change(
+    member: Member,
+    watchId: string,
+    changes: WatchChanges,
+  ): Promise<Watch> {
+    const timeZone = changes.timeZone && knownTimeZone(changes.timeZone);
+    const row = found(
+      await this.watches.update(watchId, { ...changes, timeZone }),
+    );
+    this.events.listChanged(member.familyId, 'watches');
+    return this.shownTo(member, row);
+  }
+
+  private shownTo(member: Member, row: WatchRow): Watch {
+    const { id, familyId, photoId, lastPosition } = row;
+    const oldestServed = this.clock.now().getTime() - LIMITS.historyMs;
+    const showsPosition =
+      may(member, 'seeLocation') &&
+      lastPosition &&
+      Date.parse(lastPosition.recordedAt) >= oldestServed;
+    return {
+      id,
+      familyId,
+      imei: row.imei,
+      childName: row.childName,
+      birthYear: row.birthYear,
+      photoUrl:
+        photoId && `/families/${familyId}/watches/${id}/photo?v=${photoId}`,
+      state: 'paired',
+      timeZone: row.timeZone,
+      online: row.serverId !== null,
+      battery: row.battery,
+      lastSeenAt: row.lastSeenAt?.toISOString() ?? null,
+      lastPosition: showsPosition ? lastPosition : null,
+    };
+  }
+}

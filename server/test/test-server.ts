@@ -1,0 +1,106 @@
+import { scratchDatabase } from '@mitaine/dev/database';
+import { startMailbox } from '@mitaine/dev/mailbox';
+import { localEnvironment } from '@mitaine/dev/settings';
+import { afterAll, beforeAll } from 'vitest';
+import { readSettings } from '../src/config/settings';
+import { createServer } from '../src/create-server';
+import { Database } from '../src/database/database';
+import { Jobs } from '../src/jobs/jobs';
+import { smtpMailer } from '../src/mail/smtp-mailer';
+import { MovableClock } from './clock';
+
+/** The real server on a database of its own, with a clock that tests move. */
+export class TestServer {
+  clock = new MovableClock();
+  /** Every running server on this database. */
+  cluster = new Set();
+
+  async start() {
+    const settings = readSettings(this.environment);
+    this.running = await createServer({
+      settings,
+      clock: this.clock,
+      mailer: smtpMailer(settings),
+    });
+    this.url = this.running.url;
+    this.cluster.add(this);
+    return this;
+  }
+
+  async stop() {
+    if (this.cluster.delete(this)) await this.running.close();
+  }
+
+  /** A second server on the same database, clock and mailbox. */
+  another() {
+    return Object.assign(new TestServer(), this).start();
+  }
+
+  /** One of the server's own providers. */
+  get(provider) {
+    return this.running.app.get(provider);
+  }
+
+  async sql(text, values = []) {
+    return (await this.get(Database).sidePool.query(text, values)).rows;
+  }
+
+  /** Moves the clock, brings what keeps its own time forward too, and runs the jobs now due. */
+  async advance(ms) {
+    await this.settle();
+    this.clock.offsetMs += ms;
+    await this.sql('update rate_limits set expire = expire - $1', [ms]);
+    await this.sql(
+      `update pgboss.job set start_after = start_after - $1 * interval '1 ms'`,
+      [ms],
+    );
+    await this.settle();
+  }
+
+  /** Waits until no job is due or running. */
+  async settle() {
+    const queues = [...this.cluster].flatMap(one => one.get(Jobs).queues);
+    const names = queues.map(queue => queue.options.name);
+    const isBusy = async () =>
+      (
+        await this.sql(
+          `select from pgboss.job
+           where name = any($1) and state <= 'active' and start_after <= now()`,
+          [names],
+        )
+      ).length > 0;
+    while (await isBusy()) {
+      for (const queue of queues) queue.wake();
+      await Promise.all(queues.map(queue => queue.idle()));
+    }
+  }
+
+  async mailsTo(address) {
+    await this.settle();
+    return this.mailbox.mails.filter(mail => mail.to === address);
+  }
+}
+
+/** One server for all the tests of a file. `settings` is called once it is about to start. */
+export function useServer(settings = () => ({})) {
+  const server = new TestServer();
+  let database;
+  beforeAll(async () => {
+    database = await scratchDatabase('test');
+    server.mailbox = await startMailbox();
+    server.environment = localEnvironment({
+      DATABASE_URL: database.url,
+      SMTP_URL: server.mailbox.url,
+      // Lets each test say which address it calls from.
+      TRUST_PROXY: '1',
+      ...settings(),
+    });
+    await server.start();
+  });
+  afterAll(async () => {
+    for (const one of server.cluster) await one.stop();
+    await server.mailbox?.close();
+    await database?.drop();
+  });
+  return server;
+}
