@@ -1,6 +1,7 @@
 /** Every query key. All that belongs to a family starts alike, so it can be dropped at once. */
 export const keys = {
   me: ['me'] as const,
+  families: ['families'] as const,
   family: (familyId: string) => ['families', familyId] as const,
   /** `family.changed` refetches everything under its subject. */
   subject: (familyId: string, subject: string, ...rest: string[]) =>

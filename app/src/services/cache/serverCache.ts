@@ -106,6 +106,16 @@ export class ServerCache {
       .then(() => this.client.invalidateQueries({ queryKey }));
   }
 
+  /** The families of which something is cached, for an event that names none. */
+  familyIds() {
+    const queries = this.client
+      .getQueryCache()
+      .findAll({ queryKey: keys.families });
+    return new Set(
+      queries.map(({ queryKey: [, familyId] }) => String(familyId)),
+    );
+  }
+
   /** Forgets a family at once, on screen and on disk, and asks again for what is shown. */
   dropFamily(familyId: string) {
     void Promise.allSettled([

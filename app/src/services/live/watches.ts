@@ -1,4 +1,4 @@
-import type { Me, Position, Watch } from '@mitaine/contract';
+import type { Position, Watch } from '@mitaine/contract';
 import { keys } from '../cache/keys';
 import type { ServerCache } from '../cache/serverCache';
 import type { LiveSocket } from './socket';
@@ -8,8 +8,7 @@ const isOlder = (position: Position, other: Position | null) =>
 
 export function followWatches(socket: LiveSocket, cache: ServerCache) {
   function patchWatch(watchId: string, change: (watch: Watch) => Watch) {
-    const me = cache.client.getQueryData<Me>(keys.me);
-    for (const { familyId } of me?.memberships ?? []) {
+    for (const familyId of cache.familyIds()) {
       cache.patch<Watch[]>(keys.subject(familyId, 'watches'), watches =>
         watches.map(watch => (watch.id === watchId ? change(watch) : watch)),
       );

@@ -1,0 +1,49 @@
+import { pairingLink } from '@mitaine/contract';
+import { SPARE_LABEL } from '@mitaine/dev/canned/records';
+import { screen } from '@testing-library/react-native';
+import { expectText, press, setUpPhone } from '../../../test/phone';
+import { signInAs } from '../../../test/steps';
+
+test('Welcome starts in the phone’s language, and remembers another', async () => {
+  const { launch } = await setUpPhone({ signedIn: false });
+  launch();
+  await expectText('Get started');
+  await press('Français', 'radio');
+  launch();
+  await expectText('Commencer');
+});
+
+test('signing in leads to the child, and lasts over a restart', async () => {
+  const { launch } = await setUpPhone({ signedIn: false });
+  launch();
+  await signInAs({ email: ' Camille@Example.ca ' });
+  await expectText('Waiting for first position');
+  launch();
+  await expectText('Waiting for first position');
+});
+
+test('a wrong password says so, and keeps what was typed', async () => {
+  const { launch, world } = await setUpPhone({ signedIn: false });
+  launch();
+  await signInAs(world.me, 'not this one');
+  await expectText('The email or the password is incorrect.');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(world.me.email);
+});
+
+test('signing in says that it needs a connection', async () => {
+  const { launch, world, server } = await setUpPhone({ signedIn: false });
+  server.setReachable(false);
+  launch();
+  await signInAs(world.me);
+  await expectText(/needs a connection/);
+});
+
+test('a link that started the app opens its screen after signing in', async () => {
+  const { launch, world, device } = await setUpPhone({ signedIn: false });
+  device.links.initial.mockResolvedValue(pairingLink(SPARE_LABEL));
+  launch();
+  await signInAs(world.me);
+  await screen.findByRole('heading', { name: /Pair/ });
+  await press('Back');
+  await expectText('Waiting for first position');
+});

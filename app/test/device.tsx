@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import type { Device } from '../src/device/device';
+
+export const PHOTO = {
+  uri: 'file:///outgoing/lea.jpg',
+  mimeType: 'image/jpeg',
+};
+
+/** A phone whose user allows and confirms everything. Each part is a `jest.fn` to change or check. */
+export function createTestDevice() {
+  const keychain = new Map<string, string>();
+  return {
+    MapView: ({ markers = [], ...props }) => (
+      <View testID="map" {...props} markers={markers}>
+        {markers.map(({ id, view }) => (
+          <View key={id}>{view}</View>
+        ))}
+      </View>
+    ),
+    secureStorage: {
+      read: async key => keychain.get(key) ?? null,
+      write: async (key, value) => void keychain.set(key, value),
+      remove: async key => void keychain.delete(key),
+    },
+    scanner: {
+      requestAccess: jest.fn(async () => true),
+      Viewfinder: props => <View testID="viewfinder" {...props} />,
+    },
+    photoPicker: { pick: jest.fn(async () => PHOTO) },
+    dialogs: { confirm: jest.fn(async () => true) },
+    files: {
+      attach: jest.fn(async (form, field, file) =>
+        form.append(field, file.uri),
+      ),
+      discard: jest.fn(async () => {}),
+      download: jest.fn(
+        async url => `file:///downloads/${encodeURIComponent(url)}`,
+      ),
+      clearDownloads: jest.fn(async () => {}),
+    },
+    links: {
+      initial: jest.fn(async () => null),
+      subscribe: jest.fn(() => () => {}),
+    },
+  } satisfies Device;
+}

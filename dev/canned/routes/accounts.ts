@@ -1,0 +1,56 @@
+import {
+  MeChangesDto,
+  ResetConfirmDto,
+  ResetRequestDto,
+  SignInDto,
+  SignUpDto,
+  type Me,
+  type SignedIn,
+} from '@mitaine/contract';
+import { aUser, RESET_CODE } from '../records';
+import { checked, Refusal, type Routes } from '../routing';
+import type { World } from '../world';
+
+const accountOf = (world: World, email: string) =>
+  world.accounts.find(({ user }) => user.email === email);
+
+export const accounts: Routes = {
+  'POST /auth/signup': ({ world, body }): SignedIn => {
+    const { password, ...fields } = checked(SignUpDto, body);
+    if (accountOf(world, fields.email)) {
+      throw new Refusal('email_taken', { email: 'email_taken' });
+    }
+    const user = aUser({ ...fields, emailConfirmed: false });
+    world.accounts.push({ user, password });
+    return { token: world.issueToken(user), user };
+  },
+
+  'POST /auth/login': ({ world, body }): SignedIn => {
+    const { email, password } = checked(SignInDto, body);
+    const account = accountOf(world, email);
+    if (account?.password !== password) throw new Refusal('wrong_credentials');
+    return { token: world.issueToken(account.user), user: account.user };
+  },
+
+  'POST /auth/refresh': ({ world, user }) => ({
+    token: world.issueToken(user()),
+  }),
+
+  'POST /auth/logout': ({ world, token }) => void world.tokens.delete(token),
+
+  'POST /auth/reset': ({ body }) => void checked(ResetRequestDto, body),
+
+  'POST /auth/reset/confirm': ({ world, body }) => {
+    const { email, code, password } = checked(ResetConfirmDto, body);
+    const account = accountOf(world, email);
+    if (!account || code !== RESET_CODE) {
+      throw new Refusal('invalid_input', { code: 'wrong_code' });
+    }
+    account.password = password;
+  },
+
+  'GET /me': ({ user }): Me => user(),
+
+  'PATCH /me': ({ user, body }): Me =>
+    Object.assign(user(), checked(MeChangesDto, body)),
+};

@@ -1,0 +1,2 @@
+export { accounts } from './accounts';
+export { watches } from './watches';
