@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { Advice } from '../command-line';
-import { dropDatabase, ensureDatabase } from '../database';
+import { databaseServerUrl, dropDatabase, ensureDatabase } from '../database';
+import { adviseOnDatabase } from '../database-advice';
 
 // Kept as the database's comment, which leaves its schema to the server.
 const SEEDING = 'Mitaine demo, being seeded';
@@ -30,7 +31,9 @@ export async function openDemoDatabase(
   name: string,
   { reset = false } = {},
 ): Promise<DemoDatabase> {
-  const { url } = await ensureDatabase(name);
+  const { url } = await ensureDatabase(name).catch((error: unknown) => {
+    throw adviseOnDatabase(databaseServerUrl(), error);
+  });
   async function mark(text: string): Promise<void> {
     await query(
       url,

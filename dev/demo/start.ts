@@ -63,7 +63,6 @@ async function assemble(options: DemoOptions, cleanup: Cleanup): Promise<Demo> {
       DATABASE_URL: databaseUrl,
       PUBLIC_URL: front.url,
       SMTP_URL: mailbox.url,
-      PORT: '0',
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     }),
   );

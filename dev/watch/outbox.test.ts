@@ -47,6 +47,16 @@ test('a frame is kept until an error says not to retry', async () => {
   expect(outbox.size).toBe(0);
 });
 
+test('only an urgent frame overtakes one that must go again', () => {
+  add('a');
+  outbox.answer({ type: 'error', id: 'a', code: 'server_error', retry: true });
+  add('b');
+  add('urgent', { urgent: true });
+  vi.advanceTimersByTime(RESEND_AFTER_MS);
+
+  expect(sent).toEqual(['a', 'urgent', 'a', 'b']);
+});
+
 test('nothing that was wiped is ever sent again', async () => {
   const outcome = add('a');
   outbox.answer({ type: 'error', id: 'a', code: 'server_error', retry: true });

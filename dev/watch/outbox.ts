@@ -24,8 +24,7 @@ export function refusalOf(outcome: Outcome): string | null {
 interface Entry {
   frame: OutgoingFrame;
   settle: (outcome: Outcome) => void;
-  sent: boolean;
-  resend?: NodeJS.Timeout;
+  state: 'due' | 'sent' | 'toRetry';
 }
 
 /** Keeps each frame, across connections, until the server acknowledges it or refuses it for good. */
@@ -33,6 +32,7 @@ export class Outbox {
   private readonly urgent = new Map<string, Entry>();
   private readonly backlog = new Map<string, Entry>();
   private transmit?: (frame: OutgoingFrame) => void;
+  private retrying?: NodeJS.Timeout;
 
   get size(): number {
     return this.urgent.size + this.backlog.size;
@@ -41,7 +41,7 @@ export class Outbox {
   add(frame: OutgoingFrame, { urgent = false } = {}): Promise<Outcome> {
     return new Promise(settle => {
       const queue = urgent ? this.urgent : this.backlog;
-      queue.set(frame.id, { frame, settle, sent: false });
+      queue.set(frame.id, { frame, settle, state: 'due' });
       this.flush();
     });
   }
@@ -54,10 +54,9 @@ export class Outbox {
   /** The connection is gone, so whatever it left unanswered will go again. */
   pause(): void {
     this.transmit = undefined;
-    for (const entry of this.entries()) {
-      clearTimeout(entry.resend);
-      entry.sent = false;
-    }
+    clearTimeout(this.retrying);
+    this.retrying = undefined;
+    for (const entry of this.entries()) entry.state = 'due';
   }
 
   answer(answer: AckFrame | ErrorFrame): void {
@@ -66,10 +65,8 @@ export class Outbox {
     if (!entry) return;
 
     if (answer.type === 'error' && answer.retry) {
-      entry.resend = setTimeout(
-        () => this.transmit?.(entry.frame),
-        RESEND_AFTER_MS,
-      );
+      entry.state = 'toRetry';
+      this.retrying ??= setTimeout(() => this.retry(), RESEND_AFTER_MS);
     } else {
       this.finish(entry, answer);
       this.flush();
@@ -85,15 +82,23 @@ export class Outbox {
   }
 
   private finish(entry: Entry, outcome: Outcome): void {
-    clearTimeout(entry.resend);
     this.urgent.delete(entry.frame.id);
     this.backlog.delete(entry.frame.id);
     entry.settle(outcome);
   }
 
+  private retry(): void {
+    this.retrying = undefined;
+    for (const entry of this.entries()) {
+      if (entry.state === 'toRetry') entry.state = 'due';
+    }
+    this.flush();
+  }
+
   private flush(): void {
     this.sendOldest(this.urgent, Infinity);
-    this.sendOldest(this.backlog, LIMITS.framesUnanswered);
+    // The backlog waits behind a frame that must go again, to stay in order.
+    if (!this.retrying) this.sendOldest(this.backlog, LIMITS.framesUnanswered);
   }
 
   private sendOldest(queue: Map<string, Entry>, count: number): void {
@@ -101,8 +106,9 @@ export class Outbox {
     let room = count;
     for (const entry of queue.values()) {
       if (room-- === 0) return;
-      if (!entry.sent) this.transmit(entry.frame);
-      entry.sent = true;
+      if (entry.state !== 'due') continue;
+      entry.state = 'sent';
+      this.transmit(entry.frame);
     }
   }
 }
