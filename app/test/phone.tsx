@@ -2,7 +2,7 @@ import { startCannedServer } from '@mitaine/dev/canned/server';
 import NetInfo from '@react-native-community/netinfo';
 import {
   act,
-  cleanup,
+  cleanupAsync,
   fireEvent,
   render,
   renderHook,
@@ -20,7 +20,7 @@ import { createTestDevice } from './device';
 
 const closers = [];
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   for (const close of closers.splice(0).reverse()) await close();
 });
 
@@ -47,10 +47,13 @@ export async function setUpPhone({
     );
   }
 
-  /** Starts the app, after closing it if it was open. */
   function launch() {
-    cleanup();
     render(<App device={device} serverUrl={server.url} />);
+  }
+
+  async function restart() {
+    await cleanupAsync();
+    launch();
   }
 
   async function mount(useHook) {
@@ -79,7 +82,7 @@ export async function setUpPhone({
     await act(async () => onChange({ isConnected }));
   }
 
-  return { server, world, device, launch, mount, setOnline };
+  return { server, world, device, launch, restart, mount, setOnline };
 }
 
 export const press = async (name, role = 'button') => {

@@ -14,7 +14,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { TIMING } from '../config/timing';
 import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
@@ -89,16 +89,29 @@ export function useChildren(): Children {
   }, [saved, status, items, lists, cache]);
 }
 
+export type LiveWatch = Shown<Watch> & {
+  /** It comes from the disk, so `online` tells only what was true when the app last ran. */
+  restored: boolean;
+};
+
 /** The child's watch with its latest fix, battery and online state. */
-export function useLiveWatch(child: Child): Shown<Watch> {
+export function useLiveWatch(child: Child): LiveWatch {
+  const { cache } = useSession();
+  const list = watchesOf(child.familyId);
+  const restored = useSyncExternalStore(cache.subscribe, () =>
+    cache.isRestored(list.queryKey),
+  );
   const { data: live = SILENT } = useQuery({
-    ...listQuery<Watch>(useServices().http, watchesOf(child.familyId)),
+    ...listQuery<Watch>(useServices().http, list),
     select(watches) {
       const watch = watches.find(({ id }) => id === child.id);
       return watch && split(watch).live;
     },
   });
-  return useMemo(() => ({ ...child, ...live }), [child, live]);
+  return useMemo(
+    () => ({ ...child, ...live, restored }),
+    [child, live, restored],
+  );
 }
 
 export function useChildEdits(child: Child) {

@@ -1,6 +1,5 @@
 import { DAY } from '@mitaine/contract';
 import { aPosition } from '@mitaine/dev/canned/records';
-import { waitFor } from '@testing-library/react-native';
 import { expectNoText, expectText, setUpPhone } from '../../test/phone';
 import { savedCache, untilCached } from '../../test/steps';
 import { SECURE_KEYS } from '../config/storage';

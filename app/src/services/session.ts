@@ -1,7 +1,6 @@
 import type { Files } from '../device/parts';
 import type { Http } from './api/client';
 import { sendWrite } from './api/writes';
-import { keys } from './cache/keys';
 import { ServerCache } from './cache/serverCache';
 import type { Connection } from './connection';
 import { FOLLOWERS } from './live';
@@ -50,10 +49,11 @@ export async function openSession(
     ...parts,
     // Events are not replayed, so whatever was missed is fetched.
     onConnected: () => cache.refresh(),
-    // The answer tells why: a 401 signs out, and none at all raises the banner.
+    // The answers tell why: a 401 signs out, and none at all raises the banner.
+    // On a network that blocks sockets, they also keep the screen up to date.
     onLost: () =>
       void cache.client.refetchQueries(
-        { queryKey: keys.me },
+        { type: 'active' },
         { cancelRefetch: false },
       ),
   });

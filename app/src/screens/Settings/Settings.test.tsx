@@ -18,12 +18,12 @@ async function openSettings() {
 }
 
 test('a language chosen offline shows at once, survives a restart and is sent once', async () => {
-  const { launch, setOnline, server, world } = await openSettings();
+  const { restart, setOnline, server, world } = await openSettings();
   await setOnline(false);
   await press('Français', 'radio');
   await expectText('En attente d’envoi');
 
-  launch();
+  await restart();
   await press('Réglages', 'tab');
   await expectText('En attente d’envoi');
 

@@ -5,20 +5,20 @@ import { expectText, press, setUpPhone } from '../../../test/phone';
 import { signInAs } from '../../../test/steps';
 
 test('Welcome starts in the phone’s language, and remembers another', async () => {
-  const { launch } = await setUpPhone({ signedIn: false });
+  const { launch, restart } = await setUpPhone({ signedIn: false });
   launch();
   await expectText('Get started');
   await press('Français', 'radio');
-  launch();
+  await restart();
   await expectText('Commencer');
 });
 
 test('signing in leads to the child, and lasts over a restart', async () => {
-  const { launch } = await setUpPhone({ signedIn: false });
+  const { launch, restart } = await setUpPhone({ signedIn: false });
   launch();
   await signInAs({ email: ' Camille@Example.ca ' });
   await expectText('Waiting for first position');
-  launch();
+  await restart();
   await expectText('Waiting for first position');
 });
 

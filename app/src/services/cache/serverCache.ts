@@ -44,6 +44,7 @@ function createQueryClient() {
 export class ServerCache {
   readonly client = createQueryClient();
   private readonly persister: Persister;
+  private readonly openedAt = Date.now();
   private stopSaving?: () => void;
 
   constructor(
@@ -104,6 +105,15 @@ export class ServerCache {
     void this.client
       .cancelQueries({ queryKey })
       .then(() => this.client.invalidateQueries({ queryKey }));
+  }
+
+  readonly subscribe = (listener: () => void) =>
+    this.client.getQueryCache().subscribe(listener);
+
+  /** Whether a query has only what the disk held, and nothing yet from the server. */
+  isRestored(queryKey: QueryKey) {
+    const updatedAt = this.client.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+    return updatedAt < this.openedAt;
   }
 
   /** The families of which something is cached, for an event that names none. */

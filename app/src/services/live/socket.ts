@@ -1,6 +1,5 @@
 import type { ServerEventListeners } from '@mitaine/contract';
 import { io, type Socket } from 'socket.io-client';
-import { TIMING } from '../../config/timing';
 import { Backoff } from '../backoff';
 
 export type LiveSocket = Socket<ServerEventListeners>;
