@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, and i18next needs it for « 0 arrêt ».
+import 'intl-pluralrules';
 import { LANGUAGES, type Language } from '@mitaine/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';

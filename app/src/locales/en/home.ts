@@ -18,6 +18,6 @@ export const home: typeof fr = {
     asking: 'Asking the watch…',
     queued: 'The watch is offline. The request will wait 5 minutes for it.',
     updated: 'Position updated.',
-    unanswered: 'The watch did not answer. Try again.',
+    unanswered: 'No new position from the watch yet. Try again.',
   },
 };

@@ -16,6 +16,6 @@ export const home = {
     asking: 'Demande envoyée à la montre…',
     queued: 'La montre est hors ligne. La demande l’attend pendant 5 minutes.',
     updated: 'Position actualisée.',
-    unanswered: 'La montre n’a pas répondu. Réessayez.',
+    unanswered: 'Aucune nouvelle position pour l’instant. Réessayez.',
   },
 };

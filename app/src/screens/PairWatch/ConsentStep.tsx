@@ -13,7 +13,7 @@ import type { Pairing } from './usePairing';
 
 export function ConsentStep({ pairing }: { pairing: Pairing }) {
   const { t } = useTranslation();
-  const { form, failure } = pairing.child;
+  const { form, failure, submit } = pairing.child;
   return (
     <StepPage
       step={3}
@@ -25,7 +25,7 @@ export function ConsentStep({ pairing }: { pairing: Pairing }) {
           <Button
             label={t('pairing.consent.submit')}
             busy={form.isSubmitting}
-            onPress={form.handleSubmit}
+            onPress={submit}
           />
         </FormikProvider>
       }

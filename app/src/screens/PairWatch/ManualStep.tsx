@@ -14,7 +14,7 @@ import type { Pairing } from './usePairing';
 export function ManualStep({ pairing }: { pairing: Pairing }) {
   const { t } = useTranslation();
   const codeInput = useRef<TextInput>(null);
-  const { form, failure } = pairing.label;
+  const { form, failure, submit } = pairing.label;
   return (
     <StepPage
       step={1}
@@ -22,7 +22,7 @@ export function ManualStep({ pairing }: { pairing: Pairing }) {
         <Button
           label={t('common.continue')}
           busy={form.isSubmitting}
-          onPress={form.handleSubmit}
+          onPress={submit}
         />
       }
     >
@@ -47,7 +47,7 @@ export function ManualStep({ pairing }: { pairing: Pairing }) {
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="done"
-          onSubmitEditing={() => form.handleSubmit()}
+          onSubmitEditing={submit}
         />
       </FormikProvider>
       {pairing.camera === 'denied' ? (

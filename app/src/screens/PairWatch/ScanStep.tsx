@@ -18,7 +18,7 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
   const isFocused = useIsFocused();
   const lastScanned = useRef<string>(undefined);
   const [isForeign, setIsForeign] = useState(false);
-  const { form, failure } = pairing.label;
+  const { form, failure, submit } = pairing.label;
 
   async function read(text: string) {
     // The camera reports a code many times a second, and wrong tries are rationed.
@@ -28,7 +28,7 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
     setIsForeign(!label);
     if (!label) return;
     await form.setValues(label);
-    await form.submitForm();
+    submit();
   }
 
   return (
@@ -50,7 +50,7 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
       {isForeign ? (
         <Notice tone="warning" message={t('pairing.scan.notOurs')} />
       ) : (
-        <PairingRefusal code={failure} onRetry={form.handleSubmit} />
+        <PairingRefusal code={failure} onRetry={submit} />
       )}
       <ScanFrame busy={form.isSubmitting}>
         {pairing.camera === 'granted' && isFocused && (

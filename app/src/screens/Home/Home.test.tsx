@@ -1,0 +1,131 @@
+import { DAY, LIMITS, MINUTE, SECOND } from '@mitaine/contract';
+import { aPosition, aWatch } from '@mitaine/dev/canned/records';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  expectNoText,
+  expectText,
+  press,
+  setUpPhone,
+} from '../../../test/phone';
+
+const LOCATE = 'POST /families/:familyId/watches/:watchId/locate';
+
+const ago = ms => new Date(Date.now() - ms).toISOString();
+const map = () => screen.getByTestId('map');
+const watchesOf = world => world.list(`/families/${world.familyId}/watches`);
+
+async function homeWithFix(ageMs = 2 * MINUTE) {
+  const phone = await setUpPhone();
+  const { watch } = phone.world;
+  watch.lastPosition = aPosition(watch.id, {
+    recordedAt: ago(ageMs),
+    receivedAt: ago(ageMs),
+  });
+  phone.launch();
+  await screen.findByTestId('map');
+
+  async function moveTo(lat) {
+    watch.lastPosition = aPosition(watch.id, { lat });
+    await phone.server.play(['position.new', watch.lastPosition]);
+    await waitFor(() => expect(map().props.markers[0].lat).toBe(lat));
+  }
+  return { ...phone, moveTo };
+}
+
+test('shows a fresh fix with its ring, accuracy, battery and link', async () => {
+  await homeWithFix();
+  for (const text of [/^Position from \d\d:\d\d$/, 'Online', '72%', '± 12 m']) {
+    await expectText(text);
+  }
+  expect(map().props.circles).toMatchObject([{ lat: 45.5318, radiusM: 12 }]);
+});
+
+test('the marker turns grey with no event, once the fix is 10 minutes old', async () => {
+  await homeWithFix(LIMITS.freshFixMs - 8 * SECOND);
+  expect(screen.getByTestId('child-marker-fresh')).toBeOnTheScreen();
+  await screen.findByTestId('child-marker-stale', {}, { timeout: 30 * SECOND });
+  await expectText(/^Last seen .*\d\d:\d\d$/);
+});
+
+test('an older fix names its day', async () => {
+  await homeWithFix(3 * DAY);
+  await expectText(/^Last seen \w+ \d+ at \d\d:\d\d$/);
+});
+
+test('an offline phone keeps the position, but no longer says Online', async () => {
+  const { setOnline } = await homeWithFix();
+  await setOnline(false);
+  await expectText(/^No connection/);
+  await expectNoText('Online');
+  expect(map().props.markers).toHaveLength(1);
+
+  await press('Refresh');
+  await expectText(/^This needs a connection/);
+});
+
+test('the position is given as text while the tiles fail', async () => {
+  await homeWithFix();
+  fireEvent(map(), 'tiles', 'failed');
+  await expectText(/45\.53180, -73\.58480/);
+  fireEvent(map(), 'tiles', 'loaded');
+  await expectNoText(/The map is not loading/);
+});
+
+test('the camera follows until the user pans, and again after re-centring', async () => {
+  const { moveTo } = await homeWithFix();
+  await moveTo(45.54);
+  const { focus } = map().props;
+  expect(focus.lat).toBe(45.54);
+
+  fireEvent(map(), 'pan');
+  await moveTo(45.55);
+  expect(map().props.focus).toBe(focus);
+
+  await press('Re-centre on Léa');
+  expect(map().props.focus.lat).toBe(45.55);
+  await moveTo(45.56);
+  expect(map().props.focus.lat).toBe(45.56);
+});
+
+test('Refresh says what became of it', async () => {
+  const { server, moveTo } = await homeWithFix();
+  await press('Refresh');
+  await expectText('Asking the watch…');
+  await waitFor(() => expect(server.received(LOCATE)).toHaveLength(1));
+  const [{ answer: command }] = server.received(LOCATE);
+
+  await server.play(['command.ack', { ...command, state: 'failed' }]);
+  await expectText(/^No new position/);
+  await moveTo(45.54);
+  await expectText('Position updated.');
+});
+
+test('picking another child moves the camera, even after a pan', async () => {
+  const { world, launch } = await setUpPhone();
+  const noah = aWatch(world.familyId, { childName: 'Noah', battery: 0 });
+  noah.lastPosition = aPosition(noah.id, { lat: 46.8 });
+  world.watch.lastPosition = aPosition(world.watch.id);
+  watchesOf(world).push(noah);
+  launch();
+  fireEvent(await screen.findByTestId('map'), 'pan');
+  await press('Noah', 'radio');
+
+  await expectText('0%');
+  expect(map().props.focus.lat).toBe(46.8);
+});
+
+test('a member who may not see the location is told so, and has no Refresh', async () => {
+  const { world, launch } = await setUpPhone();
+  Object.assign(world.membership, { role: 'member', canSeeLocation: false });
+  launch();
+  await expectText('The location is not shared with you');
+  expect(screen.queryByRole('button', { name: 'Refresh' })).toBeNull();
+});
+
+test('with no watch, Home offers pairing', async () => {
+  const { world, launch } = await setUpPhone();
+  watchesOf(world).pop();
+  launch();
+  await press('Pair a watch');
+  expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
+});
