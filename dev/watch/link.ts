@@ -14,8 +14,8 @@ import { Outbox, type Outcome } from './outbox';
 
 const FIRST_RETRY_MS = SECOND / 4;
 const LONGEST_RETRY_MS = 30 * SECOND;
-/** The server pings well within this, so a link that stays silent is dead. */
-const SILENCE_MS = 90 * SECOND;
+/** The server pings twice within this, so a link that stays silent is dead. */
+const SILENCE_MS = 70 * SECOND;
 const WAIT_MS = 15 * SECOND;
 
 interface LinkEvents {

@@ -106,6 +106,14 @@ test('comes back by itself when the server closes the link, and is silent once u
   expect(received.at(-1).type).toBe('hello');
 });
 
+test('a tap on Pair is not kept for later', () => {
+  setCoverage(false);
+  expect(() => watch.act({ feature: 'pairing', type: 'open' })).toThrow(
+    'Pairing needs coverage.',
+  );
+  expect(watch.link.backlog).toBe(0);
+});
+
 test('reports every 2 minutes when still', async () => {
   await live(10 * MINUTE);
   expect(fixes()).toHaveLength(6);

@@ -13,6 +13,8 @@ export class Pairing implements Feature<'pairing'> {
   }
 
   act(): void {
+    // From a backlog, it would open the window long after the hand had left the watch.
+    if (!this.link.connected) throw new Error('Pairing needs coverage.');
     void this.open();
   }
 
