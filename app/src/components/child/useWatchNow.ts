@@ -7,6 +7,7 @@ import { useLiveWatch, type Child } from '../../hooks/useWatches';
 export function useWatchNow(child: Child) {
   const {
     online,
+    restored,
     battery,
     lastSeenAt,
     lastPosition: position,
@@ -21,7 +22,7 @@ export function useWatchNow(child: Child) {
     position,
     fresh: !!position && isFresh(Date.parse(position.recordedAt), now),
     // A phone cut off from the server only remembers that the watch was online.
-    link: connection === 'online' ? reported : 'unknown',
+    link: connection === 'online' && !restored ? reported : 'unknown',
   } as const;
 }
 export type WatchNow = ReturnType<typeof useWatchNow>;
