@@ -6,7 +6,7 @@ export const settings: typeof fr = {
   language: 'Language',
   watches: 'Watches',
   addWatch: 'Add a watch',
-  addWatchDetail: 'With the QR code on the back of the watch',
+  addWatchDetail: 'With its QR code',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

@@ -4,7 +4,7 @@ export const settings = {
   language: 'Langue',
   watches: 'Montres',
   addWatch: 'Ajouter une montre',
-  addWatchDetail: 'Avec le code QR au dos de la montre',
+  addWatchDetail: 'Avec son code QR',
   signOut: {
     action: 'Se déconnecter',
     title: 'Se déconnecter?',

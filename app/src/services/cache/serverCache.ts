@@ -1,7 +1,11 @@
 import { LIMITS } from '@mitaine/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -108,7 +112,7 @@ export class ServerCache {
   }
 
   readonly subscribe = (listener: () => void) =>
-    this.client.getQueryCache().subscribe(listener);
+    this.client.getQueryCache().subscribe(notifyManager.batchCalls(listener));
 
   /** Whether a query has only what the disk held, and nothing yet from the server. */
   isRestored(queryKey: QueryKey) {
