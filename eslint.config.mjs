@@ -29,7 +29,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     rules: {
       ...rulesOf(typescript.configs.recommended),
       '@typescript-eslint/no-unused-vars': [

@@ -1,12 +1,21 @@
 import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { adviseOnDatabase } from './database-advice';
+
+const LINUX_SOCKETS = '/var/run/postgresql';
 
 /** The PostgreSQL server that the demo, the tests and the benchmarks make their databases on. */
 export function databaseServerUrl(): string {
   const user = encodeURIComponent(userInfo().username);
+  // On Linux, PostgreSQL asks for a password over TCP but knows the OS user on its socket.
+  const socket = existsSync(`${LINUX_SOCKETS}/.s.PGSQL.5432`)
+    ? `?host=${LINUX_SOCKETS}`
+    : '';
   return (
-    process.env.DATABASE_URL ?? `postgres://${user}@127.0.0.1:5432/postgres`
+    process.env.DATABASE_URL ??
+    `postgres://${user}@127.0.0.1:5432/postgres${socket}`
   );
 }
 
@@ -21,6 +30,8 @@ async function onServer(text: string, values?: unknown[]) {
   try {
     await client.connect();
     return await client.query(text, values);
+  } catch (error) {
+    throw adviseOnDatabase(databaseServerUrl(), error);
   } finally {
     await client.end();
   }

@@ -90,6 +90,15 @@ describe('signing in', () => {
   });
 });
 
+it('answers each of many requests at once as its own caller', async () => {
+  const users = [await signUp(server), await signUp(server)];
+  const callers = Array.from({ length: 40 }, (_, index) => users[index % 2]);
+  const answers = await Promise.all(callers.map(user => user.get('/me')));
+  expect(answers.map(({ body }) => body.id)).toEqual(
+    callers.map(({ id }) => id),
+  );
+});
+
 it('signing out ends that sign-in and its socket, and no other', async () => {
   const user = await signUp(server);
   const other = (await signIn(user.email, PASSWORD)).body;

@@ -6,8 +6,10 @@ import {
 import { Reflector } from '@nestjs/core';
 import type { RequestHandler, Response } from 'express';
 import passport from 'passport';
-import { BearerStrategy } from './bearer.strategy';
+import { bearerStrategy } from './bearer.strategy';
 import { requestOf } from './caller';
+import { SignInsRepository } from './sign-ins.repository';
+import { Tokens } from './tokens';
 
 /** Opens a route to callers with no token. Every other route is closed. */
 export const Public = Reflector.createDecorator<void, true>({
@@ -20,13 +22,16 @@ export class SignedInGuard implements CanActivate {
 
   constructor(
     private readonly reflector: Reflector,
-    strategy: BearerStrategy,
+    tokens: Tokens,
+    signIns: SignInsRepository,
   ) {
-    // By instance: passport's names are shared by all the servers in a process.
-    this.authenticate = passport.authenticate(strategy, {
-      session: false,
-      failWithError: true,
-    }) as RequestHandler;
+    // By name: only then does passport give each request its own copy of the strategy.
+    this.authenticate = new passport.Passport()
+      .use('bearer', bearerStrategy(tokens, signIns))
+      .authenticate('bearer', {
+        session: false,
+        failWithError: true,
+      }) as RequestHandler;
   }
 
   canActivate(context: ExecutionContext): true | Promise<true> {

@@ -9,7 +9,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import { Server } from 'socket.io';
 import { Database } from '../database/database';
-import { logFailure } from '../logging/unattended';
+import { logFailure, unattended } from '../logging/unattended';
 
 /**
  * Carries notices to every server, this one included, over Socket.IO's
@@ -28,7 +28,14 @@ export class Bus implements OnModuleInit, OnApplicationShutdown {
   private readonly line = new EventEmitter<{ down: []; up: [] }>();
   private closed = false;
 
-  constructor(private readonly db: Database) {}
+  private readonly listening: pg.Pool;
+  /** A single connection, which keeps notices in order. */
+  private readonly sending: pg.Pool;
+
+  constructor(private readonly db: Database) {
+    this.listening = db.addPool({ min: 1, max: 1 });
+    this.sending = db.addPool({ min: 1, max: 1 });
+  }
 
   /**
    * Declares a kind of notice, and returns the function that sends one after
@@ -52,12 +59,9 @@ export class Bus implements OnModuleInit, OnApplicationShutdown {
   }
 
   async onModuleInit(): Promise<void> {
-    // One connection listens. The other sends, which keeps notices in order.
-    const listening = this.db.addPool({ min: 1, max: 1 });
-    const sending = this.db.addPool({ min: 1, max: 1 });
     const pool = {
-      connect: () => this.connectListener(listening),
-      query: sending.query.bind(sending),
+      connect: () => this.connectListener(),
+      query: this.sending.query.bind(this.sending),
     };
     this.io.adapter(
       createAdapter(pool as pg.Pool, {
@@ -70,10 +74,12 @@ export class Bus implements OnModuleInit, OnApplicationShutdown {
   async onApplicationShutdown(): Promise<void> {
     this.closed = true;
     await this.io.sockets.adapter.close();
+    // Waits its turn behind the notices that are still to go out.
+    await unattended('Sending the last notices', this.sending.query('select'));
   }
 
-  private async connectListener(pool: pg.Pool): Promise<pg.PoolClient> {
-    const client = await pool.connect();
+  private async connectListener(): Promise<pg.PoolClient> {
+    const client = await this.listening.connect();
     // The adapter's only query on this client is its LISTEN.
     client.once('drain', () => this.line.emit('up'));
     // The adapter connects again by itself, but never gives the dead client back.

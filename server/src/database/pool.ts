@@ -12,7 +12,9 @@ export function openPool(config: pg.PoolConfig): pg.Pool {
   });
   // A cut connection emits on its client, and on the pool if idle. Unheard, either ends the process.
   pool.on('connect', client =>
-    client.on('error', error => logFailure('A database connection', error)),
+    client.on('error', error => {
+      if (!pool.ending) logFailure('A database connection', error);
+    }),
   );
   pool.on('error', () => undefined);
   return pool;
