@@ -1,5 +1,5 @@
-import { useNow } from '@mitaine/app/src/hooks/useNow';
 import { SECOND } from '@mitaine/contract';
+import { useEffect, useState } from 'react';
 
 const HOURS_AND_MINUTES = new Intl.DateTimeFormat('en-CA', {
   timeStyle: 'short',
@@ -9,4 +9,13 @@ const HOURS_AND_MINUTES = new Intl.DateTimeFormat('en-CA', {
 export const timeOfDay = (instant: string | number) =>
   HOURS_AND_MINUTES.format(new Date(instant));
 
-export const useTimeOfDay = () => timeOfDay(useNow(SECOND));
+export function useClock(): number {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const ticks = setInterval(() => setNow(Date.now()), SECOND);
+    return () => clearInterval(ticks);
+  }, []);
+  return now;
+}
+
+export const useTimeOfDay = () => timeOfDay(useClock());

@@ -1,10 +1,9 @@
 .page {
   display: grid;
   flex: 1;
-  grid-template: 'people phone watches' max-content / minmax(
-      270px,
-      360px
-    ) auto minmax(440px, 520px);
+  grid-template:
+    'people phone watches' max-content / minmax(270px, 360px)
+    auto minmax(440px, 520px);
   place-content: start center;
   align-items: start;
   gap: 14px 28px;

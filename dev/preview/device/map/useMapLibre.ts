@@ -24,6 +24,9 @@ export function useMapLibre() {
       created.addImage('grid', gridCell());
       setMap(created);
     });
+    // Screenshots wait for this.
+    container.dataset.mapDrawn = 'false';
+    created.on('load', () => (container.dataset.mapDrawn = 'true'));
     return () => created.remove();
   }, []);
 

@@ -1,12 +1,10 @@
-import { useNow } from '@mitaine/app/src/hooks/useNow';
-import { SECOND } from '@mitaine/contract';
-import { timeOfDay } from '../../time';
+import { timeOfDay, useClock } from '../../time';
 import face from '../face.module.css';
 import type { WatchOverlay, WatchProps } from '../types';
 
 function Screen({ watch, act }: WatchProps) {
   const { openUntil } = watch.pairing;
-  const now = useNow(SECOND);
+  const now = useClock();
   return (
     <div className={face.centered}>
       <p className={face.title}>Bonjour!</p>

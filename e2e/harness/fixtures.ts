@@ -1,0 +1,28 @@
+import type { Demo } from '@mitaine/dev/demo/start';
+import { test as base, expect } from '@playwright/test';
+import { withScratchDemo } from './scratch-demo';
+import { Stage } from './stage';
+
+export const test = base.extend<
+  { stage: Stage },
+  { seed: boolean; demo: Demo }
+>({
+  /** `test.use({ seed: true })` adds the demo family, at the cost of another worker. */
+  seed: [false, { scope: 'worker', option: true }],
+
+  demo: [
+    ({ seed }, provide) =>
+      withScratchDemo(
+        { seed, previewFolder: process.env.PREVIEW_FOLDER },
+        provide,
+      ),
+    { scope: 'worker' },
+  ],
+
+  async stage({ demo, browser }, provide) {
+    const stage = new Stage(demo, browser);
+    await provide(stage);
+    await stage.close();
+    expect(stage.crashes).toEqual([]);
+  },
+});

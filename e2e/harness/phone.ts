@@ -1,0 +1,120 @@
+import {
+  pairingLink,
+  type Language,
+  type LatLng,
+  type WatchLabelDto,
+} from '@mitaine/contract';
+import { TIME_ZONE } from '@mitaine/dev/demo/family';
+import {
+  channelOf,
+  secureKeyOf,
+  SETTINGS_KEY,
+  type PhoneSettings,
+  type PhoneSignals,
+} from '@mitaine/dev/preview/phone/protocol';
+import type { BrowserContextOptions, Page } from '@playwright/test';
+import type { Account } from './accounts';
+import type { Screen } from './gestures';
+
+const HEIGHT_BY_WIDTH = { 320: 640, 390: 844 };
+// Spelled out, since every later version of the app must still open this stored format.
+const SIGN_IN_KEY = 'mitaine.sign-in.v1';
+
+export interface PhoneOptions {
+  /** Who is already signed in. */
+  as?: Account;
+  /** The phone's own language. Once signed in, the app follows the account's. */
+  language?: Language;
+  width?: keyof typeof HEIGHT_BY_WIDTH;
+  settings?: Partial<PhoneSettings>;
+  /** Text at 200%. */
+  largeText?: boolean;
+  /** The link that starts the app. */
+  link?: string;
+}
+
+function storageOf({ as, settings = {} }: PhoneOptions) {
+  const stored = {
+    [SETTINGS_KEY]: settings,
+    ...(as && {
+      [secureKeyOf(SIGN_IN_KEY)]: {
+        userId: as.user.id,
+        token: as.token,
+        issuedAt: Date.now(),
+      },
+    }),
+  };
+  return Object.entries(stored).map(([name, value]) => ({
+    name,
+    value: JSON.stringify(value),
+  }));
+}
+
+/** A browser context is one phone: its screen, its language and its storage. */
+export function phoneContext(
+  origin: string,
+  options: PhoneOptions,
+): BrowserContextOptions {
+  const { as, language = as?.user.language ?? 'en', width = 390 } = options;
+  return {
+    baseURL: origin,
+    viewport: { width, height: HEIGHT_BY_WIDTH[width] },
+    isMobile: true,
+    locale: `${language}-CA`,
+    timezoneId: TIME_ZONE,
+    reducedMotion: 'reduce',
+    storageState: {
+      cookies: [],
+      origins: [{ origin, localStorage: storageOf(options) }],
+    },
+  };
+}
+
+export async function signal<Name extends keyof PhoneSignals>(
+  phone: Page,
+  name: Name,
+  payload: PhoneSignals[Name],
+) {
+  await phone.evaluate(
+    ({ channel, message }) =>
+      new BroadcastChannel(channel).postMessage(message),
+    { channel: channelOf(name), message: payload as unknown },
+  );
+}
+
+export async function scan(phone: Page, label: WatchLabelDto) {
+  await phone.getByTestId('viewfinder').waitFor();
+  await signal(phone, 'scan', pairingLink(label));
+}
+
+/** Where a marker stands on the map. Without an id, the only one. */
+export async function markerPoint(phone: Screen, id?: string): Promise<LatLng> {
+  const marker = phone.locator(id ? `[data-marker="${id}"]` : '[data-marker]');
+  const at = await marker.filter({ visible: true }).getAttribute('data-at');
+  const [lat = NaN, lng = NaN] = String(at).split(',').map(Number);
+  return { lat, lng };
+}
+
+const INSTALLED_FILES = /^\/(phone|_expo|assets|maplibre)/;
+
+/** Cuts the network. The app's own files still load, as an installed app's would. */
+export async function goOffline(phone: Page) {
+  await phone.context().route(
+    url => INSTALLED_FILES.test(url.pathname),
+    async route => route.fulfill({ response: await route.fetch() }),
+  );
+  await phone.context().setOffline(true);
+}
+
+export async function goOnline(phone: Page) {
+  await phone.context().setOffline(false);
+}
+
+/** Closes the app and opens it again, with what it had stored. */
+export async function relaunch(phone: Page): Promise<Page> {
+  const { pathname } = new URL(phone.url());
+  await phone.close();
+  const reopened = await phone.context().newPage();
+  await reopened.goto(pathname);
+  return reopened;
+}

@@ -1,0 +1,24 @@
+import { scratchDatabase } from '@mitaine/dev/database';
+import {
+  startDemo,
+  type Demo,
+  type DemoOptions,
+} from '@mitaine/dev/demo/start';
+
+/** Runs the demo on a free port and a database of its own, for as long as `work` lasts. */
+export async function withScratchDemo(
+  options: Pick<DemoOptions, 'seed' | 'previewFolder'>,
+  work: (demo: Demo) => Promise<void>,
+) {
+  const database = await scratchDatabase('e2e');
+  try {
+    const demo = await startDemo({
+      ...options,
+      port: 0,
+      databaseUrl: database.url,
+    });
+    await work(demo).finally(() => demo.close());
+  } finally {
+    await database.drop();
+  }
+}

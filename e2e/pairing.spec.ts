@@ -1,0 +1,118 @@
+import { fileURLToPath } from 'node:url';
+import { distanceM } from '@mitaine/contract';
+import {
+  expect,
+  fill,
+  markerPoint,
+  newcomer,
+  press,
+  scan,
+  shown,
+  test,
+} from './harness';
+
+const PICTURE = fileURLToPath(
+  new URL('../app/src/assets/icon.png', import.meta.url),
+);
+
+async function describeLeaAndConsent(phone) {
+  await fill(phone, { 'Child’s first name': 'Léa', 'Birth year': '2017' });
+  await press(phone, 'Continue');
+  await phone.getByRole('checkbox').click();
+  await press(phone, 'Pair the watch');
+}
+
+test('acceptance check 1: scanning a paired watch says so, and creates no watch', async ({
+  stage,
+}) => {
+  const family = await stage.newFamily();
+  const stranger = await stage.signUp();
+  const phone = await stage.openPhone({ as: stranger });
+
+  await scan(phone, family.watch.identity);
+
+  await expect(shown(phone, 'This watch is already paired')).toBeVisible();
+  expect(await stranger.api('GET', '/me')).toMatchObject({ memberships: [] });
+  expect(await family.admin.api('GET', `${family.path}/watches`)).toMatchObject(
+    [{ id: family.child.id }],
+  );
+});
+
+test('acceptance check 2: a valid pairing leads to Home, waiting for a first position', async ({
+  stage,
+}) => {
+  const watch = await stage.newWatch();
+  const parent = await stage.signUp();
+  const phone = await stage.openPhone({ as: parent });
+
+  await scan(phone, watch.identity);
+  await describeLeaAndConsent(phone);
+
+  await expect(shown(phone, 'Waiting for first position')).toBeVisible();
+  await expect(phone.getByRole('heading', { name: 'Léa' })).toBeVisible();
+  const { memberships } = await parent.api('GET', '/me');
+  expect(
+    await parent.api('GET', `/families/${memberships[0].familyId}/watches`),
+  ).toMatchObject([
+    { imei: watch.identity.imei, childName: 'Léa', birthYear: 2017 },
+  ]);
+});
+
+test('with the camera denied, a parent types the code and picks a photo', async ({
+  stage,
+}) => {
+  const { identity } = await stage.newWatch();
+  const phone = await stage.openPhone({
+    as: await stage.signUp(),
+    settings: { cameraAllowed: false },
+  });
+
+  await expect(shown(phone, 'no access to the camera')).toBeVisible();
+  await expect(shown(phone, 'Scan the QR code')).toBeHidden();
+  await fill(phone, {
+    IMEI: identity.imei,
+    'Pairing code': identity.pairingCode.toLowerCase(),
+  });
+  await press(phone, 'Continue');
+
+  const chooser = phone.waitForEvent('filechooser');
+  await press(phone, 'Add a photo (optional)');
+  await press(phone, 'Choose from my photos');
+  await (await chooser).setFiles(PICTURE);
+  await expect(shown(phone, 'Change the photo')).toBeVisible();
+  await describeLeaAndConsent(phone);
+
+  await expect(shown(phone, 'Waiting for first position')).toBeVisible();
+  const downloadedPhoto = phone.locator('img[src^="blob:"]').first();
+  await expect
+    .poll(() => downloadedPhoto.evaluate(image => image.naturalWidth))
+    .toBeGreaterThan(0);
+});
+
+test('on the demo page, a parent signs up, pairs a watch and sees the child walk', async ({
+  stage,
+}) => {
+  const watch = await stage.newWatch({ reports: true });
+  const { phone, cardOf } = await stage.openDemoPage();
+  const { displayName, email, password } = newcomer();
+
+  await press(phone, 'Get started');
+  await press(phone, 'Create an account');
+  await fill(phone, {
+    'Your first name': displayName,
+    Email: email,
+    Password: password,
+  });
+  await press(phone, 'Create my account');
+
+  await expect(phone.getByTestId('viewfinder')).toBeVisible();
+  await press(cardOf(watch), 'Show the QR code to the phone');
+  await describeLeaAndConsent(phone);
+  await expect(shown(phone, 'Waiting for first position')).toBeVisible();
+
+  await press(cardOf(watch), 'École');
+  const start = await markerPoint(phone);
+  await expect
+    .poll(async () => distanceM(start, await markerPoint(phone)))
+    .toBeGreaterThan(60);
+});
