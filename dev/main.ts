@@ -1,9 +1,12 @@
 import { networkInterfaces } from 'node:os';
+import { SECOND } from '@mitaine/contract';
 import { Command } from 'commander';
 import { interruption, portOption, runCommand } from './command-line';
 import { openDemoDatabase } from './demo/demo-database';
 import { openFront } from './demo/front';
 import { startDemo } from './demo/start';
+
+const STOP_WITHIN_MS = 10 * SECOND;
 
 interface Options {
   port: number;
@@ -21,6 +24,11 @@ function phoneInstructions(demoUrl: string): string {
     'Anyone on this network can open the demo and read its mailbox. For a development build:\n' +
     `  PUBLIC_URL=http://${network.address}:${new URL(demoUrl).port}`
   );
+}
+
+function giveUpStopping(): never {
+  console.error('The demo did not stop cleanly.');
+  process.exit(1);
 }
 
 const options = new Command('npm run dev --')
@@ -52,5 +60,6 @@ await runCommand(async () => {
   if (lan) console.log(phoneInstructions(demo.url));
 
   await interruption();
+  setTimeout(giveUpStopping, STOP_WITHIN_MS).unref();
   await demo.close();
 });

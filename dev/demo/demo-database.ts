@@ -1,7 +1,6 @@
 import pg from 'pg';
 import { Advice } from '../command-line';
-import { databaseServerUrl, dropDatabase, ensureDatabase } from '../database';
-import { adviseOnDatabase } from '../database-advice';
+import { dropDatabase, ensureDatabase } from '../database';
 
 // Kept as the database's comment, which leaves its schema to the server.
 const SEEDING = 'Mitaine demo, being seeded';
@@ -31,9 +30,7 @@ export async function openDemoDatabase(
   name: string,
   { reset = false } = {},
 ): Promise<DemoDatabase> {
-  const { url } = await ensureDatabase(name).catch((error: unknown) => {
-    throw adviseOnDatabase(databaseServerUrl(), error);
-  });
+  const { url } = await ensureDatabase(name);
   async function mark(text: string): Promise<void> {
     await query(
       url,
