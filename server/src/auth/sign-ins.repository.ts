@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { Clock } from '../config/clock';
 import { Database } from '../database/database';
 import { anyId } from '../database/sql';
 import { FamiliesRepository } from '../families/families.repository';
+import type { Member } from '../families/member';
 import type { Caller, CallerInFamily } from './caller';
 
 @Injectable()
@@ -40,7 +40,7 @@ export class SignInsRepository {
   }
 
   /** The one query that a request's rights cost. Undefined if the sign-in has ended. */
-  find(
+  async find(
     { signInId, userId }: Caller,
     { familyId, watchId }: { familyId?: string; watchId?: string } = {},
   ): Promise<CallerInFamily | undefined> {
@@ -53,11 +53,13 @@ export class SignInsRepository {
         selectFrom('watches').select('familyId').where('id', '=', watchId),
       );
     }
-    return this.db.query
+    const row = await this.db.query
       .selectFrom('signIns')
-      .select(['id as signInId', 'userId', jsonObjectFrom(member).as('member')])
+      .leftJoin(member.as('member'), join => join.onTrue())
+      .selectAll('member')
       .where('id', '=', signInId)
       .executeTakeFirst();
+    return row && { signInId, userId, member: row.role && (row as Member) };
   }
 
   async renew(signInId: string): Promise<void> {

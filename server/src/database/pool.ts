@@ -23,5 +23,6 @@ export function openPool(config: pg.PoolConfig): pg.Pool {
 export const queryBuilder = (pool: pg.Pool) =>
   new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
+    // Keys inside JSON stay as they are, so an object that SQL builds comes back in snake_case.
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
