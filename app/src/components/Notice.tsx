@@ -36,7 +36,7 @@ export function Notice({
     >
       <Icon name={icon} size={16} color={ink} />
       <View style={styles.texts}>
-        <AppText variant="chip" style={{ color: ink }}>
+        <AppText variant={detail ? 'label' : 'chip'} style={{ color: ink }}>
           {message}
         </AppText>
         {!!detail && (

@@ -15,7 +15,7 @@ export function ChildDropdown() {
   return (
     <>
       <ChildPill
-        aria-label={t('common.chosenChild', { name: chosen.childName })}
+        accessibilityHint={t('common.chooseChild')}
         aria-expanded={open}
         child={chosen}
         icon="chevron-down"

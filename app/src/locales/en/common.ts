@@ -17,7 +17,6 @@ export const common: typeof fr = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   chooseChild: 'Choose a child',
-  chosenChild: '{{name}}, change child',
   connection: {
     offline: 'No connection. What you see may be out of date.',
     slow: 'Slow connection. What you see may be out of date.',

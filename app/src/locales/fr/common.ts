@@ -15,7 +15,6 @@ export const common = {
   showPassword: 'Afficher le mot de passe',
   hidePassword: 'Masquer le mot de passe',
   chooseChild: 'Choisir un enfant',
-  chosenChild: '{{name}}, changer d’enfant',
   connection: {
     offline: 'Aucune connexion. Ce que vous voyez peut ne plus être à jour.',
     slow: 'Connexion lente. Ce que vous voyez peut ne plus être à jour.',

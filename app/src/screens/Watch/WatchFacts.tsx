@@ -9,7 +9,7 @@ export function WatchFacts({ child }: { child: Child }) {
     <ListGroup title={t('watch.about')}>
       <ListRow
         icon="globe"
-        tint="teal"
+        tint="sky"
         title={t('watch.timeZone')}
         detail={child.timeZone.replaceAll('_', ' ')}
       />

@@ -21,7 +21,7 @@ export function WatchScreen() {
       <ListGroup>
         <ListRow
           icon="plus"
-          tint="sky"
+          tint="teal"
           title={t('watch.add')}
           detail={t('watch.addDetail')}
           onPress={() => navigation.navigate('PairWatch')}
