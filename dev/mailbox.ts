@@ -13,6 +13,8 @@ export interface ReceivedMail {
   receivedAt: string;
 }
 
+export const INVITATION_LINK = /\S+\/invite\/\S+/;
+
 /** A real SMTP server on loopback that keeps what it receives. */
 export async function startMailbox(port = 0) {
   const mails: ReceivedMail[] = [];
@@ -47,6 +49,17 @@ export async function startMailbox(port = 0) {
     mails,
     onMail(listener: (mail: ReceivedMail) => void) {
       arrivals.on('mail', listener);
+    },
+    /** The first match of `pattern` in the newest mail to this address that has one, now or when it comes. */
+    async untilMailed(to: string, pattern: RegExp): Promise<string> {
+      const signal = AbortSignal.timeout(30_000);
+      for (;;) {
+        const match = mails
+          .map(mail => mail.to === to && pattern.exec(mail.text))
+          .findLast(Boolean);
+        if (match) return match[0];
+        await once(arrivals, 'mail', { signal });
+      }
     },
     close: () => new Promise<void>(resolve => smtp.close(resolve)),
   };

@@ -6,6 +6,8 @@ import type { WatchStatus } from './watches';
 /** The lists of a family that another member, or the server, can change. */
 export const FAMILY_SUBJECTS = [
   // Each is also the last part of that list's path.
+  'invites',
+  'members',
   'watches',
 ] as const;
 export type FamilySubject = (typeof FAMILY_SUBJECTS)[number];

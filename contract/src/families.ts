@@ -1,3 +1,5 @@
+import type { IsoTime } from './time';
+
 export const ROLES = ['admin', 'member'] as const;
 export type Role = (typeof ROLES)[number];
 
@@ -9,13 +11,19 @@ export const RELATIONS = [
 ] as const;
 export type Relation = (typeof RELATIONS)[number];
 
-export interface Membership {
-  familyId: string;
-  familyName: string;
-  userId: string;
+/** What an admin grants to one person. */
+export interface Access {
   role: Role;
   relation: Relation;
   canSeeLocation: boolean;
   isEmergencyContact: boolean;
+  /** When it ends by itself, if it does. */
+  accessUntil: IsoTime | null;
+}
+
+export interface Membership extends Access {
+  familyId: string;
+  familyName: string;
+  userId: string;
   status: 'invited' | 'active';
 }

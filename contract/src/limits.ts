@@ -16,6 +16,10 @@ export const LIMITS = {
   photoBytes: 10 * MIB,
   photoPixels: 50_000_000,
 
+  membersPerFamily: 8,
+  inviteLifeMs: 7 * DAY,
+  activityMs: 30 * DAY,
+
   watchesPerFamily: 8,
   oldestChildYears: 17,
   pairingWindowMs: 10 * MINUTE,

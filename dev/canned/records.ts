@@ -27,6 +27,7 @@ export const aMembership = (
   relation: 'parent',
   canSeeLocation: true,
   isEmergencyContact: true,
+  accessUntil: null,
   status: 'active',
   ...fields,
 });

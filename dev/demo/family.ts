@@ -10,7 +10,21 @@ export const CAMILLE: PanelLogin = {
   password: 'mitaine-demo',
 };
 
-export const LOGINS: PanelLogin[] = [CAMILLE];
+export const LOUISE: PanelLogin = {
+  ...CAMILLE,
+  displayName: 'Mamie Louise',
+  description: 'Grandparent: sees the location, receives SOS',
+  email: 'louise@example.com',
+};
+
+export const SAM: PanelLogin = {
+  ...CAMILLE,
+  displayName: 'Sam',
+  description: 'Caregiver, in English: no location, not a contact',
+  email: 'sam@example.com',
+};
+
+export const LOGINS: PanelLogin[] = [CAMILLE, LOUISE, SAM];
 
 export const CHILD_KEYS = ['lea', 'noah'] as const;
 export type ChildKey = (typeof CHILD_KEYS)[number];

@@ -1,6 +1,7 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { LoggerModule } from 'nestjs-pino';
+import { ActivityModule } from './activity/activity.module';
 import { AuthModule } from './auth/auth.module';
 import { SignedInGuard } from './auth/signed-in.guard';
 import { CommandsModule } from './commands/commands.module';
@@ -12,6 +13,7 @@ import { HealthModule } from './health/health.module';
 import { DtoPipe } from './http/dto.pipe';
 import { ErrorFilter } from './http/error.filter';
 import { IdempotencyInterceptor } from './http/idempotency.interceptor';
+import { InvitesModule } from './invites/invites.module';
 import { logOptions } from './logging/log-options';
 import { PairingModule } from './pairing/pairing.module';
 import { RealtimeModule } from './realtime/realtime.module';
@@ -25,6 +27,8 @@ import { WatchesModule } from './watches/watches.module';
     AuthModule,
     CommandsModule,
     FamiliesModule,
+    ActivityModule,
+    InvitesModule,
     HealthModule,
     PairingModule,
     RealtimeModule,

@@ -12,13 +12,25 @@ export interface Stage {
   watches: DemoWatches;
 }
 
-export interface SeedContext extends Stage {
+export interface SeededMember {
+  user: Me;
+  /** Calls the server as this member. */
+  api: ApiClient;
+}
+
+export interface FoundedFamily extends Stage {
   admin: Me;
   /** Calls the server as the admin. */
   api: ApiClient;
   /** `/families/:familyId` */
   familyPath: string;
   children: Record<ChildKey, Watch>;
+}
+
+export interface SeedContext extends FoundedFamily {
+  grandparent: SeededMember;
+  /** Has no location, and stays linked to no contact. */
+  caregiver: SeededMember;
 }
 
 export type SeedStep = (context: SeedContext) => Promise<void>;

@@ -6,10 +6,10 @@ import type {
 } from '@mitaine/contract';
 import { apiClient } from '../../api-client';
 import { CAMILLE, CHILDREN, TIME_ZONE, type ChildKey } from '../family';
-import type { SeedContext, Stage } from './context';
+import type { FoundedFamily, Stage } from './context';
 
 /** Signs up the admin and pairs both children's watches. */
-export async function foundFamily(stage: Stage): Promise<SeedContext> {
+export async function foundFamily(stage: Stage): Promise<FoundedFamily> {
   const { email, password, displayName } = CAMILLE;
   const { token, user } = await apiClient(stage.serverUrl)<SignedIn>(
     'POST',

@@ -1,5 +1,6 @@
 import type { SeedStep, Stage } from './context';
 import { foundFamily } from './found-family';
+import { inviteRelatives } from './invite-relatives';
 import { sendWeek } from './send-week';
 
 const STEPS: SeedStep[] = [
@@ -9,6 +10,6 @@ const STEPS: SeedStep[] = [
 
 /** Makes the demo family, through the server's own routes and watch link. */
 export async function seedDemo(stage: Stage): Promise<void> {
-  const context = await foundFamily(stage);
+  const context = await inviteRelatives(await foundFamily(stage));
   for (const step of STEPS) await step(context);
 }

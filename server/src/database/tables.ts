@@ -1,8 +1,10 @@
+import type { ActivityTables } from '../activity/activity.tables';
 import type { AuthTables } from '../auth/auth.tables';
 import type { ClusterTables } from '../cluster/cluster.tables';
 import type { CommandTables } from '../commands/commands.tables';
 import type { FamilyTables } from '../families/families.tables';
 import type { IdempotencyTables } from '../http/idempotency.tables';
+import type { InviteTables } from '../invites/invites.tables';
 import type { PairingTables } from '../pairing/pairing.tables';
 import type { TrackingTables } from '../tracking/tracking.tables';
 import type { UserTables } from '../users/users.tables';
@@ -14,6 +16,8 @@ export type Tables = AuthTables &
   ClusterTables &
   CommandTables &
   FamilyTables &
+  ActivityTables &
+  InviteTables &
   IdempotencyTables &
   PairingTables &
   TrackingTables &

@@ -2,7 +2,7 @@ import type { Membership } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../config/clock';
 import { Database } from '../database/database';
-import type { Member } from './member';
+import { accessOf, type Member } from './member';
 
 @Injectable()
 export class FamiliesRepository {
@@ -21,7 +21,14 @@ export class FamiliesRepository {
         'memberships.role',
         'memberships.canSeeLocation',
         'memberships.isEmergencyContact',
-      ]);
+      ])
+      .where(is =>
+        is('memberships.accessUntil', 'is', null).or(
+          'memberships.accessUntil',
+          '>',
+          this.clock.now(),
+        ),
+      );
   }
 
   findMember(familyId: string, userId: string): Promise<Member | undefined> {
@@ -35,6 +42,7 @@ export class FamiliesRepository {
     const rows = await this.members()
       .select(({ selectFrom }) => [
         'relation',
+        'accessUntil',
         // A family goes by its senior admin, so no name outlives an account.
         selectFrom('memberships as admins')
           .innerJoin('users', 'users.id', 'admins.userId')
@@ -50,6 +58,7 @@ export class FamiliesRepository {
       .execute();
     return rows.map(row => ({
       ...row,
+      ...accessOf(row),
       familyName: row.familyName ?? '',
       status: 'active',
     }));

@@ -11,5 +11,6 @@ export interface FamilyTables {
     canSeeLocation: boolean;
     isEmergencyContact: boolean;
     joinedAt: Date;
+    accessUntil: Date | null;
   };
 }

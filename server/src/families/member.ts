@@ -1,4 +1,4 @@
-import { may, type Right, type Standing } from '@mitaine/contract';
+import { may, type Access, type Right, type Standing } from '@mitaine/contract';
 import { Refusal } from '../http/refusal';
 
 /** A user's place in one family: all that rights are decided from. */
@@ -7,11 +7,24 @@ export interface Member extends Standing {
   userId: string;
 }
 
+export type StoredAccess = Omit<Access, 'accessUntil'> & {
+  accessUntil: Date | null;
+};
+
+/** An admin's own flag is kept as it was granted, for the day they are no longer admin. */
+export const accessOf = (stored: StoredAccess): Access => ({
+  role: stored.role,
+  relation: stored.relation,
+  canSeeLocation: may(stored, 'seeLocation'),
+  isEmergencyContact: stored.isEmergencyContact,
+  accessUntil: stored.accessUntil?.toISOString() ?? null,
+});
+
 /** A stranger learns nothing, not even that the family exists. */
-export function demand(
-  member: Member | null | undefined,
+export function demand<Found extends Member>(
+  member: Found | null | undefined,
   right: Right,
-): Member {
+): Found {
   if (!member) throw new Refusal('not_found');
   if (!may(member, right)) throw new Refusal('forbidden');
   return member;

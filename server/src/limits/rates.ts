@@ -1,10 +1,11 @@
-import { HOUR, LIMITS, MINUTE } from '@mitaine/contract';
+import { DAY, HOUR, LIMITS, MINUTE } from '@mitaine/contract';
 
 /** How often each thing may happen, for one subject, across all servers. */
 export const RATES = {
   failedLoginsPerAccountAndAddress: { count: 10, perMs: 15 * MINUTE },
   failedLoginsPerAddress: { count: 100, perMs: 15 * MINUTE },
   signUpsPerAddress: { count: 60, perMs: HOUR },
+  invitesPerFamily: { count: 20, perMs: DAY },
   resetCodesPerAccount: { count: 5, perMs: HOUR },
   wrongResetCodes: { count: 5, perMs: LIMITS.resetCodeLifeMs },
   wrongPairingCodesPerAccount: { count: 10, perMs: HOUR },

@@ -10,6 +10,21 @@ export const errors: typeof fr.errors = {
   wrong_credentials: 'The email or the password is incorrect.',
   forbidden: 'You are not allowed to do this. Ask the family’s admin.',
   not_found: 'This item no longer exists.',
+  already_member: 'This person is already in the family.',
+  already_invited:
+    'This address already has an invitation. You can resend it from the list.',
+  unknown_invite:
+    'This invitation is no longer valid. Look for a newer email, or ask for a new one.',
+  wrong_account:
+    'This invitation is for another account. Sign in with the address that received it.',
+  invite_expired:
+    'This invitation has expired. An admin of the family can send a new one.',
+  invite_used: 'This invitation was already used.',
+  member_limit: 'The family is full. Remove a member or an invitation first.',
+  last_admin:
+    'The family must keep a permanent admin. Make someone else an admin first.',
+  last_emergency_contact:
+    'Someone must always receive SOS alerts. Choose another permanent emergency contact first.',
   unknown_watch:
     'No watch has this IMEI and code. Check them on the back of the watch.',
   email_taken: 'An account already uses this email.',
@@ -31,6 +46,11 @@ export const fields: typeof fr.fields = {
   out_of_range: 'This value is outside the allowed range.',
   too_long: 'This text is too long.',
   name_too_long: `Use at most ${LIMITS.nameLength} characters.`,
+  already_member: 'This person is already in the family.',
+  already_invited:
+    'This address already has an invitation. You can resend it from the list.',
+  invalid_invite_link: 'Paste the whole link from the invitation email.',
+  in_the_past: 'Choose a time that is still to come.',
   invalid_email: 'Enter an email such as name@example.ca.',
   email_taken: errors.email_taken,
   password_too_short: `Use at least ${LIMITS.passwordMinLength} characters.`,

@@ -11,6 +11,22 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   forbidden:
     'Vous n’avez pas ce droit. Adressez-vous à la personne qui administre la famille.',
   not_found: 'Cet élément n’existe plus.',
+  already_member: 'Cette personne fait déjà partie de la famille.',
+  already_invited:
+    'Cette adresse a déjà une invitation. Vous pouvez la renvoyer depuis la liste.',
+  unknown_invite:
+    'Cette invitation n’est plus valide. Cherchez un courriel plus récent, ou demandez-en une nouvelle.',
+  wrong_account:
+    'Cette invitation est destinée à un autre compte. Connectez-vous avec l’adresse qui l’a reçue.',
+  invite_expired:
+    'Cette invitation a expiré. Un admin de la famille peut en envoyer une nouvelle.',
+  invite_used: 'Cette invitation a déjà été utilisée.',
+  member_limit:
+    'La famille est complète. Retirez d’abord un membre ou une invitation.',
+  last_admin:
+    'La famille doit garder un admin permanent. Nommez d’abord un autre admin.',
+  last_emergency_contact:
+    'Quelqu’un doit toujours recevoir les SOS. Nommez d’abord un autre contact d’urgence permanent.',
   unknown_watch:
     'Aucune montre ne correspond à cet IMEI et à ce code. Vérifiez-les au dos de la montre.',
   email_taken: 'Un compte utilise déjà ce courriel.',
@@ -33,6 +49,11 @@ export const fields: Record<FieldCode, string> = {
   out_of_range: 'Cette valeur dépasse les limites permises.',
   too_long: 'Ce texte est trop long.',
   name_too_long: `Utilisez au plus ${LIMITS.nameLength} caractères.`,
+  already_member: 'Cette personne fait déjà partie de la famille.',
+  already_invited:
+    'Cette adresse a déjà une invitation. Vous pouvez la renvoyer depuis la liste.',
+  invalid_invite_link: 'Collez le lien complet du courriel d’invitation.',
+  in_the_past: 'Choisissez un moment à venir.',
   invalid_email: 'Saisissez un courriel comme nom@exemple.ca.',
   email_taken: errors.email_taken,
   password_too_short: `Utilisez au moins ${LIMITS.passwordMinLength} caractères.`,

@@ -1,0 +1,13 @@
+/** What a family's log can record. */
+export const ACTIVITY_ACTIONS = [
+  'invite_sent',
+  'invite_cancelled',
+  'member_joined',
+  'member_changed',
+  'member_promoted',
+  'member_demoted',
+  'member_removed',
+  'member_left',
+  'access_ended',
+] as const;
+export type ActivityAction = (typeof ACTIVITY_ACTIONS)[number];

@@ -1,0 +1,51 @@
+import type { InviteDto, Me, SignedIn, SignUpDto } from '@mitaine/contract';
+import { apiClient } from '../../api-client';
+import { INVITATION_LINK } from '../../mailbox';
+import { LOUISE, SAM } from '../family';
+import type { PanelLogin } from '../panel-protocol';
+import type { FoundedFamily, SeedContext, SeededMember } from './context';
+
+/** Brings in a grandparent and a caregiver, each by the link in their invitation. */
+export async function inviteRelatives(
+  family: FoundedFamily,
+): Promise<SeedContext> {
+  const { serverUrl, familyPath, mailbox } = family;
+
+  async function bringIn(
+    { email, password, displayName }: PanelLogin,
+    invite: Omit<InviteDto, 'email'>,
+  ): Promise<SeededMember> {
+    await family.api('POST', `${familyPath}/invites`, { email, ...invite });
+    const { token } = await apiClient(serverUrl)<SignedIn>(
+      'POST',
+      '/auth/signup',
+      {
+        email,
+        password,
+        displayName,
+        language: invite.language,
+      } satisfies SignUpDto,
+    );
+    const api = apiClient(serverUrl, token);
+    await api('POST', '/invites/accept', {
+      token: await mailbox.untilMailed(email, INVITATION_LINK),
+    });
+    return { api, user: await api<Me>('GET', '/me') };
+  }
+
+  return {
+    ...family,
+    grandparent: await bringIn(LOUISE, {
+      role: 'member',
+      relation: 'grandparent',
+      language: 'fr',
+      canSeeLocation: true,
+      isEmergencyContact: true,
+    }),
+    caregiver: await bringIn(SAM, {
+      role: 'member',
+      relation: 'caregiver',
+      language: 'en',
+    }),
+  };
+}

@@ -1,0 +1,18 @@
+import type { ActivityAction } from '@mitaine/contract';
+import type { Generated } from 'kysely';
+import type { Json } from '../database/sql';
+
+export interface ActivityTables {
+  activity: {
+    id: Generated<string>;
+    /** Orders entries made in the same millisecond. */
+    seq: Generated<string>;
+    familyId: string;
+    userId: string | null;
+    action: ActivityAction;
+    memberId: string | null;
+    watchId: string | null;
+    details: Json<object>;
+    createdAt: Date;
+  };
+}
