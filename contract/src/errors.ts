@@ -50,6 +50,7 @@ export const ERRORS = {
   already_paired: [409, 'This watch is already paired.'],
   pairing_closed: [409, 'Tap Pair on the watch, then try again.'],
   watch_limit: [409, 'This family has as many watches as it may.'],
+  zone_limit: [409, 'This family has as many zones as it may.'],
   idempotency_mismatch: [409, 'This key was used for another request.'],
   too_large: [413, 'The request is too large.'],
   rate_limited: [429, 'Too many attempts. Try again later.'],

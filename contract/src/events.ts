@@ -2,6 +2,7 @@ import type { Command } from './commands';
 import type { ErrorBody } from './errors';
 import type { Position } from './positions';
 import type { WatchStatus } from './watches';
+import type { ZoneState } from './zones';
 
 /** The lists of a family that another member, or the server, can change. */
 export const FAMILY_SUBJECTS = [
@@ -9,6 +10,7 @@ export const FAMILY_SUBJECTS = [
   'invites',
   'members',
   'watches',
+  'zones',
 ] as const;
 export type FamilySubject = (typeof FAMILY_SUBJECTS)[number];
 
@@ -17,6 +19,7 @@ export interface ServerEvents {
   'position.new': Position;
   /** Only the fields that changed. */
   'watch.status': Partial<WatchStatus> & { watchId: string };
+  'zone.crossed': ZoneState & { familyId: string };
   /** A command was acknowledged, or has failed. */
   'command.ack': Command;
   'family.changed': { familyId: string; subject: FamilySubject };

@@ -16,3 +16,4 @@ export * from './validation/dto';
 export * from './validation/rules';
 export * from './watch-frames';
 export * from './watches';
+export * from './zones';

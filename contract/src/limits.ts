@@ -30,6 +30,10 @@ export const LIMITS = {
   helloWithinMs: 10 * SECOND,
   commandAckWithinMs: 5 * MINUTE,
 
+  zonesPerFamily: 10,
+  zoneMinRadiusM: 100,
+  zoneMaxRadiusM: 1000,
+
   usableAccuracyM: 200,
   fixAheadMs: 2 * MINUTE,
   freshFixMs: 10 * MINUTE,

@@ -21,6 +21,7 @@ import { TrackingModule } from './tracking/tracking.module';
 import { UsersModule } from './users/users.module';
 import { WatchLinkModule } from './watch-link/watch-link.module';
 import { WatchesModule } from './watches/watches.module';
+import { ZonesModule } from './zones/zones.module';
 
 @Module({
   imports: [
@@ -36,6 +37,7 @@ import { WatchesModule } from './watches/watches.module';
     UsersModule,
     WatchLinkModule,
     WatchesModule,
+    ZonesModule,
   ],
   providers: [
     { provide: APP_GUARD, useClass: SignedInGuard },

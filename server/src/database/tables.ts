@@ -10,6 +10,7 @@ import type { TrackingTables } from '../tracking/tracking.tables';
 import type { UserTables } from '../users/users.tables';
 import type { WatchLinkTables } from '../watch-link/watch-link.tables';
 import type { WatchTables } from '../watches/watches.tables';
+import type { ZoneTables } from '../zones/zones.tables';
 
 /** Every table. Each module describes its own, in camelCase. */
 export type Tables = AuthTables &
@@ -23,4 +24,5 @@ export type Tables = AuthTables &
   TrackingTables &
   UserTables &
   WatchLinkTables &
-  WatchTables;
+  WatchTables &
+  ZoneTables;

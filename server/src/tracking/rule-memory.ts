@@ -1,3 +1,4 @@
+import type { ZoneMemory } from '../zones/zone-memory';
 import type { Quota } from './quota';
 
 /**
@@ -5,5 +6,8 @@ import type { Quota } from './quota';
  * watch's row, which a batch reads and writes anyway, so keep it small.
  */
 export interface RuleMemory {
+  zones?: ZoneMemory;
+  /** Low battery has been reported, and the watch not charged since. */
+  batteryLow?: boolean;
   quota?: Quota;
 }

@@ -1,10 +1,12 @@
 import { accounts } from './010-accounts';
 import { watches } from './020-watches';
 import { members } from './030-members';
+import { zones } from './060-zones';
 
 /** In order of name. They only go forward: a released one is never edited. */
 export const MIGRATIONS: Record<string, string> = {
   '010-accounts': accounts,
   '020-watches': watches,
   '030-members': members,
+  '060-zones': zones,
 };
