@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, space, type Tint } from '../styles/theme';
 import { AppText } from './AppText';
+import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Tappable } from './Tappable';
@@ -60,9 +61,16 @@ interface ListRowProps extends RowProps {
   onPress?: () => void;
   /** False for a row that acts at once and opens nothing. */
   chevron?: boolean;
+  /** Offers a screen reader what others do by a gesture. */
+  spokenAction?: Action;
 }
 
-export function ListRow({ onPress, chevron = true, ...row }: ListRowProps) {
+export function ListRow({
+  onPress,
+  chevron = true,
+  spokenAction,
+  ...row
+}: ListRowProps) {
   if (!onPress) {
     return (
       <View style={styles.row}>
@@ -71,7 +79,14 @@ export function ListRow({ onPress, chevron = true, ...row }: ListRowProps) {
     );
   }
   return (
-    <Tappable onPress={() => onPress()} style={styles.row}>
+    <Tappable
+      onPress={() => onPress()}
+      accessibilityActions={
+        spokenAction && [{ name: 'gesture', label: spokenAction.label }]
+      }
+      onAccessibilityAction={spokenAction?.onPress}
+      style={styles.row}
+    >
       <RowContent {...row} />
       {chevron && !row.destructive && (
         <Icon name="chevron-right" color={colors.textSecondary} />

@@ -28,6 +28,13 @@ export type TabParams = {
 /** A member of a family: the tabs, and the screens that open over them. */
 export type FamilyStackParams = AccountStackParams & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Zones: { familyId: string };
+  ZoneEditor: {
+    familyId: string;
+    zoneId?: string;
+    /** Where a new zone starts, in place of the child's position. */
+    start?: { lat: number; lng: number; name?: string };
+  };
 };
 
 export type RootStackParams = {

@@ -1,2 +1,3 @@
 export { accounts } from './accounts';
 export { watches } from './watches';
+export { zones } from './zones';

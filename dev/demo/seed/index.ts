@@ -1,10 +1,12 @@
 import type { SeedStep, Stage } from './context';
+import { drawZones } from './draw-zones';
 import { foundFamily } from './found-family';
 import { inviteRelatives } from './invite-relatives';
 import { sendWeek } from './send-week';
 
 const STEPS: SeedStep[] = [
   // Whatever the week's fixes are judged against goes before them.
+  drawZones,
   sendWeek,
 ];
 

@@ -32,7 +32,7 @@ export const errors: typeof fr.errors = {
   pairing_closed:
     'This watch has been used before. To confirm that you have it in hand, tap Pair on its screen, then try again within 10 minutes.',
   watch_limit: `A family can have at most ${LIMITS.watchesPerFamily} watches.`,
-  zone_limit: 'This family already has 10 zones. Delete one to add another.',
+  zone_limit: `A family can have up to ${LIMITS.zonesPerFamily} zones. Delete one first.`,
   idempotency_mismatch: 'This change could not be applied. Make it again.',
   too_large: 'This is too large to send.',
   rate_limited: 'Too many attempts. Try again a little later.',

@@ -34,8 +34,7 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   pairing_closed:
     'Cette montre a déjà servi. Pour confirmer que vous l’avez en main, touchez Jumeler sur son écran, puis réessayez dans les 10 minutes.',
   watch_limit: `Une famille peut avoir au plus ${LIMITS.watchesPerFamily} montres.`,
-  zone_limit:
-    'Cette famille a déjà 10 zones. Supprimez-en une pour en ajouter une autre.',
+  zone_limit: `Une famille peut avoir au plus ${LIMITS.zonesPerFamily} zones. Supprimez-en une d’abord.`,
   idempotency_mismatch:
     'Cette modification n’a pas pu être appliquée. Refaites-la.',
   too_large: 'Cet envoi est trop volumineux.',

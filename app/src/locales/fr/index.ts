@@ -6,3 +6,4 @@ export { pairing } from './pairing';
 export { settings } from './settings';
 export { tabs } from './tabs';
 export { watch } from './watch';
+export { zones } from './zones';

@@ -7,6 +7,7 @@ import type { WatchNow } from '../../components/child/useWatchNow';
 import { IconButton } from '../../components/IconButton';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useLocate, type Child } from '../../hooks/useWatches';
+import { useWhereabouts } from '../../hooks/useZones';
 import { space } from '../../styles/theme';
 import { ChildShortcuts } from './ChildShortcuts';
 import { FixAge } from './FixAge';
@@ -26,14 +27,17 @@ export function ChildCard({ child, watch }: Props) {
   const locating =
     state === 'sending' || (state === 'waiting' && !watchOffline);
   const seesLocation = may(membership, 'seeLocation');
+  const zone = useWhereabouts(child.familyId, watch.position);
   return (
     <Card variant="floating">
       <View style={styles.header}>
         <View style={styles.texts}>
           <AppText heading variant="title" color="primary" numberOfLines={2}>
-            {child.childName}
+            {zone && watch.fresh
+              ? `${child.childName} · ${zone.name}`
+              : child.childName}
           </AppText>
-          <FixAge watch={watch} seesLocation={seesLocation} />
+          <FixAge watch={watch} zone={zone} seesLocation={seesLocation} />
         </View>
         {seesLocation && (
           <IconButton

@@ -2,15 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import type { WatchNow } from '../../components/child/useWatchNow';
 import { useFormat } from '../../utils/useFormat';
+import type { Whereabouts } from '../../utils/whereabouts';
 
 interface Props {
   watch: WatchNow;
+  zone?: Whereabouts;
   seesLocation: boolean;
 }
 
 /** When the position was recorded, or why there is none. */
 export function FixAge({
   watch: { position, fresh, now },
+  zone,
   seesLocation,
 }: Props) {
   const { t } = useTranslation();
@@ -27,13 +30,26 @@ export function FixAge({
       </>
     );
   }
-  return fresh ? (
-    <AppText variant="detail" color="textSecondary">
-      {t('home.fresh', { time: format.time(position.recordedAt) })}
-    </AppText>
-  ) : (
-    <AppText variant="label">
-      {t('home.stale', { when: format.moment(position.recordedAt, now) })}
-    </AppText>
+  if (fresh) {
+    const time = format.time(position.recordedAt);
+    return (
+      <AppText variant="detail" color="textSecondary">
+        {zone?.since
+          ? t('zones.since', { since: format.moment(zone.since, now), time })
+          : t('home.fresh', { time })}
+      </AppText>
+    );
+  }
+  return (
+    <>
+      <AppText variant="label">
+        {t('home.stale', { when: format.moment(position.recordedAt, now) })}
+      </AppText>
+      {zone && (
+        <AppText variant="detail" color="textSecondary">
+          {t('zones.lastSeenIn', { name: zone.name })}
+        </AppText>
+      )}
+    </>
   );
 }

@@ -1,11 +1,13 @@
-import type { Position } from '@mitaine/contract';
+import { isPlaced, type Position } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChildMarker } from '../../components/child/ChildMarker';
 import { IconButton } from '../../components/IconButton';
+import { zoneCircle, zoneLabel } from '../../components/zone/shapes';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { MapCircle, MapMarker, MapViewProps } from '../../device/map';
 import type { Child } from '../../hooks/useWatches';
+import { useZones } from '../../hooks/useZones';
 import { colors, sizes, translucent } from '../../styles/theme';
 import { useFollowingCamera } from './useFollowingCamera';
 
@@ -19,6 +21,9 @@ export function HomeMap({ child, position, fresh, covered, onTiles }: Props) {
   const { t } = useTranslation();
   const { MapView } = useDevice();
   const camera = useFollowingCamera(position);
+  const zones = useZones(child.familyId)
+    .records.filter(isPlaced)
+    .filter(zone => zone.enabled);
   const point = { lat: position.lat, lng: position.lng };
 
   const marker: MapMarker = {
@@ -40,8 +45,8 @@ export function HomeMap({ child, position, fresh, covered, onTiles }: Props) {
         accessibilityLabel={t('home.map', { name: child.childName })}
         focus={camera.focus}
         covered={covered}
-        markers={[marker]}
-        circles={[accuracyRing]}
+        markers={[...zones.map(zoneLabel), marker]}
+        circles={[...zones.map(zoneCircle), accuracyRing]}
         onPan={camera.pan}
         onTiles={onTiles}
       />

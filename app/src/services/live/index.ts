@@ -1,9 +1,11 @@
 import { followFamilies } from './families';
 import { followWatches } from './watches';
+import { followZones } from './zones';
 
 /** Each keeps one subject of the cache in step with the server's events. */
 export const FOLLOWERS = [
   // One to a file, beside this one.
   followFamilies,
   followWatches,
+  followZones,
 ];

@@ -1,0 +1,43 @@
+import { displaced, type Circle, type PlacedZone } from '@mitaine/contract';
+import { StyleSheet, View } from 'react-native';
+import type { MapCircle, MapMarker } from '../../device/map';
+import { colors, radius, space, translucent } from '../../styles/theme';
+import { AppText } from '../AppText';
+
+export const zoneCircle = (zone: Circle & { id: string }): MapCircle => ({
+  id: zone.id,
+  lat: zone.lat,
+  lng: zone.lng,
+  radiusM: zone.radiusM,
+  fill: translucent(colors.accentBright, 0.18),
+  stroke: colors.accent,
+});
+
+/** The zone's name, on the top of its circle. */
+export const zoneLabel = (zone: PlacedZone): MapMarker => ({
+  ...displaced(zone, zone.radiusM, 0),
+  id: zone.id,
+  anchor: 'center',
+  view: (
+    <View style={styles.label}>
+      <AppText
+        variant="chip"
+        color="onColor"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+      >
+        {zone.name}
+      </AppText>
+    </View>
+  ),
+});
+
+const styles = StyleSheet.create({
+  label: {
+    maxWidth: 160,
+    paddingHorizontal: space.md,
+    paddingVertical: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
+});

@@ -1,0 +1,65 @@
+import type { Zone } from '@mitaine/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ListRow, type RowProps } from '../../components/ListRow';
+import { Toggle } from '../../components/Toggle';
+import { WaitingMark } from '../../components/WaitingMark';
+import { useZoneRemoval } from '../../components/zone/useZoneRemoval';
+import type { Zones } from '../../hooks/useZones';
+import type { Shown } from '../../services/outbox/effects';
+import { useFormat } from '../../utils/useFormat';
+import { SwipeToDelete } from './SwipeToDelete';
+
+interface Props {
+  zone: Shown<Zone>;
+  zones: Zones;
+  onOpen: () => void;
+}
+
+function alertsOf({ enabled, notifyEnter, notifyExit }: Zone) {
+  if (!enabled) return 'off';
+  if (notifyEnter) return notifyExit ? 'both' : 'enter';
+  return notifyExit ? 'exit' : 'none';
+}
+
+export function ZoneRow({ zone, zones, onOpen }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const askToRemove = useZoneRemoval(zones);
+  const row: RowProps = {
+    icon: zone.enabled ? 'shield' : 'shield-off',
+    tint: zone.enabled ? 'sky' : 'slate',
+    title: zone.name,
+    detail: `${format.distance(zone.radiusM)} · ${t(`zones.alerts.${alertsOf(zone)}`)}`,
+    children: zone.waiting && <WaitingMark />,
+  };
+  if (!zones.editable) return <ListRow {...row} />;
+
+  const remove = () => void askToRemove(zone);
+  return (
+    <SwipeToDelete onDelete={remove}>
+      <View style={styles.row}>
+        <View style={styles.opener}>
+          <ListRow
+            {...row}
+            chevron={false}
+            onPress={onOpen}
+            spokenAction={{ label: t('zones.remove.action'), onPress: remove }}
+          />
+        </View>
+        <Toggle
+          label={zone.name}
+          checked={zone.enabled}
+          onChange={enabled =>
+            void zones.update(zone.id, { enabled }, zone.name)
+          }
+        />
+      </View>
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.lg },
+  opener: { flex: 1 },
+});
