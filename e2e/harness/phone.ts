@@ -89,7 +89,9 @@ export async function scan(phone: Page, label: WatchLabelDto) {
 
 /** Where a marker stands on the map. Without an id, the only one. */
 export async function markerPoint(phone: Screen, id?: string): Promise<LatLng> {
-  const marker = phone.locator(id ? `[data-marker="${id}"]` : '[data-marker]');
+  const marker = phone.locator(
+    id ? `[data-marker="${id}"]` : '[data-marker]:not([data-marker^="zone:"])',
+  );
   const at = await marker.filter({ visible: true }).getAttribute('data-at');
   const [lat = NaN, lng = NaN] = String(at).split(',').map(Number);
   return { lat, lng };

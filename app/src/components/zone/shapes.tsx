@@ -16,7 +16,7 @@ export const zoneCircle = (zone: Circle & { id: string }): MapCircle => ({
 /** The zone's name, on the top of its circle. */
 export const zoneLabel = (zone: PlacedZone): MapMarker => ({
   ...displaced(zone, zone.radiusM, 0),
-  id: zone.id,
+  id: `zone:${zone.id}`,
   anchor: 'center',
   view: (
     <View style={styles.label}>

@@ -7,6 +7,7 @@ import { WaitingMark } from '../../components/WaitingMark';
 import { useZoneRemoval } from '../../components/zone/useZoneRemoval';
 import type { Zones } from '../../hooks/useZones';
 import type { Shown } from '../../services/outbox/effects';
+import { space } from '../../styles/theme';
 import { useFormat } from '../../utils/useFormat';
 import { SwipeToDelete } from './SwipeToDelete';
 
