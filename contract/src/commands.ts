@@ -3,6 +3,7 @@ import type { IsoTime } from './time';
 /** What the server can ask of a watch, and the payload of each command. */
 export interface CommandPayloads {
   locate: Record<string, never>;
+  sosAcknowledged: { byName: string; pressedAt: IsoTime };
 }
 export type CommandName = keyof CommandPayloads;
 

@@ -1,3 +1,4 @@
+import type { Alert } from './alerts';
 import type { Command } from './commands';
 import type { ErrorBody } from './errors';
 import type { Position } from './positions';
@@ -17,6 +18,13 @@ export type FamilySubject = (typeof FAMILY_SUBJECTS)[number];
 /** What the server tells a phone. Events are hints: a phone that reconnects refetches. */
 export interface ServerEvents {
   'position.new': Position;
+  /** A fix of the 30 minutes after an SOS, for SOS detail alone. */
+  'sos.position': Position;
+  'alert.new': Alert;
+  /** An SOS was acknowledged. */
+  'alert.changed': Alert;
+  /** This user read the family's alerts, perhaps on another phone. */
+  'alerts.read': { familyId: string };
   /** Only the fields that changed. */
   'watch.status': Partial<WatchStatus> & { watchId: string };
   'zone.crossed': ZoneState & { familyId: string };

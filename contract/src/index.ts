@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './activity';
+export * from './alerts';
 export * from './commands';
 export * from './errors';
 export * from './events';

@@ -25,6 +25,12 @@ export const LIMITS = {
   pairingWindowMs: 10 * MINUTE,
   watchSecretMinLength: 32,
 
+  alertLifeMs: 30 * DAY,
+  lateAlertMs: 15 * MINUTE,
+  sosRepeats: 5,
+  sosRepeatEveryMs: 2 * MINUTE,
+  sosWindowMs: 30 * MINUTE,
+
   frameIdLength: 64,
   framesUnanswered: 100,
   helloWithinMs: 10 * SECOND,

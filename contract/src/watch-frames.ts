@@ -47,6 +47,8 @@ export interface WatchFrames {
   hello: HelloDto;
   position: PositionFrameDto;
   status: StatusFrameDto;
+  /** It has no DTO: no fault in its fields refuses it. */
+  sos: { pressedAt: IsoTime; position?: Fix };
   'command.ack': CommandAckDto;
   'pairing.open': object;
 }

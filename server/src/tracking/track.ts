@@ -12,6 +12,7 @@ export interface Track {
   watchId: string;
   familyId: string;
   lastPosition: Position | null;
+  lastSosAt: Date | null;
   battery: number | null;
   /** Steps change it in place, and the batch saves it. */
   memory: RuleMemory;

@@ -14,12 +14,14 @@ export class TrackingRepository {
   async lockTracks(watchIds: string[]): Promise<Track[]> {
     const rows = await lockedWatches(this.db)
       .select(['familyId', 'lastPosition', 'battery', 'ruleMemory'])
+      .select('lastSosAt')
       .where('id', '=', anyId(watchIds))
       .execute();
     return rows.map(row => ({
       watchId: row.id,
       familyId: row.familyId,
       lastPosition: row.lastPosition,
+      lastSosAt: row.lastSosAt,
       battery: row.battery,
       memory: row.ruleMemory,
       fixes: [],

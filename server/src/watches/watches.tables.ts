@@ -17,6 +17,8 @@ export interface WatchTables {
     /** The server that holds the watch's link. Null while the watch is offline. */
     serverId: string | null;
     lastSeenAt: Date | null;
+    /** When the 30 minutes of its newest SOS began. */
+    lastSosAt: Date | null;
     battery: number | null;
     lastPosition: Json<Position | null>;
     ruleMemory: Json<RuleMemory>;

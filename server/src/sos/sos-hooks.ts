@@ -1,0 +1,24 @@
+import { Injectable } from '@nestjs/common';
+
+export interface RaisedSos {
+  alertId: string;
+  watchId: string;
+  familyId: string;
+}
+
+type Hook = (sos: RaisedSos) => Promise<unknown>;
+
+/** What other features do about an SOS. It runs in a job of its own, so it cannot delay the pushes. */
+@Injectable()
+export class SosHooks {
+  private readonly hooks: Hook[] = [];
+
+  /** The hook runs once for each SOS, in a transaction, after `lastSosAt` is set. Call it from a constructor. */
+  afterSos(hook: Hook): void {
+    this.hooks.push(hook);
+  }
+
+  async run(sos: RaisedSos): Promise<void> {
+    for (const hook of this.hooks) await hook(sos);
+  }
+}

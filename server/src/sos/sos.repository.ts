@@ -1,0 +1,111 @@
+import type { Position } from '@mitaine/contract';
+import { Injectable } from '@nestjs/common';
+import { sql } from 'kysely';
+import { alertNames } from '../alerts/alerts.repository';
+import type { AlertRow } from '../alerts/alerts.tables';
+import { Database } from '../database/database';
+import { lockedWatches } from '../watches/locked-watches';
+
+/** More than a fix every 10 seconds gives in the 30 minutes. */
+const TRAIL_LENGTH = 200;
+
+@Injectable()
+export class SosRepository {
+  constructor(private readonly db: Database) {}
+
+  lastReport(watchId: string) {
+    return this.db.query
+      .selectFrom('watches')
+      .select(['lastPosition', 'battery'])
+      .where('id', '=', watchId)
+      .executeTakeFirst();
+  }
+
+  /** A batch of fixes may hold the watch's row. With `skip`, this then does nothing. */
+  async markWatch(
+    watchId: string,
+    startedAt: Date,
+    ifHeld: 'skip' | 'wait',
+  ): Promise<void> {
+    const watch = lockedWatches(this.db).where('id', '=', watchId);
+    await this.db.query
+      .updateTable('watches')
+      .set({ lastSosAt: sql`greatest(last_sos_at, ${startedAt})` })
+      .where('id', '=', ifHeld === 'skip' ? watch.skipLocked() : watch)
+      .execute();
+  }
+
+  claimFollowUp(alertId: string): Promise<AlertRow | undefined> {
+    return this.change()
+      .set({ followedUp: true })
+      .where('id', '=', alertId)
+      .where('followedUp', '=', false)
+      .executeTakeFirst();
+  }
+
+  /** Nothing if that repeat was sent, the SOS was acknowledged, or its watch has a newer one. */
+  claimRepeat(alertId: string, repeat: number): Promise<AlertRow | undefined> {
+    return this.change()
+      .set({ repeats: repeat })
+      .where('id', '=', alertId)
+      .where('repeats', '<', repeat)
+      .where('acknowledgedAt', 'is', null)
+      .where(({ not, exists, selectFrom }) =>
+        not(
+          exists(
+            selectFrom('alerts as newer')
+              .select('newer.id')
+              .whereRef('newer.watchId', '=', 'alerts.watchId')
+              .whereRef('newer.type', '=', 'alerts.type')
+              .whereRef('newer.sequence', '>', 'alerts.sequence'),
+          ),
+        ),
+      )
+      .executeTakeFirst();
+  }
+
+  /** Acknowledges this SOS and its watch's earlier ones, and answers those that were still open. */
+  acknowledgeThrough(
+    sos: AlertRow,
+    acknowledgedBy: string,
+    acknowledgedAt: Date,
+  ): Promise<AlertRow[]> {
+    return this.change()
+      .set({ acknowledgedBy, acknowledgedAt })
+      .where('watchId', '=', sos.watchId)
+      .where('type', '=', sos.type)
+      .where('sequence', '<=', sos.sequence)
+      .where('acknowledgedAt', 'is', null)
+      .execute();
+  }
+
+  /** The newest fixes of that time, oldest first. */
+  async fixesBetween(
+    watchId: string,
+    from: Date,
+    until: Date,
+  ): Promise<Position[]> {
+    const rows = await this.db.query
+      .selectFrom('positions')
+      .select(['id', 'watchId', 'lat', 'lng', 'accuracyM', 'source'])
+      .select(['recordedAt', 'receivedAt'])
+      .where('watchId', '=', watchId)
+      .where('recordedAt', '>=', from)
+      .where('recordedAt', '<', until)
+      .orderBy('recordedAt', 'desc')
+      .limit(TRAIL_LENGTH)
+      .execute();
+    return rows.reverse().map(row => ({
+      ...row,
+      recordedAt: row.recordedAt.toISOString(),
+      receivedAt: row.receivedAt.toISOString(),
+    }));
+  }
+
+  private change() {
+    return this.db.query
+      .updateTable('alerts')
+      .returningAll()
+      .returning(alertNames);
+  }
+}
