@@ -1,5 +1,7 @@
 import { LIMITS } from './limits';
 import type { IsoTime } from './time';
+import { Field } from './validation/dto';
+import { integer, optional, spelled, uuid } from './validation/rules';
 
 export const ALERT_TYPES = [
   'sos',
@@ -40,6 +42,11 @@ export interface Alert extends AlertDetails {
   acknowledgedByName: string | null;
 }
 
+export class FeedPageDto {
+  @Field(optional(uuid)) before?: string;
+  @Field(optional(spelled(integer(1, 200)))) limit?: number;
+}
+
 /** What the bell and the SOS banner show to one member. */
 export interface AlertSummary {
   unread: number;
@@ -52,10 +59,10 @@ export interface AlertSummary {
  * if the watch had no coverage then.
  */
 export function sosStartMs(
-  alert: Pick<Alert, 'occurredAt' | 'createdAt'>,
+  alert: Record<'occurredAt' | 'createdAt', IsoTime | Date>,
 ): number {
-  const arrivedMs = Date.parse(alert.createdAt);
-  const pressedMs = Math.min(Date.parse(alert.occurredAt), arrivedMs);
+  const arrivedMs = new Date(alert.createdAt).getTime();
+  const pressedMs = Math.min(new Date(alert.occurredAt).getTime(), arrivedMs);
   return Math.max(pressedMs, arrivedMs - LIMITS.fixAheadMs);
 }
 

@@ -2,6 +2,7 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { LoggerModule } from 'nestjs-pino';
 import { ActivityModule } from './activity/activity.module';
+import { AlertsModule } from './alerts/alerts.module';
 import { AuthModule } from './auth/auth.module';
 import { SignedInGuard } from './auth/signed-in.guard';
 import { CommandsModule } from './commands/commands.module';
@@ -17,6 +18,7 @@ import { InvitesModule } from './invites/invites.module';
 import { logOptions } from './logging/log-options';
 import { PairingModule } from './pairing/pairing.module';
 import { RealtimeModule } from './realtime/realtime.module';
+import { SosModule } from './sos/sos.module';
 import { TrackingModule } from './tracking/tracking.module';
 import { UsersModule } from './users/users.module';
 import { WatchLinkModule } from './watch-link/watch-link.module';
@@ -25,6 +27,7 @@ import { ZonesModule } from './zones/zones.module';
 
 @Module({
   imports: [
+    AlertsModule,
     AuthModule,
     CommandsModule,
     FamiliesModule,
@@ -33,6 +36,7 @@ import { ZonesModule } from './zones/zones.module';
     HealthModule,
     PairingModule,
     RealtimeModule,
+    SosModule,
     TrackingModule,
     UsersModule,
     WatchLinkModule,

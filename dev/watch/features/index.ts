@@ -5,6 +5,7 @@ import { Battery } from './battery';
 import { Movement } from './movement';
 import { Pairing } from './pairing';
 import { Radio } from './radio';
+import { Sos } from './sos';
 import { Tracking } from './tracking';
 
 export interface WatchOptions {
@@ -26,6 +27,7 @@ export function createFeatures(
     pairing: new Pairing(link),
     battery,
     movement,
+    sos: new Sos(link, movement),
     tracking: new Tracking(link, movement, battery),
   } satisfies Features;
 }

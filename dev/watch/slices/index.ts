@@ -2,6 +2,7 @@ import type { BatterySlice } from './battery';
 import type { MovementSlice } from './movement';
 import type { PairingSlice } from './pairing';
 import type { RadioSlice } from './radio';
+import type { SosSlice } from './sos';
 import type { TrackingSlice } from './tracking';
 
 /** What each feature of the watch shows and can be asked. Types only, so that a browser can import them. */
@@ -10,6 +11,7 @@ export interface WatchSlices {
   pairing: PairingSlice;
   battery: BatterySlice;
   movement: MovementSlice;
+  sos: SosSlice;
   tracking: TrackingSlice;
 }
 

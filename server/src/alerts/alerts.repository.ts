@@ -28,7 +28,9 @@ export interface NewAlert {
 }
 
 /** What an `AlertRow` has beside the table's own columns. */
-export function alertNames({ selectFrom }: ExpressionBuilder<Tables, 'alerts'>) {
+export function alertNames({
+  selectFrom,
+}: ExpressionBuilder<Tables, 'alerts'>) {
   const watch = selectFrom('watches').whereRef('id', '=', 'alerts.watchId');
   return [
     watch.select('childName').$asScalar().$notNull().as('childName'),

@@ -1,4 +1,5 @@
 import type { ActivityTables } from '../activity/activity.tables';
+import type { AlertTables } from '../alerts/alerts.tables';
 import type { AuthTables } from '../auth/auth.tables';
 import type { ClusterTables } from '../cluster/cluster.tables';
 import type { CommandTables } from '../commands/commands.tables';
@@ -13,7 +14,8 @@ import type { WatchTables } from '../watches/watches.tables';
 import type { ZoneTables } from '../zones/zones.tables';
 
 /** Every table. Each module describes its own, in camelCase. */
-export type Tables = AuthTables &
+export type Tables = AlertTables &
+  AuthTables &
   ClusterTables &
   CommandTables &
   FamilyTables &

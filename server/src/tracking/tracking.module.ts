@@ -1,4 +1,5 @@
 import { Module, type Type } from '@nestjs/common';
+import { SosTrail } from '../sos/sos-trail';
 import { AnnounceStep } from './announce.step';
 import { BatchWriter, TRACK_STEPS } from './batch-writer';
 import type { TrackStep } from './track';
@@ -8,6 +9,7 @@ import { TrackingService } from './tracking.service';
 const STEPS: Type<TrackStep>[] = [
   // What follows from a fix, in order.
   AnnounceStep,
+  SosTrail,
 ];
 
 @Module({

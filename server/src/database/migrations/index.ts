@@ -2,6 +2,7 @@ import { accounts } from './010-accounts';
 import { watches } from './020-watches';
 import { members } from './030-members';
 import { zones } from './060-zones';
+import { alerts } from './050-alerts';
 
 /** In order of name. They only go forward: a released one is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -9,4 +10,5 @@ export const MIGRATIONS: Record<string, string> = {
   '020-watches': watches,
   '030-members': members,
   '060-zones': zones,
+  '050-alerts': alerts,
 };

@@ -1,0 +1,54 @@
+import type { Alert } from '@mitaine/contract';
+import { Injectable } from '@nestjs/common';
+import { AlertFeed } from '../alerts/alert-feed';
+import { AlertsRepository } from '../alerts/alerts.repository';
+import { AlertsService } from '../alerts/alerts.service';
+import type { AlertRow } from '../alerts/alerts.tables';
+import { CommandsService } from '../commands/commands.service';
+import { Clock } from '../config/clock';
+import { Database } from '../database/database';
+import type { Member } from '../families/member';
+import { Refusal } from '../http/refusal';
+import { SosRepository } from './sos.repository';
+
+/** Records who first acknowledged an SOS, and tells the others and the child. */
+@Injectable()
+export class SosAnswers {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly alerts: AlertsService,
+    private readonly stored: AlertsRepository,
+    private readonly feed: AlertFeed,
+    private readonly repository: SosRepository,
+    private readonly commands: CommandsService,
+  ) {}
+
+  /** Whoever comes second changes nothing, and is answered who was first. */
+  acknowledge(member: Member, alertId: string): Promise<Alert> {
+    return this.db.atomically(async () => {
+      const sos = await this.stored.find(member, alertId);
+      if (sos?.type !== 'sos') throw new Refusal('not_found');
+      await this.db.lock(`sos-answers:${sos.watchId}`);
+      const closed = await this.repository.acknowledgeThrough(
+        sos,
+        member.userId,
+        this.clock.now(),
+      );
+      const members = await this.alerts.recipients([sos.familyId]);
+      for (const row of closed) {
+        this.alerts.announce('alert.changed', row, members);
+        if (row.id === alertId) await this.tellWho(row);
+      }
+      return this.feed.one(member, alertId);
+    });
+  }
+
+  private async tellWho(sos: AlertRow): Promise<void> {
+    const byName = sos.acknowledgedByName ?? '';
+    await this.commands.request([sos.watchId], 'sosAcknowledged', {
+      byName,
+      pressedAt: sos.occurredAt.toISOString(),
+    });
+  }
+}

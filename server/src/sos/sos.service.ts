@@ -1,0 +1,113 @@
+import { LIMITS, may, SECOND, sosStartMs } from '@mitaine/contract';
+import { Injectable } from '@nestjs/common';
+import { AlertsService } from '../alerts/alerts.service';
+import type { AlertRow } from '../alerts/alerts.tables';
+import { wordsOf } from '../alerts/words';
+import { Clock, later } from '../config/clock';
+import { Database } from '../database/database';
+import type { Member } from '../families/member';
+import { Jobs } from '../jobs/jobs';
+import type { Queue } from '../jobs/queue';
+import { MailService } from '../mail/mail.service';
+import {
+  FrameRefusal,
+  type Frame,
+  type PairedWatch,
+} from '../watch-link/frame';
+import { FrameRoutes } from '../watch-link/frame-routes';
+import { readPress } from './press';
+import { SosHooks, type RaisedSos } from './sos-hooks';
+import { SosRepository } from './sos.repository';
+import { sosMail } from './sos.texts';
+
+type Repeat = RaisedSos & { repeat: number };
+
+const receivesSos = (member: Member) => may(member, 'receiveSos');
+const startOf = (sos: AlertRow) => new Date(sosStartMs(sos));
+
+/** The way of an SOS. Its ack means that the alert, its pushes and its later jobs are committed. */
+@Injectable()
+export class SosService {
+  private readonly repeats: Queue<Repeat>;
+  private readonly followUps: Queue<RaisedSos>;
+
+  constructor(
+    jobs: Jobs,
+    frames: FrameRoutes,
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly alerts: AlertsService,
+    private readonly repository: SosRepository,
+    private readonly mail: MailService,
+    private readonly hooks: SosHooks,
+  ) {
+    this.repeats = jobs.define({
+      name: 'sos-repeat',
+      urgent: true,
+      timeoutMs: 5 * SECOND,
+      retryEveryMs: SECOND,
+      handle: job => db.atomically(() => this.repeat(job)),
+    });
+    this.followUps = jobs.define({
+      name: 'sos-follow-up',
+      timeoutMs: 5 * SECOND,
+      retryEveryMs: SECOND,
+      handle: job => db.atomically(() => this.followUp(job)),
+    });
+    frames.on('sos', 'urgent', (watch, frame) =>
+      db.urgently(() => db.atomically(() => this.raise(watch, frame))),
+    );
+  }
+
+  /** Waits for no lock that a batch of fixes or a change to the family holds. */
+  private async raise(watch: PairedWatch, frame: Frame): Promise<void> {
+    const { watchId, familyId } = watch;
+    const last = await this.repository.lastReport(watchId);
+    if (!last) throw new FrameRefusal('not_paired');
+    const members = await this.alerts.recipients([familyId]);
+    const now = this.clock.now();
+    const { lastKnown, ...press } = readPress(frame, last.lastPosition, now);
+    const details = {
+      lastKnown,
+      battery: last.battery ?? undefined,
+      alertedCount: members.filter(receivesSos).length,
+    };
+
+    const [sos] = await this.alerts.raise(
+      [{ type: 'sos', familyId, watchId, details, ...press }],
+      members,
+    );
+    if (!sos) return;
+    const raised = { alertId: sos.id, watchId, familyId };
+    await this.repository.markWatch(watchId, startOf(sos), 'skip');
+    await this.schedule({ ...raised, repeat: 1 });
+    await this.followUps.enqueue([raised]);
+  }
+
+  /** Each repeat schedules the next, so that they stay apart after an outage. */
+  private async repeat(job: Repeat): Promise<void> {
+    const sos = await this.repository.claimRepeat(job.alertId, job.repeat);
+    if (!sos) return;
+    if (job.repeat < LIMITS.sosRepeats) {
+      await this.schedule({ ...job, repeat: job.repeat + 1 });
+    }
+  }
+
+  private schedule(job: Repeat): Promise<void> {
+    const at = later(this.clock.now(), LIMITS.sosRepeatEveryMs);
+    return this.repeats.enqueue([job], at);
+  }
+
+  private async followUp(job: RaisedSos): Promise<void> {
+    const { alertId, watchId, familyId } = job;
+    const sos = await this.repository.claimFollowUp(alertId);
+    if (!sos) return;
+    const members = await this.alerts.recipients([familyId]);
+    for (const { userId, email, language } of members.filter(receivesSos)) {
+      const letter = sosMail(language, wordsOf(sos, language, sos.createdAt));
+      await this.mail.send(email, letter, { userId, familyId, watchId });
+    }
+    await this.repository.markWatch(watchId, startOf(sos), 'wait');
+    await this.hooks.run(job);
+  }
+}
