@@ -26,6 +26,7 @@ export function createTestDevice() {
       requestAccess: jest.fn(async () => true),
       Viewfinder: props => <View testID="viewfinder" {...props} />,
     },
+    sharing: { text: jest.fn(async () => {}) },
     photoPicker: { pick: jest.fn(async () => PHOTO) },
     dialogs: { confirm: jest.fn(async () => true) },
     files: {

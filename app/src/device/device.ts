@@ -6,6 +6,7 @@ import type {
   PhotoPicker,
   Scanner,
   SecureStorage,
+  Sharing,
 } from './parts';
 
 /** What only a phone can do. `index.ts` hands the real parts to `App`. */
@@ -13,6 +14,7 @@ export interface Device {
   MapView: MapViewComponent;
   secureStorage: SecureStorage;
   scanner: Scanner;
+  sharing: Sharing;
   photoPicker: PhotoPicker;
   dialogs: Dialogs;
   files: Files;

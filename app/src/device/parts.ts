@@ -38,6 +38,11 @@ export interface Dialogs {
   confirm: (question: Question) => Promise<boolean>;
 }
 
+export interface Sharing {
+  /** Opens the phone's share sheet. Closing it unused is no fault. */
+  text: (message: string) => Promise<void>;
+}
+
 export interface Files {
   /** Adds the file to a multipart body. */
   attach: (form: FormData, field: string, file: LocalFile) => Promise<void>;

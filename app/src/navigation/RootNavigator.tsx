@@ -18,6 +18,7 @@ import { FamilyNavigator } from './FamilyNavigator';
 import { NoticeFrame } from './NoticeFrame';
 import { RefusedEdit } from './RefusedEdit';
 import { SetupNavigator } from './SetupNavigator';
+import { SosBanners } from './SosBanners';
 import type { Flow, RootStackParams } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -44,7 +45,14 @@ function SignedInFlows() {
   return (
     <AccountProvider me={me}>
       <ChosenChildProvider>
-        <NoticeFrame notices={<RefusedEdit />}>
+        <NoticeFrame
+          notices={
+            <>
+              <SosBanners />
+              <RefusedEdit />
+            </>
+          }
+        >
           <RootStack flow={me.memberships.length > 0 ? 'Family' : 'Setup'} />
         </NoticeFrame>
       </ChosenChildProvider>

@@ -27,6 +27,8 @@ export type TabParams = {
 
 /** A member of a family: the tabs, and the screens that open over them. */
 export type FamilyStackParams = AccountStackParams & {
+  Alerts: { familyId: string };
+  SosDetail: { familyId: string; alertId: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Zones: { familyId: string };
   ZoneEditor: {

@@ -1,6 +1,12 @@
-import type { IsoTime, Language, LatLng } from '@mitaine/contract';
+import {
+  SECOND,
+  type IsoTime,
+  type Language,
+  type LatLng,
+} from '@mitaine/contract';
 // By path: Metro would bundle every function and locale behind an index.
 import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameDay } from 'date-fns/isSameDay';
 import { enCA } from 'date-fns/locale/en-CA';
 import { frCA } from 'date-fns/locale/fr-CA';
@@ -40,6 +46,14 @@ export function createFormat(language: Language) {
             time: time(at),
           });
     },
+
+    /** "20 seconds ago". A clock that is ahead never puts it in the future. */
+    ago: (at: IsoTime, nowMs: number) =>
+      formatDistanceStrict(Math.min(Date.parse(at), nowMs - SECOND), nowMs, {
+        locale,
+        addSuffix: true,
+        roundingMethod: 'floor',
+      }),
 
     /** "Today", "Yesterday" or "Tuesday, January 5". */
     day(at: Instant, now: Instant): string {

@@ -6,6 +6,7 @@ import { SchematicMap } from './map/SchematicMap';
 import { photoPicker } from './photoPicker';
 import { scanner } from './scanner';
 import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
 
 export const browserDevice: Device = {
   MapView: SchematicMap,
@@ -14,5 +15,6 @@ export const browserDevice: Device = {
   links,
   photoPicker,
   scanner,
+  sharing,
   secureStorage,
 };

@@ -6,11 +6,13 @@ import { links } from './links';
 import { photoPicker } from './photoPicker';
 import { scanner } from './scanner';
 import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
 
 export const nativeDevice: Device = {
   MapView: GoogleMap,
   secureStorage,
   scanner,
+  sharing,
   photoPicker,
   dialogs,
   files,

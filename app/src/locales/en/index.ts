@@ -1,3 +1,4 @@
+export { alerts, sos } from './alerts';
 export { auth } from './auth';
 export { common } from './common';
 export { errors, fields } from './errors';

@@ -37,7 +37,7 @@ export function ChildOnMap({ child }: { child: Child }) {
         style={[styles.top, { paddingTop: clearance.top }]}
         onLayout={event => setTopHeight(event.nativeEvent.layout.height)}
       >
-        <TopBar />
+        <TopBar familyId={child.familyId} />
         <HomeBanners
           position={watch.position}
           tilesFailed={tiles === 'failed'}

@@ -2,14 +2,14 @@ import { isPlaced, type Position } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChildMarker } from '../../components/child/ChildMarker';
-import { IconButton } from '../../components/IconButton';
+import { RecentreButton } from '../../components/child/RecentreButton';
+import { useFollowingCamera } from '../../components/child/useFollowingCamera';
 import { zoneCircle, zoneLabel } from '../../components/zone/shapes';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { MapCircle, MapMarker, MapViewProps } from '../../device/map';
 import type { Child } from '../../hooks/useWatches';
 import { useZones } from '../../hooks/useZones';
-import { colors, sizes, translucent } from '../../styles/theme';
-import { useFollowingCamera } from './useFollowingCamera';
+import { colors, translucent } from '../../styles/theme';
 
 interface Props extends Required<Pick<MapViewProps, 'covered' | 'onTiles'>> {
   child: Child;
@@ -51,19 +51,12 @@ export function HomeMap({ child, position, fresh, covered, onTiles }: Props) {
         onTiles={onTiles}
       />
       {camera.panned && (
-        <View style={[styles.recentre, { bottom: covered.bottom }]}>
-          <IconButton
-            variant="floating"
-            icon="crosshair"
-            label={t('home.recentre', { name: child.childName })}
-            onPress={camera.recentre}
-          />
-        </View>
+        <RecentreButton
+          name={child.childName}
+          bottom={covered.bottom}
+          onPress={camera.recentre}
+        />
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  recentre: { position: 'absolute', right: sizes.floatingMargin },
-});

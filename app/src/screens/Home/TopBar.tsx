@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { ChildPills } from '../../components/child/ChildPills';
+import { AlertsBell } from './AlertsBell';
 
-export function TopBar() {
+export function TopBar({ familyId }: { familyId: string }) {
   return (
     <View style={styles.bar}>
       <ChildPills />
+      <AlertsBell familyId={familyId} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { followAlerts } from './alerts';
 import { followFamilies } from './families';
 import { followWatches } from './watches';
 import { followZones } from './zones';
@@ -5,6 +6,7 @@ import { followZones } from './zones';
 /** Each keeps one subject of the cache in step with the server's events. */
 export const FOLLOWERS = [
   // One to a file, beside this one.
+  followAlerts,
   followFamilies,
   followWatches,
   followZones,

@@ -1,7 +1,9 @@
 import type { WatchOverlay } from '../types';
+import { sos } from './sos';
 import { unpaired } from './unpaired';
 
 export const OVERLAYS: WatchOverlay[] = [
   // The first that applies is shown.
   unpaired,
+  sos,
 ];

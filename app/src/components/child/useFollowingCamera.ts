@@ -2,10 +2,12 @@ import type { Position } from '@mitaine/contract';
 import { useState } from 'react';
 import type { MapFocus } from '../../device/map';
 
+type Followed = Pick<Position, 'id' | 'watchId' | 'lat' | 'lng' | 'accuracyM'>;
+
 const NEIGHBOURHOOD_M = 350;
 const ROOM_AROUND_RING = 1.3;
 
-function following(position: Position) {
+function following(position: Followed) {
   const { lat, lng, accuracyM } = position;
   const focus: MapFocus = {
     lat,
@@ -16,7 +18,7 @@ function following(position: Position) {
 }
 
 /** Follows each fix until the user pans, and again once they re-centre or pick another child. */
-export function useFollowingCamera(position: Position) {
+export function useFollowingCamera(position: Followed) {
   const [camera, setCamera] = useState(() => following(position));
   const isAnotherChild = position.watchId !== camera.position.watchId;
   const hasMoved = position.id !== camera.position.id;

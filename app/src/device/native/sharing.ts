@@ -1,0 +1,8 @@
+import { Share } from 'react-native';
+import type { Sharing } from '../parts';
+
+export const sharing: Sharing = {
+  async text(message) {
+    await Share.share({ message });
+  },
+};

@@ -1,0 +1,38 @@
+import type { AlertType } from '@mitaine/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow, type RowProps } from '../../components/ListRow';
+import type { KnownAlert } from '../../services/api/alerts';
+import { useFormat } from '../../utils/useFormat';
+import { answerOf } from '../SosDetail/answer';
+
+const LOOKS: Record<AlertType, Pick<RowProps, 'icon' | 'tint'>> = {
+  sos: { icon: 'alert-triangle', tint: 'red' },
+  zone_enter: { icon: 'log-in', tint: 'green' },
+  zone_exit: { icon: 'log-out', tint: 'amber' },
+  low_battery: { icon: 'battery', tint: 'amber' },
+};
+
+export function AlertRow({ alert }: { alert: KnownAlert }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { type, familyId, id: alertId } = alert;
+  const time = format.time(alert.occurredAt);
+  const title = t(`alerts.types.${type}`, {
+    name: alert.childName,
+    zone: alert.zoneName,
+    percent: format.percent(alert.battery ?? 0),
+  });
+  if (type !== 'sos') {
+    return <ListRow {...LOOKS[type]} title={title} detail={time} />;
+  }
+  return (
+    <ListRow
+      {...LOOKS.sos}
+      title={title}
+      detail={`${time} · ${answerOf(alert, t)}`}
+      onPress={() => navigation.navigate('SosDetail', { familyId, alertId })}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../../components/Page';
+import { EmptyView } from '../../components/states/EmptyView';
+import { QueryView } from '../../components/states/QueryView';
+import {
+  useAlertFeed,
+  useMarkAlertsRead,
+  useUnreadAlerts,
+} from '../../hooks/useAlerts';
+import type { FamilyScreenProps } from '../../navigation/types';
+import { AlertDays } from './AlertDays';
+
+export function AlertsScreen({ route }: FamilyScreenProps<'Alerts'>) {
+  const { t } = useTranslation();
+  const { familyId } = route.params;
+  const feed = useAlertFeed(familyId);
+  const unread = useUnreadAlerts(familyId);
+  const markRead = useMarkAlertsRead();
+  const isCurrent = useIsFocused() && feed.isSuccess && !feed.isFetching;
+
+  useEffect(() => {
+    const isSeen = isCurrent && focusManager.isFocused();
+    if (isSeen && unread > 0) markRead(familyId);
+  }, [isCurrent, unread, familyId, markRead]);
+
+  return (
+    <Page title={t('alerts.title')} scroll={!feed.data?.length}>
+      <QueryView
+        query={feed}
+        empty={
+          <EmptyView
+            icon="bell"
+            title={t('alerts.empty')}
+            message={t('alerts.emptyHelp')}
+          />
+        }
+      >
+        {alerts => <AlertDays alerts={alerts} feed={feed} />}
+      </QueryView>
+    </Page>
+  );
+}

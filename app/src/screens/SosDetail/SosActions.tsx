@@ -1,0 +1,49 @@
+import { may } from '@mitaine/contract';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useAcknowledgeSos, useSosMembership } from '../../hooks/useSos';
+import type { KnownAlert } from '../../services/api/alerts';
+import { useFormat } from '../../utils/useFormat';
+import { answerOf } from './answer';
+
+/** Whether anyone has answered, and what this member can do. */
+export function SosActions({ sos, now }: { sos: KnownAlert; now: number }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { mutate, isPending, error } = useAcknowledgeSos();
+  const { acknowledgedAt, familyId, id: alertId } = sos;
+  const canAnswer = may(useSosMembership(sos), 'answerSos') && !acknowledgedAt;
+  return (
+    <>
+      {acknowledgedAt ? (
+        <Notice
+          tone="success"
+          message={`${answerOf(sos, t)} · ${format.moment(acknowledgedAt, now)}`}
+        />
+      ) : (
+        <Notice
+          tone="warning"
+          icon="users"
+          message={t('sos.alerted', { count: sos.alertedCount ?? 0 })}
+        />
+      )}
+      {canAnswer && (
+        <Button
+          variant="outlined"
+          icon="check"
+          label={t('sos.acknowledge')}
+          busy={isPending}
+          onPress={() => mutate({ familyId, alertId })}
+        />
+      )}
+      {canAnswer && error && (
+        <Notice
+          tone="danger"
+          message={t('sos.notAcknowledged')}
+          detail={t(`errors.${error.code}`)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import type { Sharing } from '@mitaine/app/src/device/parts';
+import { dialogs } from './dialogs';
+
+export const sharing: Sharing = {
+  async text(message) {
+    const labels = { confirmLabel: 'Copy', cancelLabel: 'Close' };
+    if (await dialogs.confirm({ title: 'Share', message, ...labels })) {
+      await navigator.clipboard.writeText(message);
+    }
+  },
+};
