@@ -39,6 +39,8 @@ export const LIMITS = {
   zonesPerFamily: 10,
   zoneMinRadiusM: 100,
   zoneMaxRadiusM: 1000,
+  lowBatteryPercent: 15,
+  rechargedAbovePercent: 30,
 
   usableAccuracyM: 200,
   fixAheadMs: 2 * MINUTE,

@@ -18,8 +18,8 @@ export interface Track {
   memory: RuleMemory;
   /** In order of arrival, without duplicates, and already in `positions`. */
   fixes: NewFix[];
-  /** Each battery level that counts, in order. */
-  batteryLevels: number[];
+  /** Each battery level that counts, in order, with the time of the fix that bore it. */
+  batteryLevels: { percent: number; recordedAt?: string }[];
 }
 
 /** Something that follows from fixes. It runs in their transaction. */
@@ -42,6 +42,9 @@ export function extend(
   }
   if (battery !== undefined) {
     track.battery = battery;
-    track.batteryLevels.push(battery);
+    track.batteryLevels.push({
+      percent: battery,
+      recordedAt: position?.recordedAt,
+    });
   }
 }

@@ -1,5 +1,9 @@
 import { Module, type Type } from '@nestjs/common';
 import { SosTrail } from '../sos/sos-trail';
+import { BatteryModule } from '../battery/battery.module';
+import { BatteryStep } from '../battery/battery.step';
+import { CrossingStep } from '../zones/crossing.step';
+import { ZonesModule } from '../zones/zones.module';
 import { AnnounceStep } from './announce.step';
 import { BatchWriter, TRACK_STEPS } from './batch-writer';
 import type { TrackStep } from './track';
@@ -9,12 +13,16 @@ import { TrackingService } from './tracking.service';
 const STEPS: Type<TrackStep>[] = [
   // What follows from a fix, in order.
   AnnounceStep,
+  CrossingStep,
+  BatteryStep,
   SosTrail,
 ];
 
 @Module({
   imports: [
     // The modules that the steps come from.
+    BatteryModule,
+    ZonesModule,
   ],
   providers: [
     AnnounceStep,

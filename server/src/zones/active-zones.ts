@@ -1,0 +1,60 @@
+import type { PlacedZone } from '@mitaine/contract';
+import { Injectable } from '@nestjs/common';
+import type { Track } from '../tracking/track';
+import { unknownSides } from './crossing';
+import { newEdition, type ZoneMemory } from './zone-memory';
+import { ZonesRepository } from './zones.repository';
+
+/** Twice the watches that a server is meant to hold. */
+const EDITIONS_KEPT = 20_000;
+
+export interface FencedTrack {
+  track: Track;
+  memory: ZoneMemory;
+  zones: readonly PlacedZone[];
+}
+
+/**
+ * This server's copy of the zones that are on. An edition never changes, and
+ * a locked watch names the current one, so a copy is never out of date.
+ */
+@Injectable()
+export class ActiveZones {
+  private readonly editions = new Map<string, readonly PlacedZone[]>();
+
+  constructor(private readonly zones: ZonesRepository) {}
+
+  /** Queries only for editions that this server has not seen. */
+  async around(tracks: Track[]): Promise<FencedTrack[]> {
+    const fenced: FencedTrack[] = [];
+    const unseen: Track[] = [];
+    for (const track of tracks) {
+      const memory = track.memory.zones;
+      const zones = memory && this.editions.get(memory.edition);
+      if (zones) fenced.push({ track, memory, zones });
+      else unseen.push(track);
+    }
+    if (unseen.length === 0) return fenced;
+
+    const loaded = await this.zones.ofFamilies(unseen.map(one => one.familyId));
+    for (const track of unseen) {
+      const zones = loaded.filter(
+        ({ familyId, enabled }) => enabled && familyId === track.familyId,
+      );
+      const memory = (track.memory.zones ??= {
+        ...unknownSides(zones),
+        edition: newEdition(),
+      });
+      this.keep(memory.edition, zones);
+      fenced.push({ track, memory, zones });
+    }
+    return fenced;
+  }
+
+  private keep(edition: string, zones: readonly PlacedZone[]): void {
+    this.editions.set(edition, zones);
+    if (this.editions.size <= EDITIONS_KEPT) return;
+    const [oldest = ''] = this.editions.keys();
+    this.editions.delete(oldest);
+  }
+}
