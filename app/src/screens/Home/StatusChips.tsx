@@ -1,11 +1,9 @@
-import { isUsable } from '@mitaine/contract';
+import { isUsable, LIMITS } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { WatchNow } from '../../components/child/useWatchNow';
 import { Chip } from '../../components/Chip';
 import { useFormat } from '../../utils/useFormat';
-
-const LOW_BATTERY_PERCENT = 15;
 
 const LINK_LOOKS = {
   online: { icon: 'wifi', tone: 'success' },
@@ -23,7 +21,7 @@ export function StatusChips({ watch }: { watch: WatchNow }) {
       {battery !== null && (
         <Chip
           icon="battery"
-          tone={battery <= LOW_BATTERY_PERCENT ? 'danger' : 'neutral'}
+          tone={battery <= LIMITS.lowBatteryPercent ? 'danger' : 'neutral'}
           label={format.percent(battery)}
           spokenAs={t('home.battery', { percent: format.percent(battery) })}
         />
