@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import type { Device } from '../src/device/device';
 
 export const PHOTO = {
@@ -16,6 +16,9 @@ export function createTestDevice() {
           <View key={id}>{view}</View>
         ))}
       </View>
+    ),
+    DateTimeInput: ({ label, value, onChange }) => (
+      <TextInput aria-label={label} value={value} onChangeText={onChange} />
     ),
     secureStorage: {
       read: async key => keychain.get(key) ?? null,

@@ -1,10 +1,9 @@
+import { WEEK } from '@mitaine/contract';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes } from '../styles/theme';
 import { useFormat } from '../utils/useFormat';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
-
-const WEEK = [1, 2, 3, 4, 5, 6, 7];
 
 interface Props {
   label: string;

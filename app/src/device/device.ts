@@ -1,3 +1,4 @@
+import type { DateTimeInputComponent } from './dateTime';
 import type { MapViewComponent } from './map';
 import type {
   Dialogs,
@@ -12,6 +13,7 @@ import type {
 /** What only a phone can do. `index.ts` hands the real parts to `App`. */
 export interface Device {
   MapView: MapViewComponent;
+  DateTimeInput: DateTimeInputComponent;
   secureStorage: SecureStorage;
   scanner: Scanner;
   sharing: Sharing;

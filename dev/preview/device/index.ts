@@ -1,4 +1,5 @@
 import type { Device } from '@mitaine/app/src/device/device';
+import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { dialogs } from './dialogs';
 import { files } from './files';
 import { links } from './links';
@@ -10,6 +11,7 @@ import { sharing } from './sharing';
 
 export const browserDevice: Device = {
   MapView: SchematicMap,
+  DateTimeInput: BrowserDateTimeInput,
   dialogs,
   files,
   links,

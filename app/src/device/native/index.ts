@@ -7,9 +7,11 @@ import { photoPicker } from './photoPicker';
 import { scanner } from './scanner';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { SystemDateTimeInput } from './SystemDateTimeInput';
 
 export const nativeDevice: Device = {
   MapView: GoogleMap,
+  DateTimeInput: SystemDateTimeInput,
   secureStorage,
   scanner,
   sharing,
