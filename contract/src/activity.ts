@@ -2,6 +2,7 @@
 export const ACTIVITY_ACTIONS = [
   'invite_sent',
   'invite_cancelled',
+  'setting_changed',
   'member_joined',
   'member_changed',
   'member_promoted',

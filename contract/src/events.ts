@@ -1,5 +1,5 @@
 import type { Alert } from './alerts';
-import type { Command } from './commands';
+import type { CommandOutcome } from './commands';
 import type { ErrorBody } from './errors';
 import type { Position } from './positions';
 import type { WatchStatus } from './watches';
@@ -12,6 +12,11 @@ export const FAMILY_SUBJECTS = [
   'members',
   'watches',
   'zones',
+  'contacts',
+  'class-schedules',
+  'days-off',
+  'alarms',
+  'sync',
 ] as const;
 export type FamilySubject = (typeof FAMILY_SUBJECTS)[number];
 
@@ -29,7 +34,7 @@ export interface ServerEvents {
   'watch.status': Partial<WatchStatus> & { watchId: string };
   'zone.crossed': ZoneState & { familyId: string };
   /** A command was acknowledged, or has failed. */
-  'command.ack': Command;
+  'command.ack': CommandOutcome;
   'family.changed': { familyId: string; subject: FamilySubject };
   /** This user's place in the family changed: drop what is cached of it, and refetch. */
   'rights.changed': { familyId: string };

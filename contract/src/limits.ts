@@ -30,6 +30,12 @@ export const LIMITS = {
   sosRepeats: 5,
   sosRepeatEveryMs: 2 * MINUTE,
   sosWindowMs: 30 * MINUTE,
+  contactsPerWatch: 20,
+  schedulesPerWatch: 20,
+  daysOffPerWatch: 40,
+  alarmsPerWatch: 10,
+  alarmLabelLength: 30,
+  classLiftMs: 30 * MINUTE,
 
   frameIdLength: 64,
   framesUnanswered: 100,

@@ -3,7 +3,15 @@ import { LIMITS } from './limits';
 import type { Position } from './positions';
 import type { IsoTime } from './time';
 import { Field } from './validation/dto';
-import { name, optional, rule, spelled, stringRule } from './validation/rules';
+import {
+  flag,
+  name,
+  optional,
+  rule,
+  spelled,
+  stringRule,
+} from './validation/rules';
+import type { WatchClock } from './watch-clock';
 
 export interface WatchStatus {
   online: boolean;
@@ -23,6 +31,12 @@ export interface Watch extends WatchStatus {
   /** Unpairing deletes the record, so no other state is ever served. */
   state: 'paired';
   timeZone: string;
+  /** Read the watch's local times from this, with `readClock`. */
+  clock: WatchClock;
+  /** The master toggle over the class schedules. */
+  classModeEnabled: boolean;
+  /** Set while a recent SOS lifts class mode. */
+  classLiftedUntil: IsoTime | null;
   /** Null when there is none, or when this member may not see it. */
   lastPosition: Position | null;
 }
@@ -47,4 +61,5 @@ export class WatchChangesDto {
   @Field(optional(name)) childName?: string;
   @Field(optional(birthYear)) birthYear?: number;
   @Field(optional(timeZone)) timeZone?: string;
+  @Field(optional(flag)) classModeEnabled?: boolean;
 }

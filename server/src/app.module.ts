@@ -3,9 +3,11 @@ import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { LoggerModule } from 'nestjs-pino';
 import { ActivityModule } from './activity/activity.module';
 import { AlertsModule } from './alerts/alerts.module';
+import { AlarmsModule } from './alarms/alarms.module';
 import { AuthModule } from './auth/auth.module';
 import { SignedInGuard } from './auth/signed-in.guard';
 import { CommandsModule } from './commands/commands.module';
+import { ContactsModule } from './contacts/contacts.module';
 import { CoreModule, type ServerParts } from './core.module';
 import type { Database } from './database/database';
 import { FamiliesModule } from './families/families.module';
@@ -19,6 +21,7 @@ import { logOptions } from './logging/log-options';
 import { PairingModule } from './pairing/pairing.module';
 import { RealtimeModule } from './realtime/realtime.module';
 import { SosModule } from './sos/sos.module';
+import { SchedulesModule } from './schedules/schedules.module';
 import { TrackingModule } from './tracking/tracking.module';
 import { UsersModule } from './users/users.module';
 import { WatchLinkModule } from './watch-link/watch-link.module';
@@ -30,6 +33,9 @@ import { ZonesModule } from './zones/zones.module';
     AlertsModule,
     AuthModule,
     CommandsModule,
+    AlarmsModule,
+    ContactsModule,
+    SchedulesModule,
     FamiliesModule,
     ActivityModule,
     InvitesModule,

@@ -2,6 +2,7 @@ import {
   may,
   MINUTE,
   type Command,
+  type CommandOutcome,
   type PairWatchDto,
   type Position,
   type Watch,
@@ -189,7 +190,7 @@ export function useLocate(child: Child) {
   const { lastPosition } = useLiveWatch(child);
   const request = useOnlineWrite(api.locateWatch);
   const outcome = request.data ?? request.error;
-  const { data: acknowledged } = useQuery<Command>({
+  const { data: acknowledged } = useQuery<CommandOutcome>({
     queryKey: keys.command(request.data?.id),
     queryFn: skipToken,
   });

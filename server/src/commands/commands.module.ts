@@ -1,11 +1,20 @@
 import { Module } from '@nestjs/common';
+import { ClockSetting } from './clock-setting';
 import { CommandsController } from './commands.controller';
 import { CommandsRepository } from './commands.repository';
 import { CommandsService } from './commands.service';
+import { RevisionsRepository } from './revisions.repository';
+import { SettingsSync } from './settings-sync';
 
 @Module({
   controllers: [CommandsController],
-  providers: [CommandsRepository, CommandsService],
-  exports: [CommandsService],
+  providers: [
+    ClockSetting,
+    CommandsRepository,
+    CommandsService,
+    RevisionsRepository,
+    SettingsSync,
+  ],
+  exports: [CommandsService, SettingsSync],
 })
 export class CommandsModule {}

@@ -6,6 +6,7 @@ import {
   type CommandFrame,
   type CommandName,
   type CommandPayloads,
+  type SettingName,
   type SyncState,
 } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
@@ -22,6 +23,7 @@ import {
   type CommandRow,
   type SettledCommand,
 } from './commands.repository';
+import { SettingsSync } from './settings-sync';
 
 const asFrame = ({ watchId, id, name, payload }: CommandRow): Addressed => [
   watchId,
@@ -41,6 +43,7 @@ export class CommandsService {
   constructor(
     jobs: Jobs,
     frames: FrameRoutes,
+    settings: SettingsSync,
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly commands: CommandsRepository,
@@ -52,9 +55,13 @@ export class CommandsService {
       handle: async ({ commandIds }) =>
         this.announce(await commands.remove(commandIds), 'failed'),
     });
-    frames.on('command.ack', 'inTurn', ({ watchId }, frame) =>
-      this.acknowledge(watchId, fieldsOf(frame, CommandAckDto).commandId),
-    );
+    frames.on('command.ack', 'inTurn', (watch, frame) => {
+      const { commandId } = fieldsOf(frame, CommandAckDto);
+      const isRequest = !uuid.check(commandId);
+      return isRequest
+        ? this.acknowledge(watch.watchId, commandId)
+        : settings.acknowledge(watch, commandId);
+    });
     links.catchUp(async watches => {
       const since = later(clock.now(), -LIMITS.commandAckWithinMs);
       const watchIds = watches.map(({ watchId }) => watchId);
@@ -63,7 +70,7 @@ export class CommandsService {
   }
 
   /** Asks these watches to do something now. Unanswered, the request expires. */
-  request<Name extends CommandName>(
+  request<Name extends Exclude<CommandName, SettingName>>(
     watchIds: string[],
     name: Name,
     payload: CommandPayloads[Name],
@@ -87,7 +94,6 @@ export class CommandsService {
 
   /** An ack for a command that has expired, or never was, has no effect. */
   private async acknowledge(watchId: string, commandId: string): Promise<void> {
-    if (uuid.check(commandId)) return;
     const settled = await this.commands.removeThrough(watchId, commandId);
     this.announce(settled, 'synced');
   }

@@ -1,12 +1,15 @@
 import type { ActivityTables } from '../activity/activity.tables';
 import type { AlertTables } from '../alerts/alerts.tables';
+import type { AlarmTables } from '../alarms/alarms.tables';
 import type { AuthTables } from '../auth/auth.tables';
 import type { ClusterTables } from '../cluster/cluster.tables';
 import type { CommandTables } from '../commands/commands.tables';
+import type { ContactTables } from '../contacts/contacts.tables';
 import type { FamilyTables } from '../families/families.tables';
 import type { IdempotencyTables } from '../http/idempotency.tables';
 import type { InviteTables } from '../invites/invites.tables';
 import type { PairingTables } from '../pairing/pairing.tables';
+import type { ScheduleTables } from '../schedules/schedules.tables';
 import type { TrackingTables } from '../tracking/tracking.tables';
 import type { UserTables } from '../users/users.tables';
 import type { WatchLinkTables } from '../watch-link/watch-link.tables';
@@ -18,6 +21,9 @@ export type Tables = AlertTables &
   AuthTables &
   ClusterTables &
   CommandTables &
+  AlarmTables &
+  ContactTables &
+  ScheduleTables &
   FamilyTables &
   ActivityTables &
   InviteTables &

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CommandsModule } from '../commands/commands.module';
 import { ChildPhotosController } from './child-photos.controller';
 import { ChildPhotosService } from './child-photos.service';
 import { WatchesController } from './watches.controller';
@@ -6,6 +7,7 @@ import { WatchesRepository } from './watches.repository';
 import { WatchesService } from './watches.service';
 
 @Module({
+  imports: [CommandsModule],
   controllers: [WatchesController, ChildPhotosController],
   providers: [ChildPhotosService, WatchesRepository, WatchesService],
   exports: [WatchesRepository, WatchesService],

@@ -1,10 +1,14 @@
 import { LIMITS, may, type Watch } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
+import { SettingsSync } from '../commands/settings-sync';
 import { Clock } from '../config/clock';
+import { FamiliesRepository } from '../families/families.repository';
 import type { Member } from '../families/member';
 import { found } from '../http/refusal';
 import { LiveEvents } from '../realtime/live-events';
+import { classLiftedUntil } from '../schedules/class-lift';
 import { knownTimeZone } from './local-time';
+import { watchClock } from './watch-clock';
 import {
   WatchesRepository,
   type WatchChanges,
@@ -17,6 +21,8 @@ export class WatchesService {
     private readonly watches: WatchesRepository,
     private readonly events: LiveEvents,
     private readonly clock: Clock,
+    private readonly families: FamiliesRepository,
+    private readonly sync: SettingsSync,
   ) {}
 
   async list(member: Member): Promise<Watch[]> {
@@ -34,16 +40,25 @@ export class WatchesService {
     changes: WatchChanges,
   ): Promise<Watch> {
     const timeZone = changes.timeZone && knownTimeZone(changes.timeZone);
-    const row = found(
-      await this.watches.update(watchId, { ...changes, timeZone }),
-    );
-    this.events.listChanged(member.familyId, 'watches');
-    return this.shownTo(member, row);
+    const watch = { familyId: member.familyId, watchId };
+    return this.families.inTurn(watch.familyId, async () => {
+      const row = found(
+        await this.watches.update(watchId, { ...changes, timeZone }),
+      );
+      if (timeZone) {
+        await this.sync.changed(watch, 'clock', 'classMode', 'alarms');
+      } else if (changes.classModeEnabled !== undefined) {
+        await this.sync.changed(watch, 'classMode');
+      }
+      this.events.listChanged(watch.familyId, 'watches');
+      return this.shownTo(member, row);
+    });
   }
 
   private shownTo(member: Member, row: WatchRow): Watch {
     const { id, familyId, photoId, lastPosition } = row;
-    const oldestServed = this.clock.now().getTime() - LIMITS.historyMs;
+    const now = this.clock.now();
+    const oldestServed = now.getTime() - LIMITS.historyMs;
     const showsPosition =
       may(member, 'seeLocation') &&
       lastPosition &&
@@ -58,6 +73,9 @@ export class WatchesService {
         photoId && `/families/${familyId}/watches/${id}/photo?v=${photoId}`,
       state: 'paired',
       timeZone: row.timeZone,
+      clock: watchClock(row.timeZone, now),
+      classModeEnabled: row.classModeEnabled,
+      classLiftedUntil: classLiftedUntil(row.lastSosAt, now),
       online: row.serverId !== null,
       battery: row.battery,
       lastSeenAt: row.lastSeenAt?.toISOString() ?? null,

@@ -11,6 +11,7 @@ export interface WatchTables {
     childName: string;
     birthYear: number;
     timeZone: string;
+    classModeEnabled: Generated<boolean>;
     photoId: string | null;
     pairedAt: Date;
     linkId: string | null;

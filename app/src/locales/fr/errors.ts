@@ -33,6 +33,11 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   already_paired: 'Cette montre est déjà jumelée',
   pairing_closed:
     'Cette montre a déjà servi. Pour confirmer que vous l’avez en main, touchez Jumeler sur son écran, puis réessayez dans les 10 minutes.',
+  contact_limit: `La montre contient au plus ${LIMITS.contactsPerWatch} contacts. Supprimez-en un pour en ajouter un autre.`,
+  schedule_limit: `La montre contient au plus ${LIMITS.schedulesPerWatch} horaires. Supprimez-en un pour en ajouter un autre.`,
+  days_off_limit: `La montre contient au plus ${LIMITS.daysOffPerWatch} congés. Supprimez-en un pour en ajouter un autre.`,
+  alarm_limit: `La montre contient au plus ${LIMITS.alarmsPerWatch} alarmes. Supprimez-en une pour en ajouter une autre.`,
+  in_class: 'La montre est en mode classe. Réessayez après les cours.',
   watch_limit: `Une famille peut avoir au plus ${LIMITS.watchesPerFamily} montres.`,
   zone_limit: `Une famille peut avoir au plus ${LIMITS.zonesPerFamily} zones. Supprimez-en une d’abord.`,
   idempotency_mismatch:
@@ -63,6 +68,19 @@ export const fields: Record<FieldCode, string> = {
   invalid_imei: 'Vérifiez les 15 chiffres de l’IMEI.',
   invalid_pairing_code: 'Le code compte 6 lettres ou chiffres.',
   invalid_birth_year: `Saisissez l’année en 4 chiffres, pour un enfant de ${LIMITS.oldestChildYears} ans ou moins.`,
+  invalid_phone:
+    'Saisissez un numéro comme 514 555-0142, sans poste. Pour l’étranger, commencez par +.',
+  video_needs_member:
+    'La vidéo exige un contact lié à un membre de la famille.',
+  not_a_member: 'Cette personne ne fait pas partie de la famille.',
+  member_has_contact: 'Ce membre a déjà un contact sur cette montre.',
+  label_too_long: `Utilisez au plus ${LIMITS.alarmLabelLength} caractères.`,
+  invalid_time: 'Choisissez une heure de 00:00 à 23:59.',
+  invalid_date: 'Choisissez une date du calendrier.',
+  invalid_weekdays: 'Choisissez au moins un jour de la semaine.',
+  end_not_after_start: 'L’heure de fin doit suivre l’heure de début.',
+  last_day_before_first: 'Le dernier jour ne peut pas précéder le premier.',
+  day_has_passed: 'Cette date est déjà passée.',
   invalid_time_zone: 'Ce fuseau horaire n’est pas reconnu.',
   consent_required: 'Votre consentement est nécessaire pour jumeler la montre.',
 };

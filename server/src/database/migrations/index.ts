@@ -3,6 +3,7 @@ import { watches } from './020-watches';
 import { members } from './030-members';
 import { zones } from './060-zones';
 import { alerts } from './050-alerts';
+import { watchSettings } from './070-watch-settings';
 
 /** In order of name. They only go forward: a released one is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -11,4 +12,5 @@ export const MIGRATIONS: Record<string, string> = {
   '030-members': members,
   '060-zones': zones,
   '050-alerts': alerts,
+  '070-watch-settings': watchSettings,
 };
