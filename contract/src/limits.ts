@@ -36,6 +36,7 @@ export const LIMITS = {
   alarmsPerWatch: 10,
   alarmLabelLength: 30,
   classLiftMs: 30 * MINUTE,
+  findRingMs: MINUTE,
 
   frameIdLength: 64,
   framesUnanswered: 100,

@@ -16,7 +16,7 @@ export type FrameHandlers = {
 /** One thing that the watch does. The panel is refreshed after each of these is called. */
 export interface Feature<Name extends FeatureName = FeatureName> {
   state(): WatchSlices[Name]['state'];
-  act(action: WatchSlices[Name]['action']): void;
+  act?(action: WatchSlices[Name]['action']): void;
   /** The watch acknowledges a command when its handler returns, behind whatever the handler sent. */
   commands?: CommandHandlers;
   frames?: FrameHandlers;

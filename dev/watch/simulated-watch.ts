@@ -66,7 +66,7 @@ export class SimulatedWatch extends EventEmitter<{ change: [] }> {
       throw new Error(`The watch has no feature named ${action.feature}.`);
     }
     const feature: Feature = this.features[action.feature];
-    feature.act(action);
+    feature.act?.(action);
     this.emit('change');
   }
 

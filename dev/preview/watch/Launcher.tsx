@@ -1,16 +1,29 @@
 import Feather from '@expo/vector-icons/Feather';
-import { useTimeOfDay } from '../time';
+import { readClock } from '@mitaine/contract';
+import { useClock } from '../time';
 import { APPS } from './apps';
 import face from './face.module.css';
-import type { WatchApp } from './types';
+import type { WatchApp, WatchProps } from './types';
 
-export function Launcher({ onOpen }: { onOpen: (app: WatchApp) => void }) {
-  const time = useTimeOfDay();
+interface Props extends Pick<WatchProps, 'watch'> {
+  onOpen: (app: WatchApp) => void;
+}
+
+export function Launcher({ watch, onOpen }: Props) {
+  const { time } = readClock(watch.clock, useClock());
+  const { until } = watch.classMode;
   return (
     <div className={face.centered}>
       <time className={face.clock}>{time}</time>
+      {until && (
+        <p className={face.dim}>
+          In class until {until}
+          <br />
+          SOS still works
+        </p>
+      )}
       <div className={face.apps}>
-        {APPS.map(app => (
+        {APPS.filter(app => !until || app.opensInClass).map(app => (
           <button
             key={app.name}
             aria-label={app.name}

@@ -25,7 +25,9 @@ function CurrentScreen(props: WatchProps) {
   const overlay = OVERLAYS.find(each => each.applies(props.watch));
 
   if (overlay) return <overlay.Screen {...props} />;
-  if (!app) return <Launcher onOpen={setApp} />;
+  if (!app || (props.watch.classMode.until && !app.opensInClass)) {
+    return <Launcher watch={props.watch} onOpen={setApp} />;
+  }
   return (
     <>
       <button

@@ -13,6 +13,7 @@ export interface WatchApp {
   name: string;
   icon: ComponentProps<typeof Feather>['name'];
   color: string;
+  opensInClass?: boolean;
   Screen: ComponentType<WatchProps>;
 }
 

@@ -3,12 +3,24 @@ import type { MovementSlice } from './movement';
 import type { PairingSlice } from './pairing';
 import type { RadioSlice } from './radio';
 import type { SosSlice } from './sos';
+import type {
+  AlarmsSlice,
+  ClassModeSlice,
+  ClockSlice,
+  FinderSlice,
+  PhonebookSlice,
+} from './settings';
 import type { TrackingSlice } from './tracking';
 
 /** What each feature of the watch shows and can be asked. Types only, so that a browser can import them. */
 export interface WatchSlices {
   radio: RadioSlice;
   pairing: PairingSlice;
+  clock: ClockSlice;
+  phonebook: PhonebookSlice;
+  classMode: ClassModeSlice;
+  alarms: AlarmsSlice;
+  finder: FinderSlice;
   battery: BatterySlice;
   movement: MovementSlice;
   sos: SosSlice;
