@@ -35,7 +35,6 @@ export const LIMITS = {
   daysOffPerWatch: 40,
   alarmsPerWatch: 10,
   alarmLabelLength: 30,
-  classLiftMs: 30 * MINUTE,
   findRingMs: MINUTE,
 
   frameIdLength: 64,

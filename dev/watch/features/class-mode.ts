@@ -36,7 +36,7 @@ export class ClassMode implements Feature<'classMode'> {
 
   /** The watch lifts class mode by itself at an SOS, since it may have no link. */
   lift(): void {
-    this.liftedUntil = new Date(Date.now() + LIMITS.classLiftMs).toISOString();
+    this.liftedUntil = new Date(Date.now() + LIMITS.sosWindowMs).toISOString();
   }
 
   wipe(): void {

@@ -6,6 +6,6 @@ export function classLiftedUntil(
   lastSosAt: Date | null,
   now: Date,
 ): IsoTime | null {
-  const until = lastSosAt && later(lastSosAt, LIMITS.classLiftMs);
+  const until = lastSosAt && later(lastSosAt, LIMITS.sosWindowMs);
   return until && until > now ? until.toISOString() : null;
 }

@@ -10,6 +10,8 @@ import { SettingsSync } from '../commands/settings-sync';
 import { Clock } from '../config/clock';
 import { Database } from '../database/database';
 import { anyId } from '../database/sql';
+import { LiveEvents } from '../realtime/live-events';
+import { SosHooks } from '../sos/sos-hooks';
 import { watchClock } from '../watches/watch-clock';
 import { classLiftedUntil } from './class-lift';
 import { DaysOffService } from './days-off.service';
@@ -20,11 +22,17 @@ import { SchedulesService } from './schedules.service';
 export class ClassMode {
   constructor(
     sync: SettingsSync,
+    sos: SosHooks,
+    events: LiveEvents,
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly schedules: SchedulesService,
     private readonly daysOff: DaysOffService,
   ) {
+    // The watch's record tells phones that class mode is lifted.
+    sos.afterSos(async ({ familyId }) =>
+      events.listChanged(familyId, 'watches'),
+    );
     sync.define('classMode', async watchIds => {
       const watches = await this.withPlans(watchIds);
       return new Map(watches.map(({ id, plan }) => [id, plan]));

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ChildDropdown } from '../../components/child/ChildDropdown';
 import { NoChildPage } from '../../components/child/NoChildPage';
+import { TileGrid } from '../../components/GradientTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
+import { ZonesTile } from '../Zones/ZonesTile';
 import { WatchCard } from './WatchCard';
 import { WatchFacts } from './WatchFacts';
 
@@ -18,6 +20,9 @@ export function WatchScreen() {
   return (
     <Page variant="tab" wash title={t('tabs.watch')} action={<ChildDropdown />}>
       <WatchCard child={child} />
+      <TileGrid>
+        <ZonesTile familyId={child.familyId} />
+      </TileGrid>
       <ListGroup>
         <ListRow
           icon="plus"
