@@ -45,12 +45,12 @@ export class WatchesService {
       const row = found(
         await this.watches.update(watchId, { ...changes, timeZone }),
       );
+      this.events.listChanged(watch.familyId, 'watches');
       if (timeZone) {
         await this.sync.changed(watch, 'clock', 'classMode', 'alarms');
       } else if (changes.classModeEnabled !== undefined) {
         await this.sync.changed(watch, 'classMode');
       }
-      this.events.listChanged(watch.familyId, 'watches');
       return this.shownTo(member, row);
     });
   }
