@@ -1,11 +1,17 @@
-import type { PairWatchDto, SignInDto, SignUpDto } from '@mitaine/contract';
+import type {
+  Access,
+  PairWatchDto,
+  SignInDto,
+  SignUpDto,
+} from '@mitaine/contract';
 import { Cleanup } from '@mitaine/dev/cleanup';
 import type { Demo } from '@mitaine/dev/demo/start';
 import { FRAMED_PHONE_PATH } from '@mitaine/dev/preview/phone/protocol';
 import type { SimulatedWatch } from '@mitaine/dev/watch/simulated-watch';
 import type { Browser, BrowserContextOptions } from '@playwright/test';
 import { signIn, signUp } from './accounts';
-import { pair } from './families';
+import { pair, type Family } from './families';
+import { invite } from './invitations';
 import { phoneContext, type PhoneOptions } from './phone';
 
 /** The people, watches and phones of one test, on a demo that tests share. */
@@ -47,6 +53,18 @@ export class Stage {
       this.newWatch(details),
     ]);
     return pair(admin, watch, details.child);
+  }
+
+  /** A new account that has joined by invitation, with no right but those in `access`. */
+  async addMember(
+    family: Family,
+    access: Partial<Access> = {},
+    profile: Partial<SignUpDto> = {},
+  ) {
+    const member = await this.signUp({ displayName: 'Mamie', ...profile });
+    const token = await invite(this.demo, family, member.email, access);
+    await member.api('POST', '/invites/accept', { token });
+    return member;
   }
 
   async openPhone(options: PhoneOptions = {}) {

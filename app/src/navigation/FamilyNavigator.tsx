@@ -1,5 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AlertsScreen } from '../screens/Alerts';
+import { InvitationScreen } from '../screens/Invitation';
+import { InviteScreen } from '../screens/Invite';
+import { MemberScreen } from '../screens/Member';
+import { MembersScreen } from '../screens/Members';
 import { PairWatchScreen } from '../screens/PairWatch';
 import { SosDetailScreen } from '../screens/SosDetail';
 import { ZoneEditorScreen } from '../screens/ZoneEditor';
@@ -15,6 +19,10 @@ export function FamilyNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Alerts" component={AlertsScreen} />
       <Stack.Screen name="SosDetail" component={SosDetailScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="Member" component={MemberScreen} />
+      <Stack.Screen name="Invite" component={InviteScreen} />
+      <Stack.Screen name="Invitation" component={InvitationScreen} />
       <Stack.Screen name="PairWatch" component={PairWatchScreen} />
       <Stack.Screen name="Zones" component={ZonesScreen} />
       <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} />

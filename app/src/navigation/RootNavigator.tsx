@@ -53,14 +53,18 @@ function SignedInFlows() {
             </>
           }
         >
-          <RootStack flow={me.memberships.length > 0 ? 'Family' : 'Setup'} />
+          <RootStack
+            flow={me.memberships.length > 0 ? 'Family' : 'Setup'}
+            families={me.memberships.map(one => one.familyId)}
+          />
         </NoticeFrame>
       </ChosenChildProvider>
     </AccountProvider>
   );
 }
 
-function RootStack({ flow }: { flow: Flow }) {
+/** When `families` changes the flow starts over, so no screen of a lost family stays open. */
+function RootStack({ flow, families }: { flow: Flow; families?: string[] }) {
   const container = useNavigationContainerRef<RootStackParams>();
   const [ready, setReady] = useState(false);
   const { destination, setDestination } = useDestination();
@@ -83,7 +87,11 @@ function RootStack({ flow }: { flow: Flow }) {
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: 'fade' }}
       >
-        <Stack.Screen name={flow} component={FLOWS[flow]} />
+        <Stack.Screen
+          name={flow}
+          navigationKey={JSON.stringify(families)}
+          component={FLOWS[flow]}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { InvitationScreen } from '../screens/Invitation';
+import { useIsInvited } from '../screens/Invitation/useIsInvited';
 import { PairWatchScreen } from '../screens/PairWatch';
 import { SettingsScreen } from '../screens/Settings';
 import type { SetupStackParams } from './types';
@@ -6,9 +8,15 @@ import type { SetupStackParams } from './types';
 const Stack = createNativeStackNavigator<SetupStackParams>();
 
 export function SetupNavigator() {
+  // Pair watch, even underneath, would ask an invitee for the camera.
+  const first = useIsInvited() ? 'Invitation' : 'PairWatch';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={first}
+      screenOptions={{ headerShown: false }}
+    >
       <Stack.Screen name="PairWatch" component={PairWatchScreen} />
+      <Stack.Screen name="Invitation" component={InvitationScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );

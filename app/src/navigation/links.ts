@@ -1,4 +1,4 @@
-import { readPairingLink } from '@mitaine/contract';
+import { inviteTokenIn, readPairingLink } from '@mitaine/contract';
 import type { Destination } from './types';
 
 /** The screen that a link opens, or null if the link is not one of ours. */
@@ -8,5 +8,7 @@ export function destinationOf(url: string): Destination | null {
     const params = { imei: label.imei, code: label.pairingCode };
     return { screen: 'PairWatch', params };
   }
+  const token = inviteTokenIn(url);
+  if (token) return { screen: 'Invitation', params: { token } };
   return null;
 }

@@ -12,6 +12,7 @@ export type AuthStackParams = {
 /** What any signed-in user can open, with or without a family. */
 export type AccountStackParams = {
   PairWatch: { imei?: string; code?: string } | undefined;
+  Invitation: { token: string } | undefined;
 };
 
 /** Signed in, with no family yet. */
@@ -29,6 +30,9 @@ export type TabParams = {
 export type FamilyStackParams = AccountStackParams & {
   Alerts: { familyId: string };
   SosDetail: { familyId: string; alertId: string };
+  Members: { familyId: string };
+  Member: { familyId: string; userId: string };
+  Invite: { familyId: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Zones: { familyId: string };
   ZoneEditor: {

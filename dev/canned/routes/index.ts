@@ -1,5 +1,6 @@
 export { alerts } from './alerts';
 export { accounts } from './accounts';
 export { watchSettings } from './watch-settings';
+export { members } from './members';
 export { watches } from './watches';
 export { zones } from './zones';

@@ -4,7 +4,7 @@ export const home: typeof fr = {
   map: 'Map of {{name}}’s position',
   waiting: 'Waiting for first position',
   waitingHelp: 'Turn the watch on and put it outside or near a window.',
-  hidden: 'The location is not shared with you',
+  hidden: 'Location is not shared with you',
   hiddenHelp: 'The family’s admin can give you access to it.',
   fresh: 'Position from {{time}}',
   stale: 'Last seen {{when}}',

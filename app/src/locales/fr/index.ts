@@ -3,6 +3,7 @@ export { auth } from './auth';
 export { common } from './common';
 export { errors, fields } from './errors';
 export { home } from './home';
+export { invitation, members } from './members';
 export { pairing } from './pairing';
 export { settings } from './settings';
 export { tabs } from './tabs';

@@ -118,7 +118,7 @@ test('a member who may not see the location is told so, and has no Refresh', asy
   const { world, launch } = await setUpPhone();
   Object.assign(world.membership, { role: 'member', canSeeLocation: false });
   launch();
-  await expectText('The location is not shared with you');
+  await expectText('Location is not shared with you');
   expect(screen.queryByRole('button', { name: 'Refresh' })).toBeNull();
 });
 

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { CodeHelp } from './CodeHelp';
+import { InvitedButton } from './InvitedButton';
 import { PairingRefusal } from './PairingRefusal';
 import { StepPage } from './StepPage';
 import type { Pairing } from './usePairing';
@@ -64,6 +65,7 @@ export function ManualStep({ pairing }: { pairing: Pairing }) {
           onPress={() => pairing.setEntry('scan')}
         />
       )}
+      <InvitedButton />
       <CodeHelp />
     </StepPage>
   );

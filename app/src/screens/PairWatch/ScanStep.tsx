@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useDevice } from '../../contexts/DeviceContext';
 import { CodeHelp } from './CodeHelp';
+import { InvitedButton } from './InvitedButton';
 import { PairingRefusal } from './PairingRefusal';
 import { ScanFrame } from './ScanFrame';
 import { StepPage } from './StepPage';
@@ -42,6 +43,7 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
             label={t('pairing.scan.typeInstead')}
             onPress={() => pairing.setEntry('manual')}
           />
+          <InvitedButton />
           <CodeHelp />
         </>
       }

@@ -4,6 +4,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { useAccount } from '../../contexts/AccountContext';
+import { FamilyRows } from './FamilyRows';
 import { LanguageChoice } from './LanguageChoice';
 import { SignOutRow } from './SignOutRow';
 
@@ -20,6 +21,7 @@ export function SettingsScreen() {
         <ListRow icon="user" title={me.displayName} detail={me.email} />
       </ListGroup>
       <LanguageChoice />
+      <FamilyRows />
       <ListGroup title={t('settings.watches')}>
         <ListRow
           icon="plus"

@@ -14,10 +14,12 @@ import { useDtoForm } from '../../hooks/useDtoForm';
 import { useEntry } from '../../hooks/useEntry';
 import type { AuthScreenProps } from '../../navigation/types';
 import { space } from '../../styles/theme';
+import { useIsInvited } from '../Invitation/useIsInvited';
 import { EmailField } from './EmailField';
 
 export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation();
+  const isInvited = useIsInvited();
   const password = useRef<TextInput>(null);
   const { form, failure, submit } = useDtoForm({
     dto: SignInDto,
@@ -32,7 +34,7 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
         <View style={styles.greeting}>
           <Logo size={72} />
           <AppText color="textSoft" center>
-            {t('auth.signIn.intro')}
+            {t(isInvited ? 'invitation.waiting' : 'auth.signIn.intro')}
           </AppText>
         </View>
         {route.params?.passwordChanged && (

@@ -14,10 +14,12 @@ import { useDtoForm } from '../../hooks/useDtoForm';
 import { useEntry } from '../../hooks/useEntry';
 import { currentLanguage } from '../../locales';
 import type { AuthScreenProps } from '../../navigation/types';
+import { useIsInvited } from '../Invitation/useIsInvited';
 import { EmailField } from '../SignIn/EmailField';
 
 export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>) {
   const { t } = useTranslation();
+  const isInvited = useIsInvited();
   const email = useRef<TextInput>(null);
   const password = useRef<TextInput>(null);
   const { form, failure, submit } = useDtoForm({
@@ -35,7 +37,9 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>) {
   return (
     <FormikProvider value={form}>
       <Page title={t('auth.signUp.title')} wash>
-        <AppText color="textSoft">{t('auth.signUp.intro')}</AppText>
+        <AppText color="textSoft">
+          {t(isInvited ? 'invitation.waiting' : 'auth.signUp.intro')}
+        </AppText>
         <TextField
           name="displayName"
           label={t('auth.signUp.name')}

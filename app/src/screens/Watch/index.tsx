@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { ZonesTile } from '../Zones/ZonesTile';
+import { MembersRow } from '../Members/MembersRow';
 import { WatchCard } from './WatchCard';
 import { WatchFacts } from './WatchFacts';
 
@@ -24,6 +25,7 @@ export function WatchScreen() {
         <ZonesTile familyId={child.familyId} />
       </TileGrid>
       <ListGroup>
+        <MembersRow familyId={child.familyId} />
         <ListRow
           icon="plus"
           tint="teal"

@@ -13,9 +13,11 @@ import { currentLanguage } from '../../locales';
 import type { AuthScreenProps } from '../../navigation/types';
 import { showLanguage } from '../../services/language';
 import { colors, space } from '../../styles/theme';
+import { useIsInvited } from '../Invitation/useIsInvited';
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   const { t } = useTranslation();
+  const isInvited = useIsInvited();
   const { wasSignedOut } = useEntry();
   return (
     <Page variant="bare" wash>
@@ -31,6 +33,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
       {wasSignedOut && (
         <Notice tone="warning" message={t('errors.unauthorized')} />
       )}
+      {isInvited && <Notice icon="mail" message={t('invitation.waiting')} />}
       <Segmented
         label={t('settings.language')}
         options={LANGUAGE_OPTIONS}

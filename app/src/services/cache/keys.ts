@@ -6,6 +6,7 @@ export const keys = {
   /** `family.changed` refetches everything under its subject. */
   subject: (familyId: string, subject: string, ...rest: string[]) =>
     ['families', familyId, subject, ...rest] as const,
+  inviteOffer: (token: string) => ['invite-offers', token] as const,
   commands: ['commands'] as const,
   command: (commandId?: string) => ['commands', commandId] as const,
   downloads: ['downloads'] as const,

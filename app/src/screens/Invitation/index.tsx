@@ -1,0 +1,36 @@
+import {
+  StackActions,
+  useNavigation,
+  useRoute,
+  type RouteProp,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../../components/Page';
+import type { AccountStackParams } from '../../navigation/types';
+import { LinkForm } from './LinkForm';
+import { Offer } from './Offer';
+
+function InvitationSteps({ linked }: { linked?: string }) {
+  const [token, setToken] = useState(linked);
+  return token ? (
+    <Offer token={token} onGiveUp={() => setToken(undefined)} />
+  ) : (
+    <LinkForm onToken={setToken} />
+  );
+}
+
+export function InvitationScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { params } = useRoute<RouteProp<AccountStackParams, 'Invitation'>>();
+  const leave = () =>
+    navigation.canGoBack()
+      ? navigation.goBack()
+      : navigation.dispatch(StackActions.replace('PairWatch'));
+  return (
+    <Page wash title={t('invitation.title')} onBack={leave}>
+      <InvitationSteps key={params?.token} linked={params?.token} />
+    </Page>
+  );
+}

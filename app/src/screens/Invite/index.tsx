@@ -1,0 +1,75 @@
+import { InviteDto, type Relation } from '@mitaine/contract';
+import { FormikProvider } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { AccessFields } from '../../components/access/AccessFields';
+import { Button } from '../../components/Button';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { FormError } from '../../components/form/FormError';
+import { useLeaveGuard } from '../../components/form/useLeaveGuard';
+import { Page } from '../../components/Page';
+import { LANGUAGE_OPTIONS } from '../../config/languages';
+import { useDtoForm } from '../../hooks/useDtoForm';
+import { useInviteWrites } from '../../hooks/useInvites';
+import { currentLanguage } from '../../locales';
+import type { FamilyScreenProps } from '../../navigation/types';
+import { EmailField } from '../SignIn/EmailField';
+
+export function InviteScreen({
+  navigation,
+  route,
+}: FamilyScreenProps<'Invite'>) {
+  const { t } = useTranslation();
+  const { send } = useInviteWrites(route.params.familyId);
+  const { form, failure, submit } = useDtoForm({
+    dto: InviteDto,
+    initialValues: {
+      email: '',
+      language: currentLanguage(),
+      relation: '',
+      role: 'member',
+      canSeeLocation: false,
+      isEmergencyContact: false,
+      accessUntil: null,
+    },
+    async onSubmit(invite) {
+      await send.mutateAsync(invite);
+      navigation.popTo('Members', route.params);
+    },
+  });
+  useLeaveGuard(form.dirty && !form.isSubmitting);
+  // The field at fault may be a screen above the button.
+  const hasFaults = form.submitCount > 0 && !form.isValid;
+
+  /** Both flags are proposed for a parent, and taken back for anyone else. */
+  function proposalFor(relation: Relation) {
+    const isParent = relation === 'parent';
+    if (isParent === (form.values.relation === 'parent')) return {};
+    return { canSeeLocation: isParent, isEmergencyContact: isParent };
+  }
+
+  return (
+    <FormikProvider value={form}>
+      <Page title={t('members.invite')}>
+        <EmailField
+          autoComplete="off"
+          textContentType="none"
+          hint={t('members.form.emailHint')}
+        />
+        <ChoiceField
+          segmented
+          name="language"
+          label={t('members.form.language')}
+          options={LANGUAGE_OPTIONS}
+        />
+        <AccessFields proposalFor={proposalFor} />
+        <FormError code={hasFaults ? 'invalid_input' : failure} />
+        <Button
+          icon="send"
+          label={t('members.form.send')}
+          busy={form.isSubmitting}
+          onPress={submit}
+        />
+      </Page>
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,39 @@
+import { may } from '@mitaine/contract';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../../components/Page';
+import { QueryView } from '../../components/states/QueryView';
+import { useMembers, useMembership } from '../../hooks/useMembers';
+import type { FamilyScreenProps } from '../../navigation/types';
+import { MemberForm } from './MemberForm';
+
+export function MemberScreen({
+  navigation,
+  route,
+}: FamilyScreenProps<'Member'>) {
+  const { t } = useTranslation();
+  const { familyId, userId } = route.params;
+  const members = useMembers(familyId);
+  const manages = may(useMembership(familyId), 'manage');
+  const member = members.data?.find(one => one.userId === userId);
+  const isOver = !manages || (!!members.data && !member);
+
+  useEffect(() => {
+    if (isOver) navigation.popTo('Members', { familyId });
+  }, [isOver, navigation, familyId]);
+
+  if (manages && members.data && member) {
+    return (
+      <MemberForm
+        member={member}
+        everyone={members.data}
+        onSaved={() => navigation.popTo('Members', { familyId })}
+      />
+    );
+  }
+  return (
+    <Page title={t('members.title')}>
+      <QueryView query={members}>{() => null}</QueryView>
+    </Page>
+  );
+}
