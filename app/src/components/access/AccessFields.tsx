@@ -15,6 +15,7 @@ import { ListGroup } from '../ListGroup';
 import { ListRow, ToggleRow } from '../ListRow';
 import { Notice } from '../Notice';
 import { RadioList } from '../RadioList';
+import { AccessEndField } from './AccessEndField';
 
 interface Props {
   /** What else changes with the relation. */
@@ -98,6 +99,7 @@ export function AccessFields({
         />
       </ListGroup>
       <Notice message={t(`members.summary.${summaryOf(values)}`)} />
+      <AccessEndField disabledReason={keptAsAdmin ?? keptForSos} />
     </>
   );
 }
