@@ -1,6 +1,7 @@
 import { isEmail } from 'class-validator';
 import type { Membership } from './families';
 import { LIMITS } from './limits';
+import { notificationChoices, type NotificationChoices } from './push';
 import type { IsoTime } from './time';
 import { Field } from './validation/dto';
 import {
@@ -24,6 +25,7 @@ export interface User {
 }
 
 export interface Me extends User {
+  notifications: NotificationChoices;
   memberships: Membership[];
 }
 
@@ -87,4 +89,7 @@ export class ResetConfirmDto {
 export class MeChangesDto {
   @Field(optional(name)) displayName?: string;
   @Field(optional(oneOf(LANGUAGES))) language?: Language;
+  /** Categories left out stay as they were. */
+  @Field(optional(notificationChoices))
+  notifications?: Partial<NotificationChoices>;
 }

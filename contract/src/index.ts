@@ -14,6 +14,7 @@ export * from './limits';
 export * from './members';
 export * from './pairing';
 export * from './positions';
+export * from './push';
 export * from './rights';
 export * from './sync';
 export * from './time';

@@ -12,6 +12,8 @@ export const LIMITS = {
   resetCodeDigits: 8,
   resetCodeLifeMs: 15 * MINUTE,
   tokenLifeMs: 90 * DAY,
+  pushTokenLength: 1024,
+  pushTokensPerSignIn: 10,
 
   photoBytes: 10 * MIB,
   photoPixels: 50_000_000,

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Me, Membership, Position, Watch } from '@mitaine/contract';
+import {
+  DEFAULT_NOTIFICATIONS,
+  type Me,
+  type Membership,
+  type Position,
+  type Watch,
+} from '@mitaine/contract';
 
 export const PASSWORD = 'une tuque rouge';
 export const RESET_CODE = '12345678';
@@ -12,6 +18,7 @@ export const aUser = (fields?: Partial<Me>): Me => ({
   displayName: 'Camille',
   language: 'en',
   createdAt: new Date().toISOString(),
+  notifications: DEFAULT_NOTIFICATIONS,
   memberships: [],
   ...fields,
 });

@@ -5,6 +5,7 @@ import { smtpMailer } from '@mitaine/server/mail/smtp-mailer';
 import { Cleanup } from '../cleanup';
 import { startMailbox, type Mailbox } from '../mailbox';
 import { buildPreview } from '../preview-build';
+import { FakePushGateway } from '../push/fake-gateway';
 import { localEnvironment } from '../settings';
 import type { WatchOptions } from '../watch/features';
 import { newIdentity } from '../watch/identity';
@@ -34,6 +35,7 @@ export interface DemoOptions {
 export interface Demo {
   url: string;
   mailbox: Mailbox;
+  pushGateway: FakePushGateway;
   logins: PanelLogin[];
   watches: DemoWatches;
   /** One more watch, fresh from the factory and connected. */
@@ -58,6 +60,7 @@ async function assemble(options: DemoOptions, cleanup: Cleanup): Promise<Demo> {
   const previewFolder = options.previewFolder ?? (await buildPreview());
 
   const mailbox = cleanup.own(await startMailbox());
+  const pushGateway = new FakePushGateway();
   const settings = readSettings(
     localEnvironment({
       DATABASE_URL: databaseUrl,
@@ -71,6 +74,7 @@ async function assemble(options: DemoOptions, cleanup: Cleanup): Promise<Demo> {
       settings,
       clock: systemClock,
       mailer: smtpMailer(settings),
+      pushGateway,
     }),
   );
 
@@ -107,6 +111,7 @@ async function assemble(options: DemoOptions, cleanup: Cleanup): Promise<Demo> {
   return {
     url: front.url,
     mailbox,
+    pushGateway,
     logins: LOGINS,
     watches,
     async addWatch(watchOptions) {

@@ -19,6 +19,7 @@ import { IdempotencyInterceptor } from './http/idempotency.interceptor';
 import { InvitesModule } from './invites/invites.module';
 import { logOptions } from './logging/log-options';
 import { PairingModule } from './pairing/pairing.module';
+import { PushModule } from './push/push.module';
 import { RealtimeModule } from './realtime/realtime.module';
 import { SosModule } from './sos/sos.module';
 import { SchedulesModule } from './schedules/schedules.module';
@@ -41,6 +42,7 @@ import { ZonesModule } from './zones/zones.module';
     InvitesModule,
     HealthModule,
     PairingModule,
+    PushModule,
     RealtimeModule,
     SosModule,
     TrackingModule,

@@ -9,12 +9,14 @@ import { Jobs } from './jobs/jobs';
 import { RateLimits } from './limits/rate-limits';
 import { MailService } from './mail/mail.service';
 import { Mailer } from './mail/mailer';
+import { PushGateway } from './push/push-gateway';
 
 /** What an entry point hands to the server. */
 export interface ServerParts {
   settings: Settings;
   clock: Clock;
   mailer: Mailer;
+  pushGateway: PushGateway;
 }
 
 /** The handed-in parts and the plumbing that every feature may use. */
@@ -25,6 +27,7 @@ export class CoreModule {
       { provide: SETTINGS, useValue: parts.settings },
       { provide: Clock, useValue: parts.clock },
       { provide: Mailer, useValue: parts.mailer },
+      { provide: PushGateway, useValue: parts.pushGateway },
       { provide: Database, useValue: db },
       { provide: Sealer, useValue: new Sealer(parts.settings.DATA_KEYS) },
       Bus,

@@ -4,6 +4,7 @@ import { createServer } from './create-server';
 import { fail } from './fail';
 import { logFailure } from './logging/unattended';
 import { smtpMailer } from './mail/smtp-mailer';
+import { gorushGateway } from './push/gorush-gateway';
 
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
@@ -11,6 +12,7 @@ async function main(): Promise<void> {
     settings,
     clock: systemClock,
     mailer: smtpMailer(settings),
+    pushGateway: gorushGateway(settings, systemClock),
   });
 
   // pg-boss leaves some of its queries unawaited. A database outage must not drop every link.

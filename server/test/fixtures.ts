@@ -13,7 +13,7 @@ export const fromNewAddress = () => ({
   'x-forwarded-for': `2001:db8:${(++serial).toString(16)}::1`,
 });
 
-/** A new account: the user's fields, their token, and `get`, `post` and so on as them. */
+/** A new account with a phone: the user's fields, their token, and `get`, `post` and so on as them. */
 export async function signUp(server, fields = {}) {
   const form = {
     email: `parent${++serial}@example.ca`,
@@ -25,7 +25,12 @@ export async function signUp(server, fields = {}) {
   const { token, user } = await ok(
     httpClient(server).post('/auth/signup', form, fromNewAddress()),
   );
-  return { ...user, token, ...httpClient(server, token) };
+  const client = httpClient(server, token);
+  const pushToken = `phone-of-${user.id}`;
+  await ok(
+    client.put('/me/push-tokens', { token: pushToken, platform: 'android' }),
+  );
+  return { ...user, token, pushToken, ...client };
 }
 
 /** What the factory knows of a watch. */

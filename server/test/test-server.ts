@@ -1,5 +1,6 @@
 import { scratchDatabase } from '@mitaine/dev/database';
 import { startMailbox } from '@mitaine/dev/mailbox';
+import { startRelay } from '@mitaine/dev/push/relay';
 import { localEnvironment } from '@mitaine/dev/settings';
 import { afterAll, beforeAll } from 'vitest';
 import { readSettings } from '../src/config/settings';
@@ -7,6 +8,7 @@ import { createServer } from '../src/create-server';
 import { Database } from '../src/database/database';
 import { Jobs } from '../src/jobs/jobs';
 import { smtpMailer } from '../src/mail/smtp-mailer';
+import { gorushGateway } from '../src/push/gorush-gateway';
 import { MovableClock } from './clock';
 
 /** The real server on a database of its own, with a clock that tests move. */
@@ -21,6 +23,7 @@ export class TestServer {
       settings,
       clock: this.clock,
       mailer: smtpMailer(settings),
+      pushGateway: gorushGateway(settings, this.clock),
     });
     this.url = this.running.url;
     this.cluster.add(this);
@@ -79,6 +82,21 @@ export class TestServer {
     await this.settle();
     return this.mailbox.mails.filter(mail => mail.to === address);
   }
+
+  /** What has reached the Android phone that `signUp` gave this user, oldest first. */
+  async pushesTo({ pushToken }) {
+    await this.settle();
+    return this.relay.delivered
+      .filter(push => push.tokens.includes(pushToken))
+      .map(({ title, message, priority, android, data }) => ({
+        title,
+        message,
+        priority,
+        tone: android.notification.channel_id,
+        collapseKey: android.notification.tag,
+        data: data.body,
+      }));
+  }
 }
 
 /** One server for all the tests of a file. `settings` is called once it is about to start. */
@@ -88,9 +106,11 @@ export function useServer(settings = () => ({})) {
   beforeAll(async () => {
     database = await scratchDatabase('test');
     server.mailbox = await startMailbox();
+    server.relay = await startRelay();
     server.environment = localEnvironment({
       DATABASE_URL: database.url,
       SMTP_URL: server.mailbox.url,
+      PUSH_RELAY_URL: server.relay.url,
       // Lets each test say which address it calls from.
       TRUST_PROXY: '1',
       ...settings(),
@@ -100,6 +120,7 @@ export function useServer(settings = () => ({})) {
   afterAll(async () => {
     for (const one of server.cluster) await one.stop();
     await server.mailbox?.close();
+    await server.relay?.close();
     await database?.drop();
   });
   return server;

@@ -1,5 +1,6 @@
 import {
   MeChangesDto,
+  PushTokenDto,
   ResetConfirmDto,
   ResetRequestDto,
   SignInDto,
@@ -51,6 +52,14 @@ export const accounts: Routes = {
 
   'GET /me': ({ user }): Me => user(),
 
-  'PATCH /me': ({ user, body }): Me =>
-    Object.assign(user(), checked(MeChangesDto, body)),
+  'PATCH /me': ({ user, body }): Me => {
+    const changes = checked(MeChangesDto, body);
+    const notifications = { ...user().notifications, ...changes.notifications };
+    return Object.assign(user(), changes, { notifications });
+  },
+
+  'PUT /me/push-tokens': ({ user, body }) => {
+    user();
+    checked(PushTokenDto, body);
+  },
 };

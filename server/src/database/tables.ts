@@ -10,6 +10,7 @@ import type { IdempotencyTables } from '../http/idempotency.tables';
 import type { InviteTables } from '../invites/invites.tables';
 import type { PairingTables } from '../pairing/pairing.tables';
 import type { ScheduleTables } from '../schedules/schedules.tables';
+import type { PushTables } from '../push/push.tables';
 import type { TrackingTables } from '../tracking/tracking.tables';
 import type { UserTables } from '../users/users.tables';
 import type { WatchLinkTables } from '../watch-link/watch-link.tables';
@@ -29,6 +30,7 @@ export type Tables = AlertTables &
   InviteTables &
   IdempotencyTables &
   PairingTables &
+  PushTables &
   TrackingTables &
   UserTables &
   WatchLinkTables &

@@ -11,7 +11,7 @@ import { Database } from '../database/database';
 import { logFailure } from '../logging/unattended';
 import { Queue, type QueueOptions } from './queue';
 
-type AnyQueue = Omit<Queue<never>, 'enqueue'>;
+type AnyQueue = Omit<Queue<never>, 'enqueue' | 'discard'>;
 
 /** What must happen later. Jobs live in PostgreSQL, so any server can run them. */
 @Injectable()

@@ -1,5 +1,5 @@
 import { DAY, SECOND } from '@mitaine/contract';
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import type PgBoss from 'pg-boss';
 import type { Clock } from '../config/clock';
 import type { Database } from '../database/database';
@@ -74,6 +74,21 @@ export class Queue<Data extends object> {
       this.connection,
     );
     if (delayMs <= 0) this.db.afterCommit(() => this.wake());
+  }
+
+  /**
+   * Drops, in the current transaction, the jobs whose `field` has one of these
+   * values. One that is running finishes, but is not tried again.
+   */
+  async discard(field: keyof Data & string, values: string[]): Promise<void> {
+    if (values.length === 0) return;
+    const { name } = this.options;
+    await sql`
+      delete from pgboss.job where name = ${name} and id in (
+        select id from pgboss.job
+        where name = ${name} and data ->> ${field} = any(${values})
+        for update skip locked
+      )`.execute(this.db.query);
   }
 
   start(): void {

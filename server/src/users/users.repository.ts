@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import { Database } from '../database/database';
 import type { UserTables } from './users.tables';
 
@@ -31,10 +31,14 @@ export class UsersRepository {
       .executeTakeFirst();
   }
 
+  /** Notification choices are merged, so that two phones can each change one. */
   async update(id: string, changes: Updateable<UsersTable>): Promise<void> {
     await this.db.query
       .updateTable('users')
-      .set({ ...changes, id })
+      .set({
+        ...changes,
+        notifications: sql`notifications || ${changes.notifications ?? {}}`,
+      })
       .where('id', '=', id)
       .execute();
   }

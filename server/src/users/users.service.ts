@@ -1,4 +1,8 @@
-import type { Me, MeChangesDto } from '@mitaine/contract';
+import {
+  DEFAULT_NOTIFICATIONS,
+  type Me,
+  type MeChangesDto,
+} from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { FamiliesRepository } from '../families/families.repository';
 import { found } from '../http/refusal';
@@ -20,6 +24,7 @@ export class UsersService {
       displayName: user.displayName,
       language: user.language,
       createdAt: user.createdAt.toISOString(),
+      notifications: { ...DEFAULT_NOTIFICATIONS, ...user.notifications },
       memberships: await this.families.membershipsOf(userId),
     };
   }

@@ -1,4 +1,4 @@
-import type { Language } from '@mitaine/contract';
+import type { Language, NotificationChoices } from '@mitaine/contract';
 import type { Generated } from 'kysely';
 
 export interface UserTables {
@@ -11,6 +11,7 @@ export interface UserTables {
     passwordHash: string;
     displayName: string;
     language: Language;
+    notifications: Generated<Partial<NotificationChoices>>;
     createdAt: Date;
   };
 }

@@ -4,6 +4,7 @@ import { members } from './030-members';
 import { zones } from './060-zones';
 import { alerts } from './050-alerts';
 import { watchSettings } from './070-watch-settings';
+import { push } from './040-push';
 
 /** In order of name. They only go forward: a released one is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -13,4 +14,5 @@ export const MIGRATIONS: Record<string, string> = {
   '060-zones': zones,
   '050-alerts': alerts,
   '070-watch-settings': watchSettings,
+  '040-push': push,
 };

@@ -1,0 +1,115 @@
+import { may, MINUTE, SECOND, type Right } from '@mitaine/contract';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../config/clock';
+import { Batcher } from '../database/batcher';
+import { Jobs } from '../jobs/jobs';
+import type { Queue } from '../jobs/queue';
+import { logFailure } from '../logging/unattended';
+import { RELAY_TIMEOUT_MS } from './gorush-gateway';
+import { PushGateway, type Phone, type PushContent } from './push-gateway';
+import { PushTokensRepository } from './push-tokens.repository';
+
+/** One push to one phone. */
+export interface PushJob {
+  userId: string;
+  familyId: string;
+  watchId?: string;
+  token: string;
+  right: Right;
+  /** Of the jobs that share a slot, only the newest waits. */
+  slot?: string;
+  queuedAt: number;
+  content: PushContent;
+}
+
+const PACE = {
+  // A job mostly waits for the relay, so many can hang before any other is held up.
+  concurrency: 250,
+  timeoutMs: RELAY_TIMEOUT_MS + 2 * SECOND,
+  retryEveryMs: 2 * SECOND,
+};
+
+/** In a long outage, thousands of everyday pushes must not keep the database busy. */
+const SLOW_RETRY = { afterMs: MINUTE, everyMs: 30 * SECOND };
+
+@Injectable()
+export class PushQueues {
+  private readonly urgent: Queue<PushJob>;
+  private readonly everyday: Queue<PushJob>;
+  private readonly lookups = new Batcher((jobs: PushJob[]) =>
+    this.entitledPhones(jobs),
+  );
+
+  constructor(
+    jobs: Jobs,
+    private readonly gateway: PushGateway,
+    private readonly tokens: PushTokensRepository,
+    private readonly clock: Clock,
+  ) {
+    this.urgent = jobs.define({
+      ...PACE,
+      name: 'sos-push',
+      urgent: true,
+      handle: job => this.deliverUrgent(job),
+    });
+    this.everyday = jobs.define({
+      ...PACE,
+      name: 'push',
+      handle: job => this.deliverEveryday(job),
+    });
+  }
+
+  async enqueue(jobs: PushJob[]): Promise<void> {
+    const newest = new Map(jobs.map(job => [job.slot ?? job.content.id, job]));
+    for (const queue of [this.urgent, this.everyday]) {
+      const its = [...newest.values()].filter(
+        job => (job.content.tone === 'sos') === (queue === this.urgent),
+      );
+      const slots = its.flatMap(job => job.slot ?? []);
+      await queue.discard('slot', slots);
+      await queue.enqueue(its);
+    }
+  }
+
+  private async deliverUrgent(job: PushJob): Promise<void> {
+    const [phone] = await this.entitledPhones([job]);
+    await this.deliver(job, phone);
+  }
+
+  private async deliverEveryday(job: PushJob): Promise<void> {
+    try {
+      await this.deliver(job, await this.lookups.add(job));
+    } catch (error) {
+      const now = this.clock.now().getTime();
+      if (now - job.queuedAt < SLOW_RETRY.afterMs) throw error;
+      logFailure('A push job', error);
+      await this.everyday.enqueue([job], new Date(now + SLOW_RETRY.everyMs));
+    }
+  }
+
+  private async deliver(job: PushJob, phone?: Phone): Promise<void> {
+    const { userId, token, content } = job;
+    if (!phone || content.expiresAt <= this.clock.now().getTime()) return;
+    const outcome = await this.gateway.send(
+      userId,
+      { ...content, phone },
+      content.tone === 'notice' ? 'normal' : 'high',
+    );
+    if (outcome === 'dead_token') await this.tokens.remove(token);
+  }
+
+  /** Each job's phone, unless it changed hands or its owner lost the right while the job waited. */
+  private async entitledPhones(jobs: PushJob[]) {
+    const phones = await this.tokens.phonesOf(jobs.map(job => job.familyId));
+    return jobs.map(({ familyId, userId, token, right }) =>
+      phones
+        .get(familyId)
+        ?.find(
+          phone =>
+            phone.token === token &&
+            phone.userId === userId &&
+            may(phone, right),
+        ),
+    );
+  }
+}

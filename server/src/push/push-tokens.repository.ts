@@ -1,0 +1,71 @@
+import { LIMITS, type PushTokenDto } from '@mitaine/contract';
+import { Injectable } from '@nestjs/common';
+import type { Caller } from '../auth/caller';
+import { Clock } from '../config/clock';
+import { Database } from '../database/database';
+import { anyId } from '../database/sql';
+import { FamiliesRepository } from '../families/families.repository';
+import type { MemberPhone } from './push';
+
+@Injectable()
+export class PushTokensRepository {
+  constructor(
+    private readonly db: Database,
+    private readonly families: FamiliesRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Gives the token to this sign-in, whoever had it. Past the limit, the sign-in's oldest go. */
+  async register(
+    { userId, signInId }: Caller,
+    phone: PushTokenDto,
+  ): Promise<void> {
+    const row = {
+      token: phone.token,
+      userId,
+      signInId,
+      platform: phone.platform,
+      allowed: phone.allowed ?? true,
+      ringsWhenSilenced: phone.ringsWhenSilenced ?? false,
+      registeredAt: this.clock.now(),
+    };
+    await this.db.query
+      .insertInto('pushTokens')
+      .values(row)
+      .onConflict(conflict => conflict.column('token').doUpdateSet(row))
+      .execute();
+    await this.db.query
+      .deleteFrom('pushTokens')
+      .where('token', 'in', ({ selectFrom }) =>
+        selectFrom('pushTokens')
+          .select('token')
+          .where('signInId', '=', signInId)
+          .orderBy('registeredAt', 'desc')
+          .offset(LIMITS.pushTokensPerSignIn),
+      )
+      .execute();
+  }
+
+  async remove(token: string): Promise<void> {
+    await this.db.query
+      .deleteFrom('pushTokens')
+      .where('token', '=', token)
+      .execute();
+  }
+
+  /** The phones of these families' present members, by family. */
+  async phonesOf(familyIds: string[]): Promise<Map<string, MemberPhone[]>> {
+    const phones = await this.db.query
+      .selectFrom(this.families.members().as('member'))
+      .innerJoin('users', 'users.id', 'member.userId')
+      .innerJoin('pushTokens', 'pushTokens.userId', 'member.userId')
+      .selectAll('member')
+      .select(['users.language', 'users.notifications'])
+      .select(['token', 'platform', 'ringsWhenSilenced'])
+      .where('member.familyId', '=', anyId(familyIds))
+      .execute();
+    const byFamily = new Map(familyIds.map(id => [id, [] as MemberPhone[]]));
+    for (const phone of phones) byFamily.get(phone.familyId)?.push(phone);
+    return byFamily;
+  }
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { DAY } from '@mitaine/contract';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../config/clock';
+import { isMeantFor, type MemberPhone, type Push } from './push';
+import { PushQueues, type PushJob } from './push-queues';
+import { PushTokensRepository } from './push-tokens.repository';
+
+function jobFor(push: Push, phone: MemberPhone, now: number): PushJob {
+  const { data, tone, collapseKey } = push;
+  const lifeMs = push.lifeMs ?? (tone === 'sos' ? 7 * DAY : DAY);
+  return {
+    userId: phone.userId,
+    familyId: data.familyId,
+    watchId: data.watchId,
+    token: phone.token,
+    right: push.to.right,
+    slot: collapseKey && `${phone.token} ${collapseKey}`,
+    queuedAt: now,
+    content: {
+      id: randomUUID(),
+      ...push.text(phone.language),
+      data,
+      tone,
+      collapseKey,
+      expiresAt: now + lifeMs,
+    },
+  };
+}
+
+@Injectable()
+export class PushService {
+  constructor(
+    private readonly tokens: PushTokensRepository,
+    private readonly queues: PushQueues,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Queues a job for each phone in the current transaction. Many pushes cost no more queries than one. */
+  async send(pushes: Push[]): Promise<void> {
+    if (pushes.length === 0) return;
+    const phones = await this.tokens.phonesOf(
+      pushes.map(push => push.data.familyId),
+    );
+    const now = this.clock.now().getTime();
+    await this.queues.enqueue(
+      pushes.flatMap(push =>
+        (phones.get(push.data.familyId) ?? [])
+          .filter(phone => isMeantFor(push, phone))
+          .map(phone => jobFor(push, phone, now)),
+      ),
+    );
+  }
+}

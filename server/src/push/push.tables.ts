@@ -1,0 +1,13 @@
+import type { PhonePlatform } from '@mitaine/contract';
+
+export interface PushTables {
+  pushTokens: {
+    token: string;
+    userId: string;
+    signInId: string;
+    platform: PhonePlatform;
+    allowed: boolean;
+    ringsWhenSilenced: boolean;
+    registeredAt: Date;
+  };
+}
