@@ -25,3 +25,4 @@ export * from './watch-clock';
 export * from './watch-frames';
 export * from './watches';
 export * from './zones';
+export * from './geo';

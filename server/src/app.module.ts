@@ -12,6 +12,7 @@ import { CoreModule, type ServerParts } from './core.module';
 import type { Database } from './database/database';
 import { FamiliesModule } from './families/families.module';
 import { FamilyGuard } from './families/family.guard';
+import { GeoModule } from './geo/geo.module';
 import { HealthModule } from './health/health.module';
 import { DtoPipe } from './http/dto.pipe';
 import { ErrorFilter } from './http/error.filter';
@@ -40,6 +41,7 @@ import { ZonesModule } from './zones/zones.module';
     FamiliesModule,
     ActivityModule,
     InvitesModule,
+    GeoModule,
     HealthModule,
     PairingModule,
     PushModule,

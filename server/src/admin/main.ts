@@ -2,6 +2,7 @@ import 'reflect-metadata';
 import { program } from 'commander';
 import { readSomeSettings } from '../config/settings';
 import { fail } from '../fail';
+import { describeImport, importAddresses } from './import-addresses';
 import { importWatches } from './import-watches';
 import { progress, say } from './terminal';
 import { withDatabase } from './with-database';
@@ -20,6 +21,20 @@ program
       importWatches(db, file, progress('rows read')),
     );
     say(`Watches added: ${added}. Already in stock: ${skipped}.`);
+  });
+
+program
+  .command('import-addresses')
+  .description('add street addresses')
+  .argument(
+    '<path>',
+    'the National Address Register (zip or folder), or OpenAddresses CSV (plain or gzipped)',
+  )
+  .action(async (path: string) => {
+    const report = await withDatabase(settings().DATABASE_URL, db =>
+      importAddresses(db, path, progress('rows read')),
+    );
+    say(describeImport(report));
   });
 
 program.parseAsync().catch(fail);

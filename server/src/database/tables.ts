@@ -6,6 +6,7 @@ import type { ClusterTables } from '../cluster/cluster.tables';
 import type { CommandTables } from '../commands/commands.tables';
 import type { ContactTables } from '../contacts/contacts.tables';
 import type { FamilyTables } from '../families/families.tables';
+import type { GeoTables } from '../geo/geo.tables';
 import type { IdempotencyTables } from '../http/idempotency.tables';
 import type { InviteTables } from '../invites/invites.tables';
 import type { PairingTables } from '../pairing/pairing.tables';
@@ -28,6 +29,7 @@ export type Tables = AlertTables &
   FamilyTables &
   ActivityTables &
   InviteTables &
+  GeoTables &
   IdempotencyTables &
   PairingTables &
   PushTables &

@@ -5,6 +5,7 @@ import { zones } from './060-zones';
 import { alerts } from './050-alerts';
 import { watchSettings } from './070-watch-settings';
 import { push } from './040-push';
+import { geo } from './110-geo';
 
 /** In order of name. They only go forward: a released one is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -15,4 +16,5 @@ export const MIGRATIONS: Record<string, string> = {
   '050-alerts': alerts,
   '070-watch-settings': watchSettings,
   '040-push': push,
+  '110-geo': geo,
 };
