@@ -46,6 +46,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    ['expo-audio', { enableBackgroundPlayback: false }],
     'expo-camera',
     'expo-font',
     'expo-image-picker',

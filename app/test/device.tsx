@@ -1,6 +1,8 @@
 import { TextInput, View } from 'react-native';
 import type { Device } from '../src/device/device';
 
+export const CLIP = { uri: 'file:///outgoing/clip.m4a', mimeType: 'audio/mp4' };
+
 export const PHOTO = {
   uri: 'file:///outgoing/lea.jpg',
   mimeType: 'image/jpeg',
@@ -31,6 +33,14 @@ export function createTestDevice() {
     },
     sharing: { text: jest.fn(async () => {}) },
     photoPicker: { pick: jest.fn(async () => PHOTO) },
+    audio: {
+      record: jest.fn(async () => ({ finish: jest.fn(async () => CLIP) })),
+      play: jest.fn(() => ({
+        pause: jest.fn(),
+        resume: jest.fn(),
+        close: jest.fn(),
+      })),
+    },
     dialogs: { confirm: jest.fn(async () => true) },
     files: {
       attach: jest.fn(async (form, field, file) =>
@@ -44,6 +54,7 @@ export function createTestDevice() {
     },
     links: {
       initial: jest.fn(async () => null),
+      openSettings: jest.fn(),
       subscribe: jest.fn(() => () => {}),
     },
   } satisfies Device;

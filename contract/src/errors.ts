@@ -6,6 +6,7 @@ export const FIELD_CODES = [
   'out_of_range',
   'too_long',
   'name_too_long',
+  'message_too_long',
   'invalid_email',
   'email_taken',
   'already_member',
@@ -39,6 +40,8 @@ export type FieldErrors = Record<string, FieldCode>;
 export const ERRORS = {
   invalid_input: [400, 'Some fields are not valid.'],
   malformed_body: [400, 'The body could not be read.'],
+  not_a_clip: [400, 'The file is not a whole voice recording.'],
+  clip_too_long: [400, 'A voice clip lasts 60 seconds at most.'],
   not_a_photo: [400, 'The file is not a whole JPEG, PNG or WebP photo.'],
   unauthorized: [401, 'Sign in first.'],
   wrong_credentials: [401, 'The e-mail address or the password is wrong.'],

@@ -1,6 +1,7 @@
 import type { Alert } from './alerts';
 import type { CommandOutcome } from './commands';
 import type { ErrorBody } from './errors';
+import type { Message, MessageStateChange } from './messages';
 import type { Position } from './positions';
 import type { WatchStatus } from './watches';
 import type { ZoneState } from './zones';
@@ -11,6 +12,7 @@ export const FAMILY_SUBJECTS = [
   'invites',
   'members',
   'watches',
+  'threads',
   'zones',
   'contacts',
   'class-schedules',
@@ -35,6 +37,10 @@ export interface ServerEvents {
   'zone.crossed': ZoneState & { familyId: string };
   /** A command was acknowledged, or has failed. */
   'command.ack': CommandOutcome;
+  'message.new': Message;
+  'message.state': MessageStateChange;
+  /** This user has read a thread up to there, perhaps on another phone. */
+  'thread.read': Pick<Message, 'familyId' | 'threadId' | 'sequence'>;
   'family.changed': { familyId: string; subject: FamilySubject };
   /** This user's place in the family changed: drop what is cached of it, and refetch. */
   'rights.changed': { familyId: string };

@@ -11,6 +11,7 @@ export * from './families';
 export * from './geometry';
 export * from './invites';
 export * from './limits';
+export * from './messages';
 export * from './members';
 export * from './pairing';
 export * from './positions';

@@ -17,6 +17,11 @@ export const LIMITS = {
 
   photoBytes: 10 * MIB,
   photoPixels: 50_000_000,
+  voiceBytes: 2 * MIB,
+  voiceSeconds: 60,
+  messageLength: 1000,
+  messagesPerPage: 30,
+  messagesPerPageMax: 200,
 
   membersPerFamily: 8,
   inviteLifeMs: 7 * DAY,

@@ -1,6 +1,11 @@
 import type { CommandName, CommandPayloads } from './commands';
 import type { FieldErrors } from './errors';
 import { latitude, longitude } from './geometry';
+import type {
+  MessageFrame,
+  WatchMessageDto,
+  WatchReceiptDto,
+} from './messages';
 import { imei } from './pairing';
 import { FIX_SOURCES, type Fix, type FixSource } from './positions';
 import type { IsoTime } from './time';
@@ -50,6 +55,8 @@ export interface WatchFrames {
   /** It has no DTO: no fault in its fields refuses it. */
   sos: { pressedAt: IsoTime; position?: Fix };
   'command.ack': CommandAckDto;
+  'message.send': Omit<WatchMessageDto, 'id'>;
+  'message.delivered': WatchReceiptDto;
   'pairing.open': object;
 }
 export type WatchFrameType = keyof WatchFrames;
@@ -62,6 +69,7 @@ export const FRAME_ERRORS = {
   hello_required: { retry: true },
   bad_credentials: { retry: false },
   not_paired: { retry: false },
+  unknown_recipient: { retry: false },
   null_island: { retry: false },
   fix_in_future: { retry: false },
   fix_too_old: { retry: false },
@@ -102,6 +110,7 @@ export type CommandFrame = {
 export interface ServerFrames {
   ack: AckFrame | HelloAckFrame;
   error: ErrorFrame;
+  'message.new': MessageFrame;
   command: CommandFrame;
 }
 export type ServerFrame = ServerFrames[keyof ServerFrames];

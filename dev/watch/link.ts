@@ -45,8 +45,8 @@ export class WatchLink extends EventEmitter<LinkEvents> {
   private pairingId?: string | null;
 
   constructor(
-    private readonly serverUrl: string,
-    private readonly identity: WatchIdentity,
+    readonly serverUrl: string,
+    readonly identity: WatchIdentity,
   ) {
     super();
   }

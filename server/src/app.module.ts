@@ -19,6 +19,7 @@ import { ErrorFilter } from './http/error.filter';
 import { IdempotencyInterceptor } from './http/idempotency.interceptor';
 import { InvitesModule } from './invites/invites.module';
 import { logOptions } from './logging/log-options';
+import { MessagesModule } from './messages/messages.module';
 import { PairingModule } from './pairing/pairing.module';
 import { PushModule } from './push/push.module';
 import { RealtimeModule } from './realtime/realtime.module';
@@ -43,6 +44,7 @@ import { ZonesModule } from './zones/zones.module';
     InvitesModule,
     GeoModule,
     HealthModule,
+    MessagesModule,
     PairingModule,
     PushModule,
     RealtimeModule,

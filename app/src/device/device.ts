@@ -1,4 +1,5 @@
 import type { DateTimeInputComponent } from './dateTime';
+import type { Audio } from './audio';
 import type { MapViewComponent } from './map';
 import type {
   Dialogs,
@@ -18,6 +19,7 @@ export interface Device {
   scanner: Scanner;
   sharing: Sharing;
   photoPicker: PhotoPicker;
+  audio: Audio;
   dialogs: Dialogs;
   files: Files;
   links: Links;

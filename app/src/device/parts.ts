@@ -53,9 +53,11 @@ export interface Files {
   clearDownloads: () => Promise<void>;
 }
 
-/** The `mitaine://` links that open the app. */
+/** The `mitaine://` links that open the app, and the way out to its settings. */
 export interface Links {
   /** The link that started the app, if one did. */
   initial: () => Promise<string | null>;
   subscribe: (onLink: (url: string) => void) => () => void;
+  /** Opens this app's page in the phone's settings. */
+  openSettings: () => void;
 }

@@ -8,6 +8,7 @@ import { PairWatchScreen } from '../screens/PairWatch';
 import { SosDetailScreen } from '../screens/SosDetail';
 import { ZoneEditorScreen } from '../screens/ZoneEditor';
 import { ZonesScreen } from '../screens/Zones';
+import { ThreadScreen } from '../screens/Thread';
 import { TabNavigator } from './TabNavigator';
 import type { FamilyStackParams } from './types';
 
@@ -23,6 +24,7 @@ export function FamilyNavigator() {
       <Stack.Screen name="Member" component={MemberScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="Invitation" component={InvitationScreen} />
+      <Stack.Screen name="Thread" component={ThreadScreen} />
       <Stack.Screen name="PairWatch" component={PairWatchScreen} />
       <Stack.Screen name="Zones" component={ZonesScreen} />
       <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} />

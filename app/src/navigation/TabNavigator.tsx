@@ -4,6 +4,8 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Icon, type IconName } from '../components/Icon';
+import { useThreadsAtHand, useUnreadTotal } from '../hooks/useThreads';
+import { ChatsScreen } from '../screens/Chats';
 import { HomeScreen } from '../screens/Home';
 import { SettingsScreen } from '../screens/Settings';
 import { WatchScreen } from '../screens/Watch';
@@ -26,6 +28,8 @@ const tab = (
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  const unread = useUnreadTotal();
+  useThreadsAtHand();
   return (
     <Tab.Navigator
       tabBar={props => <FloatingTabs {...props} />}
@@ -35,6 +39,11 @@ export function TabNavigator() {
         name="Map"
         component={HomeScreen}
         options={tab(t('tabs.map'), 'map-pin')}
+      />
+      <Tab.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={tab(t('messages.title'), 'message-square', unread)}
       />
       <Tab.Screen
         name="Watch"

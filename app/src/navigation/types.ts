@@ -22,6 +22,7 @@ export type SetupStackParams = AccountStackParams & {
 
 export type TabParams = {
   Map: undefined;
+  Chats: undefined;
   Watch: undefined;
   Settings: undefined;
 };
@@ -33,6 +34,8 @@ export type FamilyStackParams = AccountStackParams & {
   Members: { familyId: string };
   Member: { familyId: string; userId: string };
   Invite: { familyId: string };
+  /** With no watch, the Family group. */
+  Thread: { familyId: string; watchId?: string | null };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Zones: { familyId: string };
   ZoneEditor: {

@@ -57,7 +57,9 @@ export async function openSession(
         { cancelRefetch: false },
       ),
   });
-  FOLLOWERS.forEach(follow => follow(link.socket, cache));
+  FOLLOWERS.forEach(follow =>
+    follow(link.socket, cache, { userId, http: parts.http }),
+  );
 
   const stops = [
     onWake(link.wake),

@@ -54,6 +54,12 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
+export const bubbles = {
+  mine: tints.blue,
+  unsent: '#566FC3',
+  theirs: colors.selected,
+} as const;
+
 export const gradients = {
   sky: ['#0EA5E9', colors.accent],
   tile: [tints.blue, colors.switchOn],

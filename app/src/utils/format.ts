@@ -54,6 +54,13 @@ export function createFormat(language: Language) {
         addSuffix: true,
         roundingMethod: 'floor',
       }),
+    /** "14:05", "Yesterday" or "Jan 5". */
+    timeOrDay(at: Instant, now: Instant): string {
+      if (isSameDay(at, now)) return time(at);
+      return isSameDay(at, subDays(now, 1))
+        ? t('common.yesterday')
+        : format(at, shortDay, { locale });
+    },
 
     /** "Today", "Yesterday" or "Tuesday, January 5". */
     day(at: Instant, now: Instant): string {

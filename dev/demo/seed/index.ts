@@ -1,10 +1,13 @@
 import type { SeedStep, Stage } from './context';
+import { converse } from './converse';
 import { drawZones } from './draw-zones';
 import { foundFamily } from './found-family';
 import { inviteRelatives } from './invite-relatives';
 import { sendWeek } from './send-week';
 
 const STEPS: SeedStep[] = [
+  // Before any class schedule, since a watch in class sends no message.
+  converse,
   // Whatever the week's fixes are judged against goes before them.
   drawZones,
   sendWeek,

@@ -1,5 +1,6 @@
 import type { Device } from '@mitaine/app/src/device/device';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { audio } from './audio';
 import { dialogs } from './dialogs';
 import { files } from './files';
 import { links } from './links';
@@ -12,6 +13,7 @@ import { sharing } from './sharing';
 export const browserDevice: Device = {
   MapView: SchematicMap,
   DateTimeInput: BrowserDateTimeInput,
+  audio,
   dialogs,
   files,
   links,

@@ -5,6 +5,7 @@ import { useSettings } from '../phone/settings';
 
 const LABELS: Record<keyof PhoneSettings, string> = {
   cameraAllowed: 'Allow the camera',
+  microphoneAllowed: 'Allow the microphone',
   tilesLoad: 'Map tiles load',
 };
 

@@ -12,6 +12,7 @@ export const channelOf = (signal: keyof PhoneSignals) => `phone.${signal}`;
 /** What a phone's owner sets outside the app. */
 export const DEFAULT_SETTINGS = {
   cameraAllowed: true,
+  microphoneAllowed: true,
   tilesLoad: true,
 };
 export type PhoneSettings = typeof DEFAULT_SETTINGS;

@@ -9,6 +9,12 @@ export function readSettings(): PhoneSettings {
   };
 }
 
+export function writeSettings(changes: Partial<PhoneSettings>) {
+  const changed = { ...readSettings(), ...changes };
+  localStorage.setItem(SETTINGS_KEY, JSON.stringify(changed));
+  return changed;
+}
+
 /** The settings, kept in step between the page and the phone in its frame. */
 export function useSettings() {
   const [settings, setSettings] = useState(readSettings);
@@ -20,9 +26,7 @@ export function useSettings() {
   }, []);
 
   function change(changes: Partial<PhoneSettings>) {
-    const changed = { ...settings, ...changes };
-    localStorage.setItem(SETTINGS_KEY, JSON.stringify(changed));
-    setSettings(changed);
+    setSettings(writeSettings(changes));
   }
 
   return { settings, change };

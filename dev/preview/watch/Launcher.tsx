@@ -32,6 +32,9 @@ export function Launcher({ watch, onOpen }: Props) {
             onClick={() => onOpen(app)}
           >
             <Feather name={app.icon} size={18} color="white" aria-hidden />
+            {!!app.count?.(watch) && (
+              <mark className={face.count}>{app.count(watch)}</mark>
+            )}
           </button>
         ))}
       </div>

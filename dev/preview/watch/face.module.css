@@ -72,11 +72,23 @@
 }
 
 .apps button {
+  position: relative;
   display: grid;
   place-items: center;
   width: 40px;
   height: 40px;
   border-radius: 50%;
+}
+
+.count {
+  position: absolute;
+  top: -4px;
+  right: -4px;
+  padding: 0 5px;
+  border-radius: 9px;
+  background: #c81e1e;
+  color: white;
+  font-size: 11px;
 }
 
 .back {

@@ -13,6 +13,8 @@ export interface WatchApp {
   name: string;
   icon: ComponentProps<typeof Feather>['name'];
   color: string;
+  /** What waits in it, shown on its icon. */
+  count?: (watch: PanelWatch) => number;
   opensInClass?: boolean;
   Screen: ComponentType<WatchProps>;
 }

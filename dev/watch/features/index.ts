@@ -6,6 +6,7 @@ import { Battery } from './battery';
 import { ClassMode } from './class-mode';
 import { LocalClock } from './clock';
 import { Finder } from './finder';
+import { Messages } from './messages';
 import { Movement } from './movement';
 import { Pairing } from './pairing';
 import { Phonebook } from './phonebook';
@@ -38,6 +39,7 @@ export function createFeatures(
     classMode,
     alarms: new Alarms(clock),
     finder: new Finder(classMode),
+    messages: new Messages(link, phonebook, classMode),
     battery,
     movement,
     sos: new Sos(link, movement),

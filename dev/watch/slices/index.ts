@@ -1,4 +1,5 @@
 import type { BatterySlice } from './battery';
+import type { MessagesSlice } from './messages';
 import type { MovementSlice } from './movement';
 import type { PairingSlice } from './pairing';
 import type { RadioSlice } from './radio';
@@ -21,6 +22,7 @@ export interface WatchSlices {
   classMode: ClassModeSlice;
   alarms: AlarmsSlice;
   finder: FinderSlice;
+  messages: MessagesSlice;
   battery: BatterySlice;
   movement: MovementSlice;
   sos: SosSlice;

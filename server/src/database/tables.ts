@@ -9,6 +9,7 @@ import type { FamilyTables } from '../families/families.tables';
 import type { GeoTables } from '../geo/geo.tables';
 import type { IdempotencyTables } from '../http/idempotency.tables';
 import type { InviteTables } from '../invites/invites.tables';
+import type { MessageTables } from '../messages/messages.tables';
 import type { PairingTables } from '../pairing/pairing.tables';
 import type { ScheduleTables } from '../schedules/schedules.tables';
 import type { PushTables } from '../push/push.tables';
@@ -31,6 +32,7 @@ export type Tables = AlertTables &
   InviteTables &
   GeoTables &
   IdempotencyTables &
+  MessageTables &
   PairingTables &
   PushTables &
   TrackingTables &

@@ -57,6 +57,12 @@ export class WatchLinks {
     this.catchUps.push(find);
   }
 
+  /** The watch's link, if this server holds it and has answered its hello. */
+  of(watchId: string): Link | undefined {
+    const link = this.paired.get(watchId);
+    return link?.isGreeted ? link : undefined;
+  }
+
   /** Makes this the watch's link, and marks the watch online. */
   claim(link: Link, watch: PairedWatch): Promise<void> {
     this.paired.get(watch.watchId)?.close('replaced');
@@ -80,7 +86,8 @@ export class WatchLinks {
     for (const work of this.owed.splice(0)) this.insist(work);
   }
 
-  private insist(work: () => Promise<unknown>): void {
+  /** Runs `work`, and again later for as long as it fails. */
+  insist(work: () => Promise<unknown>): void {
     work().catch((error: unknown) => {
       if (this.owed.length === 0) logFailure("Keeping a watch's link", error);
       this.owed.push(work);
@@ -98,9 +105,8 @@ export class WatchLinks {
 
   private sendHere(frames: Addressed[]): void {
     for (const [watchId, frame] of frames) {
-      const link = this.paired.get(watchId);
       // The hello's ack comes first; the catch-up that follows it finds the rest.
-      if (link?.isGreeted) link.send(frame);
+      this.of(watchId)?.send(frame);
     }
   }
 

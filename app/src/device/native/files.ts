@@ -45,8 +45,9 @@ export const files: Files = {
 
   async download(url, headers) {
     const name = await digestStringAsync(CryptoDigestAlgorithm.SHA256, url);
-    // iOS's image loader adds ".png" to a path that has no extension.
-    const file = new File(downloads(), `${name}.media`);
+    // iOS picks a clip's decoder by its extension, and adds ".png" to an image that has none.
+    const extension = Paths.extname(url) || '.media';
+    const file = new File(downloads(), name + extension);
     if (!file.exists) {
       // Android leaves half a file behind when the connection drops.
       const partial = new File(downloads(), randomUUID());

@@ -1,4 +1,5 @@
 import type { Device } from '../device';
+import { audio } from './audio';
 import { dialogs } from './dialogs';
 import { files } from './files';
 import { GoogleMap } from './GoogleMap';
@@ -16,6 +17,7 @@ export const nativeDevice: Device = {
   scanner,
   sharing,
   photoPicker,
+  audio,
   dialogs,
   files,
   links,

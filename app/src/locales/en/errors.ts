@@ -5,6 +5,8 @@ export const errors: typeof fr.errors = {
   offline: 'This needs a connection. Check your network, then try again.',
   invalid_input: 'Some details need correcting.',
   malformed_body: 'The request could not be read. Try again.',
+  not_a_clip: 'This recording is empty or incomplete.',
+  clip_too_long: `A voice message lasts at most ${LIMITS.voiceSeconds} seconds.`,
   not_a_photo: 'This file is not a whole JPEG, PNG or WebP photo.',
   unauthorized: 'You were signed out. Sign in again.',
   wrong_credentials: 'The email or the password is incorrect.',
@@ -51,6 +53,7 @@ export const fields: typeof fr.fields = {
   unknown_field: 'This field is not recognized. Update the app.',
   out_of_range: 'This value is outside the allowed range.',
   too_long: 'This text is too long.',
+  message_too_long: `A message has at most ${LIMITS.messageLength} characters.`,
   name_too_long: `Use at most ${LIMITS.nameLength} characters.`,
   already_member: 'This person is already in the family.',
   already_invited:

@@ -5,6 +5,8 @@ export const errors: Record<ErrorCode | 'offline', string> = {
     'Une connexion est nécessaire. Vérifiez votre réseau, puis réessayez.',
   invalid_input: 'Certains renseignements sont à corriger.',
   malformed_body: 'La demande n’a pas pu être lue. Réessayez.',
+  not_a_clip: 'Cet enregistrement est vide ou incomplet.',
+  clip_too_long: `Un message vocal dure au plus ${LIMITS.voiceSeconds} secondes.`,
   not_a_photo: 'Ce fichier n’est pas une photo JPEG, PNG ou WebP complète.',
   unauthorized: 'Votre session est terminée. Reconnectez-vous.',
   wrong_credentials: 'Le courriel ou le mot de passe est incorrect.',
@@ -54,6 +56,7 @@ export const fields: Record<FieldCode, string> = {
   unknown_field: 'Ce champ n’est pas reconnu. Mettez l’application à jour.',
   out_of_range: 'Cette valeur dépasse les limites permises.',
   too_long: 'Ce texte est trop long.',
+  message_too_long: `Un message compte au plus ${LIMITS.messageLength} caractères.`,
   name_too_long: `Utilisez au plus ${LIMITS.nameLength} caractères.`,
   already_member: 'Cette personne fait déjà partie de la famille.',
   already_invited:

@@ -4,6 +4,7 @@ export { common } from './common';
 export { errors, fields } from './errors';
 export { home } from './home';
 export { invitation, members } from './members';
+export { messages } from './messages';
 export { pairing } from './pairing';
 export { settings } from './settings';
 export { tabs } from './tabs';

@@ -1,6 +1,11 @@
 import { ShortcutRow } from '../../components/Shortcut';
+import { MessageShortcut } from './MessageShortcut';
 
-/** The quick actions on the chosen child. The row takes no room while it has none. */
+/** The quick actions on the chosen child. */
 export function ChildShortcuts() {
-  return <ShortcutRow />;
+  return (
+    <ShortcutRow>
+      <MessageShortcut />
+    </ShortcutRow>
+  );
 }

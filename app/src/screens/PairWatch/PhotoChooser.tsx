@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { PhotoSources } from '../../components/PhotoSources';
 import { Portrait } from '../../components/Portrait';
 import { Sheet } from '../../components/Sheet';
 import { Tappable } from '../../components/Tappable';
-import { useDevice } from '../../contexts/DeviceContext';
 import type { LocalFile } from '../../device/parts';
 import { colors, radius, space } from '../../styles/theme';
 
@@ -23,27 +21,12 @@ interface Props {
 
 export function PhotoChooser({ name, photo, onChange }: Props) {
   const { t } = useTranslation();
-  const { photoPicker } = useDevice();
   const [open, setOpen] = useState(false);
-  const [problem, setProblem] = useState<'denied' | 'failed'>();
-
-  function close() {
-    setOpen(false);
-    setProblem(undefined);
-  }
+  const close = () => setOpen(false);
 
   function choose(file: LocalFile | undefined) {
     onChange(file);
     close();
-  }
-
-  // The sheet stays up meanwhile: iOS shows no picker over a modal that is closing.
-  async function pick(source: 'camera' | 'library') {
-    const picked = await photoPicker
-      .pick(source)
-      .catch(() => 'failed' as const);
-    if (typeof picked === 'object') choose(picked);
-    else if (picked !== 'cancelled') setProblem(picked);
   }
 
   return (
@@ -61,22 +44,7 @@ export function PhotoChooser({ name, photo, onChange }: Props) {
         </AppText>
       </Tappable>
       <Sheet visible={open} title={t('pairing.photo.title')} onClose={close}>
-        {problem && (
-          <Notice tone="danger" message={t(`pairing.photo.${problem}`)} />
-        )}
-        <ListGroup>
-          <ListRow
-            icon="camera"
-            tint="sky"
-            title={t('pairing.photo.camera')}
-            onPress={() => void pick('camera')}
-          />
-          <ListRow
-            icon="image"
-            tint="teal"
-            title={t('pairing.photo.library')}
-            onPress={() => void pick('library')}
-          />
+        <PhotoSources onPicked={choose}>
           {photo && (
             <ListRow
               destructive
@@ -85,7 +53,7 @@ export function PhotoChooser({ name, photo, onChange }: Props) {
               onPress={() => choose(undefined)}
             />
           )}
-        </ListGroup>
+        </PhotoSources>
       </Sheet>
     </>
   );

@@ -9,6 +9,7 @@ export const keys = {
   inviteOffer: (token: string) => ['invite-offers', token] as const,
   commands: ['commands'] as const,
   command: (commandId?: string) => ['commands', commandId] as const,
+  draft: (threadId: string) => ['drafts', threadId] as const,
   downloads: ['downloads'] as const,
   download: (path: string | null) => ['downloads', path] as const,
 };

@@ -1,5 +1,6 @@
 import { followAlerts } from './alerts';
 import { followFamilies } from './families';
+import { followMessages } from './messages';
 import { followWatches } from './watches';
 import { followZones } from './zones';
 
@@ -8,6 +9,7 @@ export const FOLLOWERS = [
   // One to a file, beside this one.
   followAlerts,
   followFamilies,
+  followMessages,
   followWatches,
   followZones,
 ];

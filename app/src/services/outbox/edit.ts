@@ -27,6 +27,8 @@ export interface Edit {
   effect: Effect;
   /** Names the edit in the notice of its refusal. Null if its own screen shows that. */
   label: string | null;
+  /** For a write that the user did not ask for: refused, it is dropped without a word. */
+  expendable?: boolean;
 }
 
 export interface OutboxItem extends Edit {

@@ -72,6 +72,8 @@ export function withAnswer(
   // A feed comes newest first.
   const [newest = [], ...older] = data.pages;
   const isKnown = data.pages.some(page => holds(page, done.recordId));
+  // Its event came first, and a later one may have changed it since.
+  if (isKnown && done.kind === 'create') return data;
   const pages = isKnown
     ? data.pages.map(page =>
         holds(page, done.recordId) ? applyTo(page, done) : page,

@@ -130,6 +130,7 @@ export class Outbox {
         ? ++this.serverErrors < SERVER_ERRORS_PER_ITEM
         : code === 'unauthorized' || isPassing(failure);
     if (mustWait) throw failure;
+    if (item.expendable) return this.dismiss(item);
     return this.amend(item.id, { refusal: { code, fields } });
   }
 

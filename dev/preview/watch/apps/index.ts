@@ -1,10 +1,12 @@
 import type { WatchApp } from '../types';
 import { alarms } from './alarms';
 import { contacts } from './contacts';
+import { messages } from './messages';
 import { position } from './position';
 
 export const APPS: WatchApp[] = [
   // In the order of their icons.
+  messages,
   contacts,
   alarms,
   position,

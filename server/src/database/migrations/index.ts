@@ -6,6 +6,7 @@ import { alerts } from './050-alerts';
 import { watchSettings } from './070-watch-settings';
 import { push } from './040-push';
 import { geo } from './110-geo';
+import { messages } from './080-messages';
 
 /** In order of name. They only go forward: a released one is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string> = {
   '070-watch-settings': watchSettings,
   '040-push': push,
   '110-geo': geo,
+  '080-messages': messages,
 };

@@ -1,0 +1,68 @@
+import {
+  AudioModule,
+  createAudioPlayer,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+} from 'expo-audio';
+import { Platform } from 'react-native';
+import type { Audio } from '../audio';
+import { keepForUpload } from './files';
+
+const { ios, android, ...aac } = RecordingPresets.HIGH_QUALITY;
+
+/** A minute of it takes about 360 kB. The native recorder takes its platform's options flat. */
+const SPEECH = {
+  ...aac,
+  ...(Platform.OS === 'ios' ? ios : android),
+  numberOfChannels: 1,
+  bitRate: 48_000,
+};
+
+/** While recording is allowed, an iPhone may play through its earpiece. */
+const allowRecording = (allowsRecording: boolean) =>
+  setAudioModeAsync({
+    allowsRecording,
+    playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
+  });
+
+export const audio: Audio = {
+  async record() {
+    if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
+    await allowRecording(true);
+    const recorder = new AudioModule.AudioRecorder(SPEECH);
+    await recorder.prepareToRecordAsync();
+    recorder.record();
+    const { uri } = recorder;
+    return {
+      async finish() {
+        await recorder.stop().finally(() => recorder.release());
+        await allowRecording(false);
+        if (!uri) throw new Error('The recorder made no file.');
+        return keepForUpload(uri, 'audio/mp4');
+      },
+    };
+  },
+
+  play(uri, { onProgress, onEnd, onError }) {
+    const player = createAudioPlayer({ uri }, { updateInterval: 100 });
+    const updates = player.addListener('playbackStatusUpdate', status => {
+      if (status.error) onError();
+      else if (status.didJustFinish) onEnd();
+      else onProgress(status.currentTime);
+    });
+    // Each step waits for the audio mode, and they keep their order.
+    const ready = allowRecording(false).catch(onError);
+    const resume = () => void ready.then(() => player.play()).catch(onError);
+    resume();
+    return {
+      resume,
+      pause: () => void ready.then(() => player.pause()),
+      close() {
+        updates.remove();
+        void ready.then(() => player.release());
+      },
+    };
+  },
+};

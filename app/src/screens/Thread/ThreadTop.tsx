@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ChildPortrait } from '../../components/child/ChildPortrait';
+import { useWatchNow } from '../../components/child/useWatchNow';
+import { GroupPortrait } from '../../components/GroupPortrait';
+import { IconButton } from '../../components/IconButton';
+import { useAccount } from '../../contexts/AccountContext';
+import type { Child } from '../../hooks/useWatches';
+import { colors, space, type ColorName } from '../../styles/theme';
+import { groupName } from '../../utils/messageWording';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+
+function Title(props: { name: string; detail?: string; color?: ColorName }) {
+  const { name, detail, color = 'textSecondary' } = props;
+  return (
+    <View style={styles.title}>
+      <AppText heading variant="strong" {...ONE_LINE}>
+        {name}
+      </AppText>
+      {!!detail && (
+        <AppText variant="detail" color={color} {...ONE_LINE}>
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function WithChild({ child }: { child: Child }) {
+  const { t } = useTranslation();
+  const { link } = useWatchNow(child);
+  return (
+    <>
+      <ChildPortrait child={child} />
+      <Title
+        name={child.childName}
+        detail={link === 'unknown' ? undefined : t(`messages.link.${link}`)}
+        color={link === 'online' ? 'success' : undefined}
+      />
+    </>
+  );
+}
+
+function WithFamily({ familyId }: { familyId: string }) {
+  const { t } = useTranslation();
+  const { me } = useAccount();
+  return (
+    <>
+      <GroupPortrait />
+      <Title name={groupName(t, me, familyId)} detail={t('messages.adults')} />
+    </>
+  );
+}
+
+interface Props {
+  familyId: string;
+  child?: Child;
+  isGroup: boolean;
+}
+
+export function ThreadTop({ familyId, child, isGroup }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.top}>
+      <IconButton
+        icon="chevron-left"
+        label={t('common.back')}
+        onPress={() => navigation.goBack()}
+      />
+      {child && <WithChild child={child} />}
+      {isGroup && <WithFamily familyId={familyId} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginBottom: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  title: { flex: 1 },
+});

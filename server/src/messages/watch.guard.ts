@@ -1,0 +1,39 @@
+import { HelloDto, parseDto } from '@mitaine/contract';
+import {
+  createParamDecorator,
+  Injectable,
+  type CanActivate,
+  type ExecutionContext,
+} from '@nestjs/common';
+import type { Request } from 'express';
+import { Refusal } from '../http/refusal';
+import { WatchCredentials } from '../watch-link/credentials';
+import type { PairedWatch } from '../watch-link/frame';
+
+const watchRequestOf = (context: ExecutionContext) =>
+  context.switchToHttp().getRequest<Request & { watch?: PairedWatch }>();
+
+export const AsWatch = createParamDecorator(
+  (_: unknown, context) => watchRequestOf(context).watch,
+);
+
+/** Admits a paired watch by HTTP Basic authentication, with its IMEI and its secret. */
+@Injectable()
+export class WatchGuard implements CanActivate {
+  constructor(private readonly credentials: WatchCredentials) {}
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    const request = watchRequestOf(context);
+    const [, encoded = ''] =
+      /^Basic (.+)$/i.exec(request.get('Authorization') ?? '') ?? [];
+    const [imei, ...secret] = Buffer.from(encoded, 'base64')
+      .toString()
+      .split(':');
+    const claim = parseDto(HelloDto, { imei, secret: secret.join(':') }).value;
+    const identity = claim && (await this.credentials.identify(claim));
+    if (identity === 'unpaired') throw new Refusal('not_found');
+    if (typeof identity !== 'object') throw new Refusal('unauthorized');
+    request.watch = identity;
+    return true;
+  }
+}
