@@ -2,6 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 
 const ID = 'ca.mitaine.app';
 
+// Apple grants this entitlement on request, and a build that claims it without that fails to sign.
+const criticalAlerts = process.env.IOS_CRITICAL_ALERTS === 'true';
+
 const PROMPTS = {
   fr: {
     NSCameraUsageDescription:
@@ -33,10 +36,17 @@ const config: ExpoConfig = {
   locales: { fr: { ios: PROMPTS.fr }, en: { ios: PROMPTS.en } },
   ios: {
     bundleIdentifier: ID,
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+      ...(criticalAlerts && {
+        'com.apple.developer.usernotifications.critical-alerts': true,
+      }),
+    },
     infoPlist: { ...PROMPTS.en, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would copy the child's positions out of Canada.
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
@@ -51,6 +61,14 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-image-picker',
     ['expo-localization', { supportedLocales: Object.keys(PROMPTS) }],
+    [
+      'expo-notifications',
+      {
+        icon: './src/assets/notification-icon.png',
+        color: '#0D4C92',
+        sounds: ['./src/assets/sounds/sos.wav', './src/assets/sounds/call.wav'],
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -68,7 +86,10 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { serverUrl: process.env.PUBLIC_URL ?? 'http://localhost:3000' },
+  extra: {
+    serverUrl: process.env.PUBLIC_URL ?? 'http://localhost:3000',
+    criticalAlerts,
+  },
 };
 
 export default config;

@@ -33,6 +33,22 @@ export function createTestDevice() {
     },
     sharing: { text: jest.fn(async () => {}) },
     photoPicker: { pick: jest.fn(async () => PHOTO) },
+    push: {
+      nameChannels: jest.fn(async () => {}),
+      access: jest.fn(async () => ({
+        allowed: true,
+        canAsk: false,
+        whenSilenced: 'rings',
+      })),
+      ask: jest.fn(async () => {}),
+      openSettings: jest.fn(async () => {}),
+      register: jest.fn(async () => ({
+        token: 'first-token',
+        platform: 'ios',
+      })),
+      onToken: jest.fn(() => () => {}),
+      onMessage: jest.fn(() => () => {}),
+    },
     audio: {
       record: jest.fn(async () => ({ finish: jest.fn(async () => CLIP) })),
       play: jest.fn(() => ({

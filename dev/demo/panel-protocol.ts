@@ -1,3 +1,4 @@
+import type { PushData, PushText, PushTone } from '@mitaine/contract';
 import type { WatchAction, WatchView } from '../watch/slices';
 
 export type { WatchAction, WatchView };
@@ -21,6 +22,15 @@ export interface PanelMail {
   receivedAt: string;
 }
 
+export interface PanelPush extends PushText {
+  id: string;
+  /** The phone that it went to. */
+  token: string;
+  tone: PushTone;
+  data: PushData;
+  sentAt: string;
+}
+
 export interface PanelLogin {
   displayName: string;
   /** What this person can do, in a few words. */
@@ -33,6 +43,8 @@ export interface PanelState {
   watches: PanelWatch[];
   /** Newest first. */
   mails: PanelMail[];
+  /** The latest, newest first. */
+  pushes: PanelPush[];
   logins: PanelLogin[];
 }
 
@@ -41,7 +53,5 @@ export type PanelMessage =
   { type: 'state'; state: PanelState } | { type: 'refused'; reason: string };
 
 /** From the page: `{imei, action: {feature: 'battery', type: 'set', percent: 14}}`. */
-export interface PanelRequest {
-  imei: string;
-  action: WatchAction;
-}
+export type PanelRequest =
+  { imei: string; action: WatchAction } | { skipTo: 'sosRepeat' };

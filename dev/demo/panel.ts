@@ -15,7 +15,10 @@ export class Panel {
   private pending?: NodeJS.Immediate;
   private lastSent = '';
 
-  constructor(private readonly readRest: () => Omit<PanelState, 'watches'>) {}
+  constructor(
+    private readonly readRest: () => Omit<PanelState, 'watches'>,
+    private readonly skipToSosRepeat: () => void,
+  ) {}
 
   show(watch: SimulatedWatch, wearer: string | null): void {
     this.shown.set(watch.identity.imei, { watch, wearer });
@@ -49,7 +52,9 @@ export class Panel {
     });
   }
 
-  private perform({ imei, action }: PanelRequest): void {
+  private perform(request: PanelRequest): void {
+    if ('skipTo' in request) return this.skipToSosRepeat();
+    const { imei, action } = request;
     const shown = this.shown.get(imei);
     if (!shown) throw new Error(`No watch has the IMEI ${imei}.`);
     shown.watch.act(action);

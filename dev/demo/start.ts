@@ -1,11 +1,13 @@
 import { systemClock } from '@mitaine/server/config/clock';
 import { readSettings } from '@mitaine/server/config/settings';
 import { createServer } from '@mitaine/server/create-server';
+import { unattended } from '@mitaine/server/logging/unattended';
 import { smtpMailer } from '@mitaine/server/mail/smtp-mailer';
 import { Cleanup } from '../cleanup';
 import { startMailbox, type Mailbox } from '../mailbox';
 import { buildPreview } from '../preview-build';
 import { FakePushGateway } from '../push/fake-gateway';
+import { hurrySosRepeats } from '../push/hurry-repeats';
 import { localEnvironment } from '../settings';
 import type { WatchOptions } from '../watch/features';
 import { newIdentity } from '../watch/identity';
@@ -20,6 +22,7 @@ import { seedDemo } from './seed';
 import { createDemoWatches, type DemoWatches } from './watches';
 
 const PANEL_PATH: PanelPath = '/demo/panel';
+const PUSHES_SHOWN = 100;
 
 export interface DemoOptions {
   /** 0 takes a free one. */
@@ -69,7 +72,7 @@ async function assemble(options: DemoOptions, cleanup: Cleanup): Promise<Demo> {
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     }),
   );
-  const { url: serverUrl } = cleanup.own(
+  const server = cleanup.own(
     await createServer({
       settings,
       clock: systemClock,
@@ -78,10 +81,17 @@ async function assemble(options: DemoOptions, cleanup: Cleanup): Promise<Demo> {
     }),
   );
 
-  const panel = new Panel(() => ({
-    mails: mailbox.mails.toReversed(),
-    logins: LOGINS,
-  }));
+  const serverUrl = server.url;
+
+  const panel = new Panel(
+    () => ({
+      mails: mailbox.mails.toReversed(),
+      pushes: pushGateway.sent.slice(-PUSHES_SHOWN).reverse(),
+      logins: LOGINS,
+    }),
+    () => void unattended('Skipping ahead', hurrySosRepeats(server)),
+  );
+  pushGateway.onMessage(() => panel.refresh());
   mailbox.onMail(() => panel.refresh());
 
   function switchOn(watch: SimulatedWatch, wearer: string | null = null) {

@@ -6,4 +6,5 @@ export * from './fixtures';
 export * from './gestures';
 export * from './invitations';
 export * from './phone';
+export * from './pushes';
 export * from './screenshot';

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   pairingLink,
   type Language,
@@ -7,6 +8,7 @@ import {
 import { TIME_ZONE } from '@mitaine/dev/demo/family';
 import {
   channelOf,
+  PUSH_TOKEN_KEY,
   secureKeyOf,
   SETTINGS_KEY,
   type PhoneSettings,
@@ -51,11 +53,18 @@ function storageOf({ as, settings = {} }: PhoneOptions) {
 }
 
 /** A browser context is one phone: its screen, its language and its storage. */
-export function phoneContext(
+export async function phoneContext(
   origin: string,
   options: PhoneOptions,
-): BrowserContextOptions {
+): Promise<BrowserContextOptions> {
   const { as, language = as?.user.language ?? 'en', width = 390 } = options;
+  const token = randomUUID();
+  // A phone that is already signed in is registered, before its app has started.
+  await as?.api('PUT', '/me/push-tokens', { token, platform: 'android' });
+  const localStorage = [
+    ...storageOf(options),
+    { name: PUSH_TOKEN_KEY, value: token },
+  ];
   return {
     baseURL: origin,
     viewport: { width, height: HEIGHT_BY_WIDTH[width] },
@@ -65,7 +74,7 @@ export function phoneContext(
     reducedMotion: 'reduce',
     storageState: {
       cookies: [],
-      origins: [{ origin, localStorage: storageOf(options) }],
+      origins: [{ origin, localStorage }],
     },
   };
 }

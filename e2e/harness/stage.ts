@@ -71,7 +71,7 @@ export class Stage {
     const { link, largeText } = options;
     const phone = await this.open(
       FRAMED_PHONE_PATH + (link ? `?link=${encodeURIComponent(link)}` : ''),
-      phoneContext(this.demo.url, options),
+      await phoneContext(this.demo.url, options),
     );
     if (largeText) {
       await phone.addStyleTag({ content: 'body { text-size-adjust: 200% }' });
@@ -84,7 +84,7 @@ export class Stage {
     options: Pick<PhoneOptions, 'as' | 'language' | 'settings'> = {},
   ) {
     const page = await this.open('/', {
-      ...phoneContext(this.demo.url, options),
+      ...(await phoneContext(this.demo.url, options)),
       viewport: { width: 1440, height: 904 },
       isMobile: false,
     });
@@ -92,6 +92,7 @@ export class Stage {
       page,
       phone: page.getByTitle('Phone', { exact: true }).contentFrame(),
       mailbox: page.getByRole('region', { name: 'Mailbox' }),
+      tray: page.getByRole('region', { name: 'Push tray' }),
       cardOf: (watch: SimulatedWatch) =>
         page.getByRole('region').filter({ hasText: watch.identity.imei }),
     };

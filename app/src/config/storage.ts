@@ -5,6 +5,8 @@
 export const STORAGE_KEYS = {
   language: 'mitaine.language.v1',
   clockOffset: 'mitaine.clock-offset.v1',
+  pushAsked: 'mitaine.push-asked.v1',
+  silenceRead: (userId: string) => `mitaine.silence-read.v1.${userId}`,
   cache: (userId: string) => `mitaine.cache.v1.${userId}`,
   chosenChild: (userId: string) => `mitaine.chosen-child.v1.${userId}`,
   outboxPrefix: (userId: string) => `mitaine.outbox.v1.${userId}.`,

@@ -10,6 +10,7 @@ import type {
   SecureStorage,
   Sharing,
 } from './parts';
+import type { PushGateway } from './push';
 
 /** What only a phone can do. `index.ts` hands the real parts to `App`. */
 export interface Device {
@@ -19,6 +20,7 @@ export interface Device {
   scanner: Scanner;
   sharing: Sharing;
   photoPicker: PhotoPicker;
+  push: PushGateway;
   audio: Audio;
   dialogs: Dialogs;
   files: Files;

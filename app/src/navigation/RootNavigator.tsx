@@ -8,6 +8,7 @@ import { useEffect, useState } from 'react';
 import { AccountProvider } from '../contexts/AccountContext';
 import { ChosenChildProvider } from '../contexts/ChosenChildContext';
 import { useDestination } from '../contexts/DestinationContext';
+import { PushProvider } from '../contexts/PushContext';
 import { SessionProvider } from '../contexts/SessionContext';
 import { useMe } from '../hooks/useMe';
 import { OpeningScreen } from '../screens/Opening';
@@ -45,19 +46,21 @@ function SignedInFlows() {
   return (
     <AccountProvider me={me}>
       <ChosenChildProvider>
-        <NoticeFrame
-          notices={
-            <>
-              <SosBanners />
-              <RefusedEdit />
-            </>
-          }
-        >
-          <RootStack
-            flow={me.memberships.length > 0 ? 'Family' : 'Setup'}
-            families={me.memberships.map(one => one.familyId)}
-          />
-        </NoticeFrame>
+        <PushProvider>
+          <NoticeFrame
+            notices={
+              <>
+                <SosBanners />
+                <RefusedEdit />
+              </>
+            }
+          >
+            <RootStack
+              flow={me.memberships.length > 0 ? 'Family' : 'Setup'}
+              families={me.memberships.map(one => one.familyId)}
+            />
+          </NoticeFrame>
+        </PushProvider>
       </ChosenChildProvider>
     </AccountProvider>
   );

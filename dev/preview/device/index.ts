@@ -6,6 +6,7 @@ import { files } from './files';
 import { links } from './links';
 import { SchematicMap } from './map/SchematicMap';
 import { photoPicker } from './photoPicker';
+import { push } from './push';
 import { scanner } from './scanner';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -18,6 +19,7 @@ export const browserDevice: Device = {
   files,
   links,
   photoPicker,
+  push,
   scanner,
   sharing,
   secureStorage,

@@ -7,6 +7,7 @@ import styles from './DemoPage.module.css';
 import { Logins } from './Logins';
 import { Mailbox } from './Mailbox';
 import { PhoneSwitches } from './PhoneSwitches';
+import { PushTray } from './PushTray';
 import { usePanel } from './usePanel';
 
 export function DemoPage() {
@@ -26,6 +27,7 @@ export function DemoPage() {
         {state && (
           <>
             <Logins logins={state.logins} />
+            <PushTray pushes={state.pushes} send={send} />
             <Mailbox mails={state.mails} />
           </>
         )}

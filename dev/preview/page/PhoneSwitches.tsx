@@ -7,6 +7,8 @@ const LABELS: Record<keyof PhoneSettings, string> = {
   cameraAllowed: 'Allow the camera',
   microphoneAllowed: 'Allow the microphone',
   tilesLoad: 'Map tiles load',
+  notificationsAllowed: 'Allow notifications',
+  sosOverridesSilence: 'SOS overrides silence',
 };
 
 // Each host has its own storage, so each is a phone that keeps its own sign-in, cache and outbox.

@@ -4,6 +4,8 @@ export interface PhoneSignals {
   scan: string;
   /** A link is opened on the phone. */
   link: string;
+  /** A push arrives, or is tapped. */
+  push: { data: unknown; tapped: boolean };
 }
 
 /** The name of the BroadcastChannel that carries a signal. */
@@ -14,10 +16,13 @@ export const DEFAULT_SETTINGS = {
   cameraAllowed: true,
   microphoneAllowed: true,
   tilesLoad: true,
+  notificationsAllowed: true,
+  sosOverridesSilence: true,
 };
 export type PhoneSettings = typeof DEFAULT_SETTINGS;
 
 export const SETTINGS_KEY = 'phone.settings';
+export const PUSH_TOKEN_KEY = 'phone.push-token';
 
 export const secureKeyOf = (key: string) => `phone.secure.${key}`;
 

@@ -5,6 +5,7 @@ import { files } from './files';
 import { GoogleMap } from './GoogleMap';
 import { links } from './links';
 import { photoPicker } from './photoPicker';
+import { push } from './push';
 import { scanner } from './scanner';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -17,6 +18,7 @@ export const nativeDevice: Device = {
   scanner,
   sharing,
   photoPicker,
+  push,
   audio,
   dialogs,
   files,

@@ -6,6 +6,7 @@ export { home } from './home';
 export { invitation, members } from './members';
 export { messages } from './messages';
 export { pairing } from './pairing';
+export { push } from './push';
 export { settings } from './settings';
 export { tabs } from './tabs';
 export { watch } from './watch';

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppBanners } from '../../components/AppBanners';
 import { Banner } from '../../components/Banner';
 import { useFormat } from '../../utils/useFormat';
+import { PushBanner } from './PushBanner';
 
 interface Props {
   position: Position | null;
@@ -16,6 +17,7 @@ export function HomeBanners({ position, tilesFailed }: Props) {
   return (
     <View>
       <AppBanners />
+      <PushBanner />
       {tilesFailed && position && (
         <Banner
           tone="warning"

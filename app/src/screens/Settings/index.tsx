@@ -6,6 +6,7 @@ import { Page } from '../../components/Page';
 import { useAccount } from '../../contexts/AccountContext';
 import { FamilyRows } from './FamilyRows';
 import { LanguageChoice } from './LanguageChoice';
+import { PushReachRow } from './PushReachRow';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen() {
@@ -21,6 +22,7 @@ export function SettingsScreen() {
         <ListRow icon="user" title={me.displayName} detail={me.email} />
       </ListGroup>
       <LanguageChoice />
+      {hasFamily && <PushReachRow />}
       <FamilyRows />
       <ListGroup title={t('settings.watches')}>
         <ListRow

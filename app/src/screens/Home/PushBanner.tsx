@@ -1,0 +1,58 @@
+import { may } from '@mitaine/contract';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { STORAGE_KEYS } from '../../config/storage';
+import { useAccount } from '../../contexts/AccountContext';
+import { useDevice } from '../../contexts/DeviceContext';
+import { usePushStatus } from '../../contexts/PushContext';
+import { usePreference } from '../../hooks/usePreference';
+
+/** Stays for as long as an SOS would not arrive. */
+export function PushBanner() {
+  const { t } = useTranslation();
+  const { reach, repair } = usePushStatus();
+
+  if (reach === 'off' || reach === 'never')
+    return <SilenceBanner reach={reach} />;
+  if (reach !== 'denied' && reach !== 'noToken') return null;
+  const allow = { label: t('push.allow'), onPress: () => void repair() };
+  return (
+    <Banner
+      tone="danger"
+      icon="bell-off"
+      message={t(`push.${reach}.title`)}
+      action={reach === 'denied' ? allow : undefined}
+    />
+  );
+}
+
+/** Stays until it is read, as some phones cannot be made to ring. Settings keeps saying it. */
+function SilenceBanner({ reach }: { reach: 'off' | 'never' }) {
+  const { t } = useTranslation();
+  const { dialogs } = useDevice();
+  const { me } = useAccount();
+  const { repair } = usePushStatus();
+  const [read, markRead] = usePreference(STORAGE_KEYS.silenceRead(me.id));
+
+  async function explain() {
+    const wantsSettings = await dialogs.confirm({
+      title: t(`push.${reach}.title`),
+      message: t(`push.${reach}.advice`),
+      confirmLabel: t('push.openSettings'),
+      cancelLabel: t('push.understood'),
+    });
+    if (!wantsSettings || reach === 'never') markRead('yes');
+    if (wantsSettings) await repair();
+  }
+
+  const receivesSos = me.memberships.some(one => may(one, 'receiveSos'));
+  if (read !== null || !receivesSos) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="volume-x"
+      message={t(`push.${reach}.title`)}
+      action={{ label: t('push.details'), onPress: () => void explain() }}
+    />
+  );
+}
