@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { MINUTE } from '@mitaine/contract';
 
-const MAIN = fileURLToPath(new URL('../server/dist/main.js', import.meta.url));
+const SERVER = fileURLToPath(new URL('../server/', import.meta.url));
 const POLL_MS = 100;
 
 export interface BuiltServer {
@@ -29,12 +29,23 @@ const isHealthy = (url: string) =>
   );
 
 /** Runs what `npm run build` wrote, in a process of its own, and waits until it is ready. */
-export async function startBuiltServer(
+export const startBuiltServer = (environment: NodeJS.ProcessEnv) =>
+  startProcess(['--enable-source-maps', `${SERVER}dist/main.js`], environment);
+
+/** The same production entry, compiled as it loads, so that no build is needed. */
+export const startSourceServer = (environment: NodeJS.ProcessEnv) =>
+  startProcess(
+    ['--import', '@swc-node/register/esm-register', `${SERVER}src/main.ts`],
+    environment,
+  );
+
+async function startProcess(
+  nodeArguments: string[],
   environment: NodeJS.ProcessEnv,
 ): Promise<BuiltServer> {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, ['--enable-source-maps', MAIN], {
+  const child = spawn(process.execPath, nodeArguments, {
     env: { ...process.env, ...environment, HOST: '127.0.0.1', PORT: `${port}` },
     stdio: ['ignore', 'inherit', 'inherit'],
   });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   DEFAULT_NOTIFICATIONS,
+  type Alert,
   type Me,
   type Membership,
   type Position,
@@ -72,3 +73,25 @@ export const aPosition = (
   receivedAt: new Date().toISOString(),
   ...fields,
 });
+
+export function anAlert(watch: Watch, fields: Partial<Alert> = {}): Alert {
+  const now = new Date().toISOString();
+  return {
+    id: randomUUID(),
+    familyId: watch.familyId,
+    watchId: watch.id,
+    childName: watch.childName,
+    type: 'sos',
+    zoneId: null,
+    lat: 45.5318,
+    lng: -73.5848,
+    accuracyM: 12,
+    positionAt: now,
+    occurredAt: now,
+    createdAt: now,
+    acknowledgedAt: null,
+    acknowledgedBy: null,
+    acknowledgedByName: null,
+    ...fields,
+  };
+}

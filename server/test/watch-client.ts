@@ -45,6 +45,16 @@ export async function openLink(server, options = {}) {
         recordedAt: server.clock.now().toISOString(),
         ...fields,
       }),
+    pressSos(fields = {}) {
+      const pressedAt = server.clock.now().toISOString();
+      const position = {
+        ...HOME,
+        accuracyM: 12,
+        source: 'gps',
+        recordedAt: pressedAt,
+      };
+      return send('sos', { pressedAt, position, ...fields });
+    },
     next: type => pushed.next(frame => frame.type === type),
     nextCommand: name =>
       pushed.next(frame => frame.type === 'command' && frame.name === name),

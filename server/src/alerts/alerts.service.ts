@@ -5,15 +5,34 @@ import { Database } from '../database/database';
 import { anyId } from '../database/sql';
 import { FamiliesRepository } from '../families/families.repository';
 import type { Member } from '../families/member';
+import type { Push } from '../push/push';
+import { PushService } from '../push/push.service';
 import { LiveEvents } from '../realtime/live-events';
 import { AlertsRepository, type NewAlert } from './alerts.repository';
 import type { AlertRow } from './alerts.tables';
 import { ALERT_KINDS } from './kinds';
 import { asAlert, seesPosition } from './visibility';
+import { wordsOf } from './words';
 
-export interface Recipient extends Member {
+interface Recipient extends Member {
   email: string;
   language: Language;
+}
+
+/** Some of those who see it do not see its position. */
+const hasTwoViews = ({ type }: AlertRow) =>
+  ALERT_KINDS[type].seenBy !== 'seeLocation';
+
+function pushOf(row: AlertRow, now: Date): Push {
+  const { type, familyId, watchId, id: alertId } = row;
+  const { pushedTo, category, manner, texts } = ALERT_KINDS[type];
+  return {
+    to: { right: pushedTo },
+    data: { type, familyId, watchId, alertId },
+    text: language => texts[language](wordsOf(row, language, now)),
+    category,
+    ...manner(row),
+  };
 }
 
 /** Raises alerts, and tells of each those whom its kind names. */
@@ -25,21 +44,26 @@ export class AlertsService {
     private readonly alerts: AlertsRepository,
     private readonly families: FamiliesRepository,
     private readonly events: LiveEvents,
+    private readonly pushes: PushService,
   ) {}
 
   /** Stores, emits and pushes them in the current transaction, and answers those that were new. */
-  async raise(alerts: NewAlert[], known?: Recipient[]): Promise<AlertRow[]> {
+  async raise(alerts: NewAlert[], members?: Member[]): Promise<AlertRow[]> {
     if (alerts.length === 0) return [];
     return this.db.atomically(async () => {
       const rows = await this.alerts.insert(alerts);
-      const members =
-        known ?? (await this.recipients(rows.map(row => row.familyId)));
-      for (const row of rows) this.announce('alert.new', row, members);
+      await this.push(rows);
+      await this.announce('alert.new', rows, members);
       return rows;
     });
   }
 
-  recipients(familyIds: string[]): Promise<Recipient[]> {
+  push(rows: AlertRow[]): Promise<void> {
+    return this.pushes.send(rows.map(row => pushOf(row, this.clock.now())));
+  }
+
+  async recipients(familyIds: string[]): Promise<Recipient[]> {
+    if (familyIds.length === 0) return [];
     return this.families
       .members()
       .innerJoin('users', 'users.id', 'memberships.userId')
@@ -48,23 +72,35 @@ export class AlertsService {
       .execute();
   }
 
-  announce(
+  /** Each member gets their own view. A caller that has read the members saves a query. */
+  async announce(
     event: 'alert.new' | 'alert.changed',
-    row: AlertRow,
-    members: Member[],
-  ): void {
-    const { familyId, type } = row;
-    const { seenBy } = ALERT_KINDS[type];
-    const view = (located: boolean) => asAlert(row, located, this.clock.now());
-    if (seenBy === 'seeLocation') {
-      return this.events.streamToFamily(familyId, seenBy, event, view(true));
-    }
-    for (const located of [true, false]) {
-      const userIds = members
-        .filter(member => member.familyId === familyId && may(member, seenBy))
-        .filter(member => seesPosition(member, type) === located)
-        .map(member => member.userId);
-      this.events.toUsers(userIds, event, view(located));
+    rows: AlertRow[],
+    members?: Member[],
+  ): Promise<void> {
+    const now = this.clock.now();
+    members ??= await this.recipients(
+      rows.filter(hasTwoViews).map(row => row.familyId),
+    );
+    for (const row of rows) {
+      const { familyId, type } = row;
+      const { seenBy } = ALERT_KINDS[type];
+      if (!hasTwoViews(row)) {
+        this.events.streamToFamily(
+          familyId,
+          seenBy,
+          event,
+          asAlert(row, true, now),
+        );
+        continue;
+      }
+      for (const located of [true, false]) {
+        const userIds = members
+          .filter(member => member.familyId === familyId && may(member, seenBy))
+          .filter(member => seesPosition(member, type) === located)
+          .map(member => member.userId);
+        this.events.toUsers(userIds, event, asAlert(row, located, now));
+      }
     }
   }
 }

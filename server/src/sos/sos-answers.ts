@@ -9,7 +9,9 @@ import { Clock } from '../config/clock';
 import { Database } from '../database/database';
 import type { Member } from '../families/member';
 import { Refusal } from '../http/refusal';
+import { PushService } from '../push/push.service';
 import { SosRepository } from './sos.repository';
+import { acknowledgedPush } from './sos.texts';
 
 /** Records who first acknowledged an SOS, and tells the others and the child. */
 @Injectable()
@@ -22,6 +24,7 @@ export class SosAnswers {
     private readonly feed: AlertFeed,
     private readonly repository: SosRepository,
     private readonly commands: CommandsService,
+    private readonly pushes: PushService,
   ) {}
 
   /** Whoever comes second changes nothing, and is answered who was first. */
@@ -35,18 +38,25 @@ export class SosAnswers {
         member.userId,
         this.clock.now(),
       );
-      const members = await this.alerts.recipients([sos.familyId]);
-      for (const row of closed) {
-        this.alerts.announce('alert.changed', row, members);
-        if (row.id === alertId) await this.tellWho(row);
-      }
+      await this.alerts.announce('alert.changed', closed);
+      const answered = closed.find(({ id }) => id === alertId);
+      if (answered) await this.tellWho(answered, member);
       return this.feed.one(member, alertId);
     });
   }
 
-  private async tellWho(sos: AlertRow): Promise<void> {
+  private async tellWho(sos: AlertRow, by: Member): Promise<void> {
+    const { familyId, watchId, id: alertId } = sos;
     const byName = sos.acknowledgedByName ?? '';
-    await this.commands.request([sos.watchId], 'sosAcknowledged', {
+    await this.pushes.send([
+      {
+        to: { right: 'receiveSos', except: by.userId },
+        data: { type: 'sos_acknowledged', familyId, watchId, alertId },
+        text: language => acknowledgedPush(language, byName, sos.childName),
+        tone: 'alert',
+      },
+    ]);
+    await this.commands.request([watchId], 'sosAcknowledged', {
       byName,
       pressedAt: sos.occurredAt.toISOString(),
     });

@@ -88,6 +88,7 @@ export class SosService {
   private async repeat(job: Repeat): Promise<void> {
     const sos = await this.repository.claimRepeat(job.alertId, job.repeat);
     if (!sos) return;
+    await this.alerts.push([sos]);
     if (job.repeat < LIMITS.sosRepeats) {
       await this.schedule({ ...job, repeat: job.repeat + 1 });
     }

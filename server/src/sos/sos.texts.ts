@@ -1,22 +1,22 @@
-import type { Language } from '@mitaine/contract';
-import {
-  de,
-  sosTexts,
-  type AlertTexts,
-  type AlertWords,
-} from '../alerts/alerts.texts';
+import type { Language, PushText } from '@mitaine/contract';
+import { de, sosTexts, type AlertWords } from '../alerts/alerts.texts';
 import type { Letter } from '../mail/letter';
 
-export const acknowledgedTexts = (byName: string): AlertTexts => ({
-  fr: ({ childName }) => ({
-    title: `${byName} s’occupe ${de(childName)}`,
-    message: 'L’alerte est prise en charge. Les rappels sont arrêtés.',
-  }),
-  en: ({ childName }) => ({
-    title: `${byName} is responding to ${childName}`,
-    message: 'The alert was acknowledged. The reminders have stopped.',
-  }),
-});
+export const acknowledgedPush = (
+  language: Language,
+  byName: string,
+  childName: string,
+): PushText =>
+  ({
+    fr: {
+      title: `${byName} s’occupe du SOS ${de(childName)}`,
+      message: 'Les rappels sont arrêtés.',
+    },
+    en: {
+      title: `${byName} acknowledged ${childName}’s SOS`,
+      message: 'The reminders have stopped.',
+    },
+  })[language];
 
 const ADVICE = {
   fr: [

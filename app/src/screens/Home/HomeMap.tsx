@@ -7,6 +7,7 @@ import { useFollowingCamera } from '../../components/child/useFollowingCamera';
 import { zoneCircle, zoneLabel } from '../../components/zone/shapes';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { MapCircle, MapMarker, MapViewProps } from '../../device/map';
+import { useOpenSos } from '../../hooks/useAlerts';
 import type { Child } from '../../hooks/useWatches';
 import { useZones } from '../../hooks/useZones';
 import { colors, translucent } from '../../styles/theme';
@@ -24,13 +25,15 @@ export function HomeMap({ child, position, fresh, covered, onTiles }: Props) {
   const zones = useZones(child.familyId)
     .records.filter(isPlaced)
     .filter(zone => zone.enabled);
+  const inSos = useOpenSos().some(sos => sos.watchId === child.id);
+  const whenFresh = inSos ? 'sos' : 'fresh';
   const point = { lat: position.lat, lng: position.lng };
 
   const marker: MapMarker = {
     ...point,
     id: child.id,
     anchor: 'bottom',
-    view: <ChildMarker child={child} state={fresh ? 'fresh' : 'stale'} />,
+    view: <ChildMarker child={child} state={fresh ? whenFresh : 'stale'} />,
   };
   const accuracyRing: MapCircle = {
     ...point,

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -10,12 +10,16 @@ import type { KnownAlert } from '../../services/api/alerts';
 import { colors, radius, space } from '../../styles/theme';
 import { useFormat } from '../../utils/useFormat';
 
+/** Any narrower, and the child's name needs the room. */
+const SIGN_FROM_WIDTH = 360;
+
 export function SosHeader({ sos, now }: { sos: KnownAlert; now: number }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const clearance = useClearance();
   const isFocused = useIsFocused();
+  const { width } = useWindowDimensions();
   return (
     <View style={[styles.header, { paddingTop: clearance.top }]}>
       {isFocused && <StatusBar style="light" />}
@@ -30,7 +34,7 @@ export function SosHeader({ sos, now }: { sos: KnownAlert; now: number }) {
           heading
           variant="title"
           color="onColor"
-          numberOfLines={2}
+          numberOfLines={1}
           maxFontSizeMultiplier={1.4}
         >
           {t('alerts.types.sos', { name: sos.childName })}
@@ -40,7 +44,9 @@ export function SosHeader({ sos, now }: { sos: KnownAlert; now: number }) {
           {format.ago(sos.occurredAt, now)}
         </AppText>
       </View>
-      <Icon name="alert-triangle" size={28} color={colors.onColor} />
+      {width >= SIGN_FROM_WIDTH && (
+        <Icon name="alert-triangle" size={28} color={colors.onColor} />
+      )}
     </View>
   );
 }

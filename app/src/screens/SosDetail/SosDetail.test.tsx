@@ -1,0 +1,79 @@
+import { DAY, MINUTE } from '@mitaine/contract';
+import { anAlert } from '@mitaine/dev/canned/records';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import {
+  expectNoText,
+  expectText,
+  press,
+  setUpPhone,
+} from '../../../test/phone';
+import { asKnown } from '../../services/api/alerts';
+import { readSnapshot } from '../../services/cache/snapshot';
+
+async function openSos(fields = {}, standing = {}) {
+  const phone = await setUpPhone();
+  const { world } = phone;
+  const sos = anAlert(world.watch, { alertedCount: 2, ...fields });
+  Object.assign(world.membership, standing);
+  world.list(`/families/${world.familyId}/alerts`).push(sos);
+  phone.launch();
+  await press(/SOS from Léa/);
+  await expectText('2 people alerted. Nobody has answered yet.');
+  return { ...phone, sos };
+}
+
+test('a last known position is grey and says its age; 911 and sharing are a tap away', async () => {
+  const positionAt = new Date(Date.now() - 40.5 * MINUTE).toISOString();
+  const { device } = await openSos({ lastKnown: true, positionAt });
+
+  await expectText(/Last known position before the SOS: .*40 minutes ago/);
+  expect(screen.getByTestId('child-marker-stale')).toBeOnTheScreen();
+
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('a tablet'));
+  await press('Call 911');
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:911');
+  await expectText(/Dial 911 on a phone/);
+  await press('Share position');
+  expect(device.sharing.text).toHaveBeenCalledWith(
+    expect.stringContaining('45.53180, -73.58480'),
+  );
+});
+
+test('acknowledging offline does not look done', async () => {
+  const { setOnline } = await openSos();
+  await setOnline(false);
+  await press('Acknowledge');
+  await expectText('Your answer was not recorded.');
+
+  await setOnline(true);
+  await press('Acknowledge');
+  await expectText(/Acknowledged by Camille/);
+  await press('Back');
+  await expectNoText(/SOS from Léa/);
+});
+
+test('a member with neither right cannot acknowledge, and learns who did', async () => {
+  const { server, sos } = await openSos(
+    { lat: null, lng: null, accuracyM: null, positionAt: null },
+    { role: 'member', canSeeLocation: false, isEmergencyContact: false },
+  );
+  await expectText('The family’s emergency contacts can see it.');
+  await expectNoText('Acknowledge');
+
+  const answer = { acknowledgedAt: sos.createdAt, acknowledgedByName: 'Papa' };
+  await act(() => server.play(['alert.changed', { ...sos, ...answer }]));
+  await expectText(/Acknowledged by Papa/);
+});
+
+test('the saved cache forgets an alert’s position after 7 days', () => {
+  const data = asKnown(anAlert({}));
+  const later = Date.now() + 8 * DAY;
+  const queries = [{ state: { data, dataUpdatedAt: later } }];
+  const row = JSON.stringify({ clientState: { queries } });
+
+  expect(readSnapshot(row, later).clientState.queries[0].state.data).toEqual({
+    ...data,
+    position: null,
+  });
+});
