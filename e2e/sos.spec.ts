@@ -28,15 +28,22 @@ test('acceptance check 5: the SOS button reaches two members; one acknowledges a
 
   await press(cardOf(watch), 'Press SOS');
 
-  await expect(phone.getByRole('button', { name: /SOS from Léa/ })).toBeVisible();
-  await tray.getByRole('button', { name: /SOS from Léa/ }).first().click();
+  await expect(
+    phone.getByRole('button', { name: /SOS from Léa/ }),
+  ).toBeVisible();
+  await tray
+    .getByRole('button', { name: /SOS from Léa/ })
+    .first()
+    .click();
   await expect(shown(phone, '2 people alerted')).toBeVisible();
 
   await press(mamiesPhone, /SOS de Léa/);
   await expect(shown(mamiesPhone, /Position du SOS.*il y a/)).toBeVisible();
   const { lat, lng } = await sendFix(watch, PLACES.park);
   for (const screen of [phone, mamiesPhone]) {
-    await expect.poll(() => markerPoint(screen, child.id)).toEqual({ lat, lng });
+    await expect
+      .poll(() => markerPoint(screen, child.id))
+      .toEqual({ lat, lng });
   }
 
   await press(mamiesPhone, 'Je m’en occupe');

@@ -1,12 +1,12 @@
 import { isDuringSos, may, sosStartMs } from '@mitaine/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
 import * as api from '../services/api/alerts';
 import { MEMORY_ONLY } from '../services/cache/serverCache';
 import { alertKeys, learnAlert, type SosTrail } from '../services/live/alerts';
 import { useAlertFeed, useOpenSos } from './useAlerts';
+import { useMembership } from './useMembers';
 import { useOnlineWrite } from './useOnlineWrite';
 
 /** It starts from what the banner or the feed knows, so it opens at once, and offline too. */
@@ -22,10 +22,6 @@ export function useSos(ref: api.AlertRef) {
   });
 }
 
-/** The user's place in the family of this SOS, which need not be the chosen child's. */
-export const useSosMembership = (sos: api.KnownAlert) =>
-  useAccount().me.memberships.find(one => one.familyId === sos.familyId);
-
 /**
  * Where the child was at the SOS and since, oldest first. While the SOS is
  * open or recent, it ends with the watch's `current` position.
@@ -36,7 +32,7 @@ export function useSightings(
   now: number,
 ): api.Sighting[] {
   const { http } = useServices();
-  const membership = useSosMembership(sos);
+  const membership = useMembership(sos.familyId);
   const { familyId, watchId, id: alertId } = sos;
   const startMs = sosStartMs(sos);
   // The phone's idea of the server's time can lag by a second.

@@ -28,7 +28,7 @@ export const sos: typeof fr.sos = {
   position: {
     pressed: 'SOS position: {{when}}, {{ago}}',
     lastKnown: 'Last known position before the SOS: {{when}}, {{ago}}',
-    later: 'Since the SOS: {{when}}, {{ago}}',
+    later: 'Latest position: {{when}}, {{ago}}',
   },
   battery: 'battery {{percent}}',
   noPosition: 'No position',

@@ -26,7 +26,7 @@ export const sos = {
   position: {
     pressed: 'Position du SOS\u00A0: {{when}}, {{ago}}',
     lastKnown: 'Dernière position connue avant le SOS\u00A0: {{when}}, {{ago}}',
-    later: 'Depuis le SOS\u00A0: {{when}}, {{ago}}',
+    later: 'Dernière position\u00A0: {{when}}, {{ago}}',
   },
   battery: 'pile à {{percent}}',
   noPosition: 'Aucune position',

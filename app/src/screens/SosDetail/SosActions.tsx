@@ -2,7 +2,8 @@ import { may } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { useAcknowledgeSos, useSosMembership } from '../../hooks/useSos';
+import { useMembership } from '../../hooks/useMembers';
+import { useAcknowledgeSos } from '../../hooks/useSos';
 import type { KnownAlert } from '../../services/api/alerts';
 import { useFormat } from '../../utils/useFormat';
 import { answerOf } from './answer';
@@ -13,7 +14,8 @@ export function SosActions({ sos, now }: { sos: KnownAlert; now: number }) {
   const format = useFormat();
   const { mutate, isPending, error } = useAcknowledgeSos();
   const { acknowledgedAt, familyId, id: alertId } = sos;
-  const canAnswer = may(useSosMembership(sos), 'answerSos') && !acknowledgedAt;
+  const canAnswer =
+    may(useMembership(sos.familyId), 'answerSos') && !acknowledgedAt;
   return (
     <>
       {acknowledgedAt ? (

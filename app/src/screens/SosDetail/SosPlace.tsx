@@ -2,7 +2,7 @@ import { may } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { useSosMembership } from '../../hooks/useSos';
+import { useMembership } from '../../hooks/useMembers';
 import type { KnownAlert, Sighting } from '../../services/api/alerts';
 import { useFormat } from '../../utils/useFormat';
 
@@ -16,7 +16,7 @@ interface Props {
 export function SosPlace({ sos, latest, now }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const membership = useSosMembership(sos);
+  const membership = useMembership(sos.familyId);
 
   if (!latest) {
     const allowed =
