@@ -37,6 +37,7 @@ export interface DemoOptions {
 
 export interface Demo {
   url: string;
+  databaseUrl: string;
   mailbox: Mailbox;
   pushGateway: FakePushGateway;
   logins: PanelLogin[];
@@ -120,6 +121,7 @@ async function assemble(options: DemoOptions, cleanup: Cleanup): Promise<Demo> {
 
   return {
     url: front.url,
+    databaseUrl,
     mailbox,
     pushGateway,
     logins: LOGINS,

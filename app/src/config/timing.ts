@@ -10,4 +10,5 @@ export const TIMING = {
   staleAfterMs: 30 * SECOND,
   renewTokenAfterMs: DAY,
   locateWithinMs: 30 * SECOND,
+  typingPauseMs: SECOND / 5,
 } as const;

@@ -5,3 +5,4 @@ export { members } from './members';
 export { threads } from './threads';
 export { watches } from './watches';
 export { zones } from './zones';
+export { geo } from './geo';

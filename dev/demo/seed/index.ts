@@ -3,11 +3,13 @@ import { converse } from './converse';
 import { drawZones } from './draw-zones';
 import { foundFamily } from './found-family';
 import { inviteRelatives } from './invite-relatives';
+import { loadAddresses } from './load-addresses';
 import { sendWeek } from './send-week';
 
 const STEPS: SeedStep[] = [
   // Before any class schedule, since a watch in class sends no message.
   converse,
+  loadAddresses,
   // Whatever the week's fixes are judged against goes before them.
   drawZones,
   sendWeek,

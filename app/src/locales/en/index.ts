@@ -11,3 +11,4 @@ export { settings } from './settings';
 export { tabs } from './tabs';
 export { watch } from './watch';
 export { zones } from './zones';
+export { geo } from './geo';

@@ -1,8 +1,9 @@
-import { may } from '@mitaine/contract';
+import { isUsable, may } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useMembership } from '../../hooks/useMembers';
+import { useSurroundings } from '../../hooks/useGeo';
 import type { KnownAlert, Sighting } from '../../services/api/alerts';
 import { useFormat } from '../../utils/useFormat';
 
@@ -17,6 +18,7 @@ export function SosPlace({ sos, latest, now }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const membership = useMembership(sos.familyId);
+  const around = useSurroundings(latest);
 
   if (!latest) {
     const allowed =
@@ -40,7 +42,10 @@ export function SosPlace({ sos, latest, now }: Props) {
     });
   const own = sos.lastKnown ? 'lastKnown' : 'pressed';
   const hasMoved = latest !== sos.position;
+  // A rough fix would send the family to a door that the child is nowhere near.
+  const address = isUsable(latest) && around?.address;
   const facts = [`±\u00A0${format.distance(latest.accuracyM)}`];
+  if (around) facts.unshift(around.locality);
   if (sos.battery !== undefined) {
     facts.push(t('sos.battery', { percent: format.percent(sos.battery) }));
   }
@@ -54,7 +59,7 @@ export function SosPlace({ sos, latest, now }: Props) {
         variant="title"
         color="primary"
       >
-        {format.coordinates(latest)}
+        {address ? t('geo.near', { address }) : format.coordinates(latest)}
       </AppText>
       <AppText variant="detail" color="textSecondary">
         {facts.join(' · ')}

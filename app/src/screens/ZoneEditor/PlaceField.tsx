@@ -9,6 +9,7 @@ import { zoneCircle } from '../../components/zone/shapes';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { MapMarker } from '../../device/map';
 import { colors, radius, space } from '../../styles/theme';
+import { AddressSearch } from './AddressSearch';
 import { Arrows } from './Arrows';
 import type { LocatedChild } from './useLocatedChild';
 import { useZoneCamera } from './useZoneCamera';
@@ -44,16 +45,18 @@ export function PlaceField({ child }: { child: LocatedChild }) {
       error={!centre && form.submitCount > 0 ? advice : undefined}
     >
       <View style={styles.map}>
-        <MapView
-          accessibilityLabel={t('zones.editor.map')}
-          focus={focus}
-          covered={UNDER_SEARCH}
-          markers={centre ? [pinAt(centre)] : []}
-          circles={
-            centre ? [zoneCircle({ ...centre, id: 'zone', radiusM })] : []
-          }
-          onPress={moveTo}
-        />
+        <View style={styles.tiles}>
+          <MapView
+            accessibilityLabel={t('zones.editor.map')}
+            focus={focus}
+            covered={UNDER_SEARCH}
+            markers={centre ? [pinAt(centre)] : []}
+            circles={
+              centre ? [zoneCircle({ ...centre, id: 'zone', radiusM })] : []
+            }
+            onPress={moveTo}
+          />
+        </View>
         <View style={styles.tools}>
           {child && (
             <IconButton
@@ -72,6 +75,10 @@ export function PlaceField({ child }: { child: LocatedChild }) {
             />
           )}
         </View>
+        <AddressSearch
+          near={child?.lastPosition ?? centre ?? undefined}
+          onChoose={moveTo}
+        />
       </View>
       {centre && showsArrows && <Arrows centre={centre} onMove={moveTo} />}
     </FieldFrame>
@@ -79,12 +86,14 @@ export function PlaceField({ child }: { child: LocatedChild }) {
 }
 
 const styles = StyleSheet.create({
+  // It grows with a long list of results.
   map: {
-    height: 280,
+    minHeight: 280,
     borderRadius: radius.card,
     backgroundColor: colors.sunken,
     overflow: 'hidden',
   },
+  tiles: { position: 'absolute', inset: 0 },
   tools: {
     position: 'absolute',
     right: space.sm,
