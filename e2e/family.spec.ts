@@ -48,7 +48,9 @@ test('an invitation from the mailbox brings a new account to the map, and remova
   await press(adminPhone, 'Remove from the family');
   await press(adminPhone, 'Remove');
 
-  await expect(shown(phone, 'I was invited')).toBeVisible();
+  await expect(
+    shown(phone, 'You are no longer in Alex’s family'),
+  ).toBeVisible();
   await expect(phone.getByText('Léa')).toHaveCount(0);
   await expect(phone.locator('[data-marker]')).toHaveCount(0);
   await expect.poll(() => stored(page)).not.toMatch(new RegExp(`Léa|${lat}`));

@@ -16,6 +16,7 @@ import type { Session } from '../services/session';
 import { navigationTheme } from '../styles/navigationTheme';
 import { AuthNavigator } from './AuthNavigator';
 import { FamilyNavigator } from './FamilyNavigator';
+import { LostFamily } from './LostFamily';
 import { NoticeFrame } from './NoticeFrame';
 import { RefusedEdit } from './RefusedEdit';
 import { SetupNavigator } from './SetupNavigator';
@@ -52,6 +53,7 @@ function SignedInFlows() {
               <>
                 <SosBanners />
                 <RefusedEdit />
+                <LostFamily />
               </>
             }
           >

@@ -45,8 +45,6 @@ export class AcceptanceService {
       // It may have been used or cancelled while we waited for the turn.
       const invite = await this.openTo(userId, token);
       await this.invites.markUsed(invite.id, userId, this.clock.now());
-      // The link came by mail, so the address is proven.
-      await this.users.update(userId, { emailConfirmed: true });
       await this.members.admit({ ...invite, userId }, invite.invitedBy);
       this.events.listChanged(familyId, 'invites');
       const memberships = await this.families.membershipsOf(userId);

@@ -75,7 +75,7 @@ describe('an invitation', () => {
       expect(html).toContain(
         'Vous pourrez écrire à la famille et voir où sont les enfants.',
       );
-      expect(html).not.toMatch(/<img|Léa/);
+      expect(html).not.toMatch(/<img|Léa|@/);
     }
   });
 

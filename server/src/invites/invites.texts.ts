@@ -7,10 +7,9 @@ import {
 } from '@mitaine/contract';
 import type { Letter } from '../mail/letter';
 
-/** It names no child: a mistyped address reaches a stranger. */
+/** It names no child and no address, since a mail or its link can reach a stranger. */
 interface Invitation extends Standing {
   inviterName: string;
-  email: string;
   language: Language;
 }
 
@@ -29,8 +28,8 @@ const TEXTS = {
     manage: 'gérer les montres et les membres',
     onYourPhone:
       'Ouvrez ce courriel sur le téléphone où Mitaine est installée.',
-    signIn: (email: string) =>
-      `Dans l’application, connectez-vous ou créez votre compte avec l’adresse ${email}.`,
+    signIn:
+      'Dans l’application, connectez-vous ou créez votre compte avec l’adresse qui a reçu l’invitation.',
     see: 'Voir l’invitation',
     open: 'Ouvrir dans Mitaine',
     lasts: `Ce lien sert une seule fois, pendant ${DAYS} jours au plus. Vous ne connaissez pas cette personne? Ignorez ce courriel.`,
@@ -58,8 +57,8 @@ const TEXTS = {
     receiveSos: 'receive SOS alerts',
     manage: 'manage the watches and the members',
     onYourPhone: 'Open this email on the phone that has Mitaine.',
-    signIn: (email: string) =>
-      `In the app, sign in or create your account with the address ${email}.`,
+    signIn:
+      'In the app, sign in or create your account with the address that received the invitation.',
     see: 'See the invitation',
     open: 'Open in Mitaine',
     lasts: `This link works once, for ${DAYS} days at most. Don’t know this person? You can ignore this email.`,
@@ -101,12 +100,12 @@ export function invitationMail(invitation: Invitation, url: string): Letter {
 }
 
 export function invitationPage(invitation: Invitation, url: string): Letter {
-  const { language, inviterName, email } = invitation;
+  const { language, inviterName } = invitation;
   const texts = TEXTS[language];
   return {
     language,
     title: texts.title(inviterName),
-    paragraphs: [whatTheyCanDo(invitation), texts.signIn(email)],
+    paragraphs: [whatTheyCanDo(invitation), texts.signIn],
     action: { label: texts.open, url },
     footnote: texts.noApp,
   };

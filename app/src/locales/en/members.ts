@@ -16,6 +16,7 @@ export const members: typeof fr.members = {
   full: 'A family has {{limit}} people at most, invitations included.',
   readOnly: 'Only admins can invite someone or change their access.',
   adminsTakeOver: 'The admins will receive SOS alerts from now on.',
+  lost: 'You are no longer in {{name}}’s family.',
   roles: { admin: 'Admin', member: 'Member' },
   relations: {
     parent: 'Parent',

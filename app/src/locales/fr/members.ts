@@ -14,6 +14,7 @@ export const members = {
   full: 'Une famille compte {{limit}} personnes au plus, invitations comprises.',
   readOnly: 'Seuls les admins peuvent inviter quelqu’un ou modifier un accès.',
   adminsTakeOver: 'Les admins recevront désormais les SOS.',
+  lost: 'Vous ne faites plus partie de la famille {{name, de}}.',
   roles: { admin: 'Admin', member: 'Membre' },
   relations: {
     parent: 'Parent',

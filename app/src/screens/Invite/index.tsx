@@ -1,6 +1,8 @@
 import { InviteDto, type Relation } from '@mitaine/contract';
 import { FormikProvider } from 'formik';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { AccessFields } from '../../components/access/AccessFields';
 import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
@@ -37,8 +39,14 @@ export function InviteScreen({
     },
   });
   useLeaveGuard(form.dirty && !form.isSubmitting);
-  // The field at fault may be a screen above the button.
+
+  // The button comes after what is granted, so the field at fault may be out of sight.
   const hasFaults = form.submitCount > 0 && !form.isValid;
+  const emailInput = useRef<TextInput>(null);
+  const emailIsAtFault = hasFaults && !!form.errors.email;
+  useEffect(() => {
+    if (emailIsAtFault) emailInput.current?.focus();
+  }, [emailIsAtFault, form.submitCount]);
 
   /** Both flags are proposed for a parent, and taken back for anyone else. */
   function proposalFor(relation: Relation) {
@@ -51,6 +59,7 @@ export function InviteScreen({
     <FormikProvider value={form}>
       <Page title={t('members.invite')}>
         <EmailField
+          ref={emailInput}
           autoComplete="off"
           textContentType="none"
           hint={t('members.form.emailHint')}
