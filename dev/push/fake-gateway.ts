@@ -30,12 +30,7 @@ export class FakePushGateway implements PushGateway {
     const sentAt = new Date().toISOString();
     const push = { ...content, userId, token, priority, sentAt };
     this.sent.push(push);
-    this.fire(push);
-    return Promise.resolve('sent' as const);
-  }
-
-  /** Runs the handlers as if this push had just come. */
-  fire(push: SentPush): void {
     this.arrivals.emit('push', push);
+    return Promise.resolve('sent' as const);
   }
 }

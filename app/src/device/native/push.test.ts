@@ -1,3 +1,7 @@
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
+}));
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
   getPermissionsAsync: jest.fn(),
@@ -20,22 +24,42 @@ test('on Android, what is allowed follows the SOS channel as its owner left it',
   const { MAX, LOW, NONE } = library.AndroidImportance;
   const accessWith = (channel, status = 'granted') => {
     library.getPermissionsAsync.mockResolvedValue({ status, granted: true });
-    library.getNotificationChannelAsync.mockResolvedValue({ importance: MAX, sound: 'custom', bypassDnd: true, ...channel });
+    library.getNotificationChannelAsync.mockResolvedValue({
+      importance: MAX,
+      sound: 'custom',
+      bypassDnd: true,
+      ...channel,
+    });
     return push.access();
   };
 
-  expect(await accessWith({})).toMatchObject({ allowed: true, whenSilenced: 'rings' });
-  for (const muted of [{ bypassDnd: false }, { sound: null }, { importance: LOW }]) {
-    expect(await accessWith(muted)).toMatchObject({ allowed: true, whenSilenced: 'off' });
+  expect(await accessWith({})).toMatchObject({
+    allowed: true,
+    whenSilenced: 'rings',
+  });
+  for (const muted of [
+    { bypassDnd: false },
+    { sound: null },
+    { importance: LOW },
+  ]) {
+    expect(await accessWith(muted)).toMatchObject({
+      allowed: true,
+      whenSilenced: 'off',
+    });
   }
-  expect(await accessWith({ importance: NONE })).toMatchObject({ allowed: false, canAsk: false });
+  expect(await accessWith({ importance: NONE })).toMatchObject({
+    allowed: false,
+    canAsk: false,
+  });
   expect(await accessWith({}, 'denied')).toMatchObject({ allowed: false });
 });
 
 test('the tap that opened the app is handed over, then forgotten', () => {
   const { library, push } = phoneOn('ios');
   const data = { type: 'sos' };
-  library.getLastNotificationResponse.mockReturnValue({ notification: { request: { content: { data } } } });
+  library.getLastNotificationResponse.mockReturnValue({
+    notification: { request: { content: { data } } },
+  });
   const handler = jest.fn();
   push.onMessage(handler);
   expect(handler.mock.calls).toEqual([[{ data, tapped: true }]]);
