@@ -19,7 +19,7 @@ export interface AlertTables {
     createdAt: Date;
     onceKey: string | null;
     /** These two make an SOS's jobs harmless to repeat. */
-    followedUp: Generated<boolean>;
+    mailed: Generated<boolean>;
     repeats: Generated<number>;
     acknowledgedBy: string | null;
     acknowledgedAt: Date | null;

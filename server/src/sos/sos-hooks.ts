@@ -13,7 +13,10 @@ type Hook = (sos: RaisedSos) => Promise<unknown>;
 export class SosHooks {
   private readonly hooks: Hook[] = [];
 
-  /** The hook runs once for each SOS, in a transaction, after `lastSosAt` is set. Call it from a constructor. */
+  /**
+   * Call it from a constructor. The hook runs in a transaction, once
+   * `lastSosAt` is set, and must be harmless to repeat.
+   */
   afterSos(hook: Hook): void {
     this.hooks.push(hook);
   }

@@ -35,11 +35,11 @@ export class SosRepository {
       .execute();
   }
 
-  claimFollowUp(alertId: string): Promise<AlertRow | undefined> {
+  claimMail(alertId: string): Promise<AlertRow | undefined> {
     return this.change()
-      .set({ followedUp: true })
+      .set({ mailed: true })
       .where('id', '=', alertId)
-      .where('followedUp', '=', false)
+      .where('mailed', '=', false)
       .executeTakeFirst();
   }
 

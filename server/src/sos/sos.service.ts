@@ -1,7 +1,6 @@
 import { LIMITS, may, SECOND, sosStartMs } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { AlertsService } from '../alerts/alerts.service';
-import type { AlertRow } from '../alerts/alerts.tables';
 import { wordsOf } from '../alerts/words';
 import { Clock, later } from '../config/clock';
 import { Database } from '../database/database';
@@ -20,16 +19,16 @@ import { SosHooks, type RaisedSos } from './sos-hooks';
 import { SosRepository } from './sos.repository';
 import { sosMail } from './sos.texts';
 
+type FollowUp = RaisedSos & { startMs: number };
 type Repeat = RaisedSos & { repeat: number };
 
 const receivesSos = (member: Member) => may(member, 'receiveSos');
-const startOf = (sos: AlertRow) => new Date(sosStartMs(sos));
 
 /** The way of an SOS. Its ack means that the alert, its pushes and its later jobs are committed. */
 @Injectable()
 export class SosService {
   private readonly repeats: Queue<Repeat>;
-  private readonly followUps: Queue<RaisedSos>;
+  private readonly followUps: Queue<FollowUp>;
 
   constructor(
     jobs: Jobs,
@@ -52,7 +51,7 @@ export class SosService {
       name: 'sos-follow-up',
       timeoutMs: 5 * SECOND,
       retryEveryMs: SECOND,
-      handle: job => db.atomically(() => this.followUp(job)),
+      handle: job => this.followUp(job),
     });
     frames.on('sos', 'urgent', (watch, frame) =>
       db.urgently(() => db.atomically(() => this.raise(watch, frame))),
@@ -79,9 +78,10 @@ export class SosService {
     );
     if (!sos) return;
     const raised = { alertId: sos.id, watchId, familyId };
-    await this.repository.markWatch(watchId, startOf(sos), 'skip');
+    const startMs = sosStartMs(sos);
+    await this.repository.markWatch(watchId, new Date(startMs), 'skip');
     await this.schedule({ ...raised, repeat: 1 });
-    await this.followUps.enqueue([raised]);
+    await this.followUps.enqueue([{ ...raised, startMs }]);
   }
 
   /** Each repeat schedules the next, so that they stay apart after an outage. */
@@ -99,16 +99,21 @@ export class SosService {
     return this.repeats.enqueue([job], at);
   }
 
-  private async followUp(job: RaisedSos): Promise<void> {
-    const { alertId, watchId, familyId } = job;
-    const sos = await this.repository.claimFollowUp(alertId);
+  /** Each step commits by itself, so that a hook that fails holds back no mail. */
+  private async followUp({ startMs, ...raised }: FollowUp): Promise<void> {
+    await this.repository.markWatch(raised.watchId, new Date(startMs), 'wait');
+    await this.db.atomically(() => this.mailContacts(raised));
+    await this.db.atomically(() => this.hooks.run(raised));
+  }
+
+  private async mailContacts(raised: RaisedSos): Promise<void> {
+    const { alertId, watchId, familyId } = raised;
+    const sos = await this.repository.claimMail(alertId);
     if (!sos) return;
     const members = await this.alerts.recipients([familyId]);
     for (const { userId, email, language } of members.filter(receivesSos)) {
       const letter = sosMail(language, wordsOf(sos, language, sos.createdAt));
       await this.mail.send(email, letter, { userId, familyId, watchId });
     }
-    await this.repository.markWatch(watchId, startOf(sos), 'wait');
-    await this.hooks.run(job);
   }
 }

@@ -17,7 +17,7 @@ export const alerts = `
     occurred_at timestamptz not null,
     created_at timestamptz not null,
     once_key text,
-    followed_up boolean not null default false,
+    mailed boolean not null default false,
     repeats integer not null default 0,
     acknowledged_by uuid references users on delete set null,
     acknowledged_at timestamptz
