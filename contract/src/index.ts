@@ -8,6 +8,7 @@ export * from './contacts';
 export * from './errors';
 export * from './events';
 export * from './families';
+export * from './french';
 export * from './geometry';
 export * from './invites';
 export * from './limits';

@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, and i18next needs it for « 0 arrêt ».
 import 'intl-pluralrules';
-import { LANGUAGES, type Language } from '@mitaine/contract';
+import { de, LANGUAGES, type Language } from '@mitaine/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -39,9 +39,7 @@ void i18n.use(initReactI18next).init({
 });
 
 // `{{name, de}}` gives « de Léa » and « d’Émile ».
-i18n.services.formatter?.add('de', (name: string) =>
-  /^[aeiou]/i.test(name.normalize('NFD')) ? `d’${name}` : `de ${name}`,
-);
+i18n.services.formatter?.add('de', de);
 
 export const currentLanguage = (): Language =>
   isLanguage(i18n.language) ? i18n.language : 'fr';

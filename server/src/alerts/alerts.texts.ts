@@ -1,4 +1,4 @@
-import type { AlertDetails, Language } from '@mitaine/contract';
+import { de, type AlertDetails, type Language } from '@mitaine/contract';
 
 /** All that a push or a mail may say of an alert. */
 export interface AlertWords extends AlertDetails {
@@ -11,10 +11,6 @@ export type AlertTexts = Record<
   Language,
   (words: AlertWords) => { title: string; message: string }
 >;
-
-/** « de Léa », « d’Émile ». */
-export const de = (name: string) =>
-  /^[aeiou]/i.test(name.normalize('NFD')) ? `d’${name}` : `de ${name}`;
 
 export const sosTexts: AlertTexts = {
   fr: ({ childName, when }) => ({

@@ -1,5 +1,5 @@
-import type { Language, PushText } from '@mitaine/contract';
-import { de, sosTexts, type AlertWords } from '../alerts/alerts.texts';
+import { de, type Language, type PushText } from '@mitaine/contract';
+import { sosTexts, type AlertWords } from '../alerts/alerts.texts';
 import type { Letter } from '../mail/letter';
 
 export const acknowledgedPush = (
