@@ -93,6 +93,7 @@ export class GeoRepository {
 
   /** A few cities around each point. The index measures in degrees, so the caller picks among them. */
   async citiesAround(points: LatLng[]): Promise<(LatLng & { name: string })[]> {
+    if (points.length === 0) return [];
     const { rows } = await sql<LatLng & { name: string }>`
       select distinct city.*
       from json_to_recordset(${json(points)}) as here (lat float8, lng float8), lateral (

@@ -68,6 +68,7 @@ describe('search', () => {
     ['4400 st-denis montreal', saintDenis],
     ['4400 St Denis Street', saintDenis],
     ['2-4400 saint denis', saintDenis],
+    ['4400 st', saintDenis],
     ['505 laurier o', '505, avenue Laurier Ouest, Montréal, QC'],
     ['505 laurier oue', '505, avenue Laurier Ouest, Montréal, QC'],
     ['505 laurier e, app. 3', '505, avenue Laurier Est, Montréal, QC'],

@@ -3,6 +3,7 @@ import { PARTICLES } from './vocabulary';
 import {
   isGeneric,
   isStreetType,
+  opensName,
   OWN,
   plainWords,
   standard,
@@ -48,6 +49,15 @@ function termsFrom(words: string[]): Term[] {
 export const isTelling = ({ typed, unfinished }: Term) =>
   !isGeneric(typed) && !(unfinished && typed.length === 1);
 
+/** `505 rue d` fits half the streets in Quebec, and is not worth a search yet. */
+export function isPremature({ civic, terms }: Reading): boolean {
+  const [first, ...others] = terms.filter(
+    ({ typed, unfinished }) =>
+      !PARTICLES.has(typed) && !(unfinished && typed.length === 1),
+  );
+  return !first || (!!civic && others.length === 0 && opensName(first.typed));
+}
+
 export function parseQuery(text: string): PlaceQuery {
   const [, area, unit = ''] = POSTAL_CODE.exec(text) ?? [];
   const postalCode = area && (area + unit).toUpperCase();
@@ -71,7 +81,7 @@ export function parseQuery(text: string): PlaceQuery {
   const asAddress = { civic, terms: termsFrom(rest) };
   // In `5e Avenue` and `105 Highway`, the number is the street's name.
   const mayBeName = isStreetType(rest[0] ?? '');
-  const mayBeAddress = mayBeName ? rest.length > 1 : rest.length > 0;
+  const mayBeAddress = rest.length > 0;
   return {
     postalCode,
     civic,

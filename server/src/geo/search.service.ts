@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { GeoRepository } from './geo.repository';
 import { addressLabel } from './labels';
 import {
+  isPremature,
   isTelling,
   parseQuery,
   tsquery,
@@ -100,7 +101,7 @@ export class SearchService {
   }
 
   private async find({ civic, terms }: Reading, near?: LatLng) {
-    if (terms.length === 0) return [];
+    if (isPremature({ civic, terms })) return [];
     const matching = tsquery(terms);
     const found = await Promise.all([
       civic

@@ -33,11 +33,16 @@ export class SurroundingsService {
     const addresses = await this.geo.addressesInCells(
       points.flatMap(point => cellsAround(point, ADDRESS_WITHIN_M)),
     );
-    const cities = await this.geo.citiesAround(
-      points.map(({ lat, lng }) => ({ lat, lng })),
+    const doors = points.map(point =>
+      nearest(point, addresses, ADDRESS_WITHIN_M),
     );
-    return points.map(point => {
-      const door = nearest(point, addresses, ADDRESS_WITHIN_M);
+    const cities = await this.geo.citiesAround(
+      points.flatMap(({ lat, lng }, index) =>
+        doors[index]?.city ? [] : { lat, lng },
+      ),
+    );
+    return points.map((point, index) => {
+      const door = doors[index];
       const locality =
         door?.city || nearest(point, cities, LOCALITY_WITHIN_M)?.name;
       if (!locality) return null;

@@ -48,6 +48,10 @@ export const isGeneric = (word: string) =>
   GENERIC.has(word) || PARTICLES.has(word);
 export const isStreetType = (word: string) => STREET_TYPES.has(word);
 
+/** Whether this may be the start of `rue`, `boulevard` or another word that opens a French name. */
+export const opensName = (start: string) =>
+  FRENCH_TYPES.some(([type]) => plainText(type).startsWith(standard(start)));
+
 /** The one spelling under which a word is indexed: `boul` is `boulevard`, and `5e` is `5`. */
 export const standard = (word: string) =>
   STANDARD_SPELLING.get(word) ??

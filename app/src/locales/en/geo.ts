@@ -5,7 +5,7 @@ export const geo: typeof fr = {
   placeholder: 'Address or postal code',
   clear: 'Clear the search',
   searching: 'Searching…',
-  none: 'No match. Try the city or the postal code, then tap the map.',
+  none: 'No match yet. Finish the address, try the postal code or tap the map.',
   offline: 'Search needs a connection. You can tap the map instead.',
   failed: 'Search is not answering. Try again, or tap the map.',
   near: 'Near {{address}}',

@@ -3,7 +3,7 @@ export const geo = {
   placeholder: 'Adresse ou code postal',
   clear: 'Effacer la recherche',
   searching: 'Recherche en cours…',
-  none: 'Aucun résultat. Essayez la ville ou le code postal, puis touchez la carte.',
+  none: 'Rien pour l’instant. Complétez l’adresse, essayez le code postal ou touchez la carte.',
   offline: 'La recherche demande une connexion. Vous pouvez toucher la carte.',
   failed: 'La recherche ne répond pas. Réessayez, ou touchez la carte.',
   near: 'Près du {{address}}',
