@@ -83,12 +83,13 @@ export class Queue<Data extends object> {
   async discard(field: keyof Data & string, values: string[]): Promise<void> {
     if (values.length === 0) return;
     const { name } = this.options;
-    await sql`
-      delete from pgboss.job where name = ${name} and id in (
-        select id from pgboss.job
-        where name = ${name} and data ->> ${field} = any(${values})
-        for update skip locked
-      )`.execute(this.db.query);
+    const matches = sql`name = ${name} and data ->> ${field} = any(${values})`;
+    const { rows: missed } = await sql`
+      with gone as (delete from pgboss.job where ${matches} returning id)
+      select id from pgboss.job where ${matches} except select id from gone
+    `.execute(this.db.query);
+    // A job that fails meanwhile comes back as a new row, which that delete cannot see.
+    if (missed.length > 0) await this.discard(field, values);
   }
 
   start(): void {
