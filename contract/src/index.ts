@@ -28,3 +28,4 @@ export * from './watch-frames';
 export * from './watches';
 export * from './zones';
 export * from './geo';
+export * from './history';

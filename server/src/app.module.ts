@@ -14,6 +14,7 @@ import { FamiliesModule } from './families/families.module';
 import { FamilyGuard } from './families/family.guard';
 import { GeoModule } from './geo/geo.module';
 import { HealthModule } from './health/health.module';
+import { HistoryModule } from './history/history.module';
 import { DtoPipe } from './http/dto.pipe';
 import { ErrorFilter } from './http/error.filter';
 import { IdempotencyInterceptor } from './http/idempotency.interceptor';
@@ -21,6 +22,7 @@ import { InvitesModule } from './invites/invites.module';
 import { logOptions } from './logging/log-options';
 import { MessagesModule } from './messages/messages.module';
 import { PairingModule } from './pairing/pairing.module';
+import { PurgeModule } from './purge/purge.module';
 import { PushModule } from './push/push.module';
 import { RealtimeModule } from './realtime/realtime.module';
 import { SosModule } from './sos/sos.module';
@@ -44,8 +46,10 @@ import { ZonesModule } from './zones/zones.module';
     InvitesModule,
     GeoModule,
     HealthModule,
+    HistoryModule,
     MessagesModule,
     PairingModule,
+    PurgeModule,
     PushModule,
     RealtimeModule,
     SosModule,

@@ -7,11 +7,13 @@ import type { CommandTables } from '../commands/commands.tables';
 import type { ContactTables } from '../contacts/contacts.tables';
 import type { FamilyTables } from '../families/families.tables';
 import type { GeoTables } from '../geo/geo.tables';
+import type { HistoryTables } from '../history/history.tables';
 import type { IdempotencyTables } from '../http/idempotency.tables';
 import type { InviteTables } from '../invites/invites.tables';
 import type { MessageTables } from '../messages/messages.tables';
 import type { PairingTables } from '../pairing/pairing.tables';
 import type { ScheduleTables } from '../schedules/schedules.tables';
+import type { PurgeTables } from '../purge/purge.tables';
 import type { PushTables } from '../push/push.tables';
 import type { TrackingTables } from '../tracking/tracking.tables';
 import type { UserTables } from '../users/users.tables';
@@ -31,9 +33,11 @@ export type Tables = AlertTables &
   ActivityTables &
   InviteTables &
   GeoTables &
+  HistoryTables &
   IdempotencyTables &
   MessageTables &
   PairingTables &
+  PurgeTables &
   PushTables &
   TrackingTables &
   UserTables &

@@ -1,3 +1,4 @@
+import type { StopMemory } from '../history/stop-memory';
 import type { ZoneMemory } from '../zones/zone-memory';
 import type { Quota } from './quota';
 
@@ -7,6 +8,7 @@ import type { Quota } from './quota';
  */
 export interface RuleMemory {
   zones?: ZoneMemory;
+  stops?: StopMemory;
   /** Low battery has been reported, and the watch not charged since. */
   batteryLow?: boolean;
   quota?: Quota;

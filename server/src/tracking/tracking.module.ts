@@ -2,6 +2,8 @@ import { Module, type Type } from '@nestjs/common';
 import { SosTrail } from '../sos/sos-trail';
 import { BatteryModule } from '../battery/battery.module';
 import { BatteryStep } from '../battery/battery.step';
+import { HistoryModule } from '../history/history.module';
+import { StopStep } from '../history/stop.step';
 import { CrossingStep } from '../zones/crossing.step';
 import { ZonesModule } from '../zones/zones.module';
 import { AnnounceStep } from './announce.step';
@@ -14,6 +16,7 @@ const STEPS: Type<TrackStep>[] = [
   // What follows from a fix, in order.
   AnnounceStep,
   CrossingStep,
+  StopStep,
   BatteryStep,
   SosTrail,
 ];
@@ -22,6 +25,7 @@ const STEPS: Type<TrackStep>[] = [
   imports: [
     // The modules that the steps come from.
     BatteryModule,
+    HistoryModule,
     ZonesModule,
   ],
   providers: [

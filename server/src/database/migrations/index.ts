@@ -5,6 +5,7 @@ import { zones } from './060-zones';
 import { alerts } from './050-alerts';
 import { watchSettings } from './070-watch-settings';
 import { push } from './040-push';
+import { history } from './100-history';
 import { geo } from './110-geo';
 import { messages } from './080-messages';
 
@@ -17,6 +18,7 @@ export const MIGRATIONS: Record<string, string> = {
   '050-alerts': alerts,
   '070-watch-settings': watchSettings,
   '040-push': push,
+  '100-history': history,
   '110-geo': geo,
   '080-messages': messages,
 };

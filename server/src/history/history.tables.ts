@@ -1,0 +1,3 @@
+export interface HistoryTables {
+  stops: { watchId: string; arrivedAt: Date; leftAt: Date | null };
+}
