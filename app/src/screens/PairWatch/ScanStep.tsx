@@ -1,6 +1,6 @@
 import { readPairingLink } from '@mitaine/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -20,16 +20,25 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
   const lastScanned = useRef<string>(undefined);
   const [isForeign, setIsForeign] = useState(false);
   const { form, failure, submit } = pairing.label;
+  const valuesBeforeScan = useRef<object>(undefined);
 
-  async function read(text: string) {
+  // Formik checks the values of its last render, so a scan is sent only once it is rendered.
+  useEffect(() => {
+    if (!valuesBeforeScan.current || valuesBeforeScan.current === form.values)
+      return;
+    valuesBeforeScan.current = undefined;
+    submit();
+  });
+
+  function read(text: string) {
     // The camera reports a code many times a second, and wrong tries are rationed.
     if (text === lastScanned.current || form.isSubmitting) return;
     lastScanned.current = text;
     const label = readPairingLink(text);
     setIsForeign(!label);
     if (!label) return;
-    await form.setValues(label);
-    submit();
+    valuesBeforeScan.current = form.values;
+    void form.setValues(label);
   }
 
   return (
@@ -56,7 +65,7 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
       )}
       <ScanFrame busy={form.isSubmitting}>
         {pairing.camera === 'granted' && isFocused && (
-          <Viewfinder onScan={text => void read(text)} />
+          <Viewfinder onScan={read} />
         )}
       </ScanFrame>
     </StepPage>
