@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, type IconName } from '../components/Icon';
 import { useThreadsAtHand, useUnreadTotal } from '../hooks/useThreads';
 import { ChatsScreen } from '../screens/Chats';
+import { HistoryScreen } from '../screens/History';
 import { HomeScreen } from '../screens/Home';
 import { SettingsScreen } from '../screens/Settings';
 import { WatchScreen } from '../screens/Watch';
@@ -39,6 +40,11 @@ export function TabNavigator() {
         name="Map"
         component={HomeScreen}
         options={tab(t('tabs.map'), 'map-pin')}
+      />
+      <Tab.Screen
+        name="History"
+        component={HistoryScreen}
+        options={tab(t('history.title'), 'clock')}
       />
       <Tab.Screen
         name="Chats"

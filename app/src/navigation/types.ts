@@ -22,6 +22,7 @@ export type SetupStackParams = AccountStackParams & {
 
 export type TabParams = {
   Map: undefined;
+  History: undefined;
   Chats: undefined;
   Watch: undefined;
   Settings: undefined;

@@ -74,6 +74,9 @@ export function createFormat(language: Language) {
     weekday: (weekday: number) =>
       format(setISODay(0, weekday), 'EEEE', { locale }),
 
+    shortWeekday: (weekday: number) =>
+      format(setISODay(0, weekday), 'EEE', { locale }),
+
     /** "23 min" or "13 h 20". */
     duration(minutes: number): string {
       const whole = Math.round(minutes);

@@ -12,3 +12,4 @@ export { tabs } from './tabs';
 export { watch } from './watch';
 export { zones } from './zones';
 export { geo } from './geo';
+export { history } from './history';

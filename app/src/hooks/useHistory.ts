@@ -1,0 +1,40 @@
+import {
+  dayAfter,
+  DAY,
+  LIMITS,
+  MINUTE,
+  readClock,
+  type LocalDay,
+} from '@mitaine/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { TIMING } from '../config/timing';
+import { useServices } from '../contexts/ServicesContext';
+import { fetchDay } from '../services/api/history';
+import { keys } from '../services/cache/keys';
+import { useNow } from './useNow';
+import type { Child } from './useWatches';
+
+const DAYS = LIMITS.historyMs / DAY;
+
+/** The watch's last seven local days, oldest first. */
+export function useHistoryDays({ clock }: Child) {
+  const today = readClock(clock, useNow(MINUTE)).day;
+  const days = Array.from({ length: DAYS }, (_, index) =>
+    dayAfter(today, index + 1 - DAYS),
+  );
+  return { today, days };
+}
+
+/** Asks only while its screen is in front, and anew each time that it is. */
+export function useHistory(child: Child, day: LocalDay, isToday: boolean) {
+  const { http } = useServices();
+  return useQuery({
+    // Under `zones`, since a change to them can rename a stop.
+    queryKey: keys.subject(child.familyId, 'zones', 'history', child.id, day),
+    queryFn: () => fetchDay(http, child, day),
+    enabled: useIsFocused(),
+    staleTime: 0,
+    ...(isToday && { refetchInterval: TIMING.staleAfterMs }),
+  });
+}

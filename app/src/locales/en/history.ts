@@ -1,0 +1,20 @@
+import type { history as fr } from '../fr/history';
+
+export const history: typeof fr = {
+  title: 'History',
+  day: 'Day',
+  map: 'Map of the route and its stops',
+  wholeDay: 'Show the whole day',
+  summary_one: '{{count}} stop · {{distance}}',
+  summary_other: '{{count}} stops · {{distance}}',
+  sinceEve: 'Since the day before',
+  since: 'Since {{day}}',
+  left: 'left\u00A0{{when}}',
+  stillThere: 'still there',
+  silentSince: 'No signal since {{when}}',
+  silent: 'No signal from {{from}} to {{to}}',
+  makeZone: 'Make this a safe zone',
+  empty: 'No movement recorded',
+  emptyHelp:
+    'The watch may have been off or out of coverage. Choose another day.',
+};
