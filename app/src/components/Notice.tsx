@@ -53,10 +53,13 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    // With large text, the action moves under the message.
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: 10,
+    columnGap: 10,
     paddingHorizontal: space.md,
     borderRadius: radius.control,
   },
-  texts: { flex: 1, gap: 2, paddingVertical: 10 },
+  texts: { flexGrow: 1, flexBasis: '50%', gap: 2, paddingVertical: 10 },
 });

@@ -8,7 +8,9 @@ const DENIED = { allowed: false, canAsk: false, whenSilenced: 'off' };
 
 const expectReport = (server, report) =>
   waitFor(() =>
-    expect(server.received('PUT /me/push-tokens').at(-1)?.body).toMatchObject(report),
+    expect(server.received('PUT /me/push-tokens').at(-1)?.body).toMatchObject(
+      report,
+    ),
   );
 
 test('permission is asked once, after the channels exist, and not before there is a family', async () => {
@@ -75,14 +77,15 @@ test('Home says that a silenced phone will not ring, until that is read', async 
 test('the tap that starts the app chooses its child; one from another family opens nothing', async () => {
   const { device, world, launch } = await setUpPhone();
   const [{ familyId }] = world.me.memberships;
-  const noah = aWatch({ familyId, childName: 'Noah', battery: 37 });
-  world.watches.push(noah);
+  const noah = aWatch(familyId, { childName: 'Noah', battery: 37 });
+  world.list(`/families/${familyId}/watches`).push(noah);
   device.push.onMessage.mockImplementation(handler => {
     for (const data of [
       { type: 'from_a_later_version', familyId, watchId: noah.id },
       { type: 'zone_exit', familyId: 'left-long-ago' },
       undefined,
-    ]) handler({ data, tapped: true });
+    ])
+      handler({ data, tapped: true });
     return () => {};
   });
   launch();
