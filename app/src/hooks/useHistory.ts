@@ -7,7 +7,7 @@ import {
   type LocalDay,
 } from '@mitaine/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { TIMING } from '../config/timing';
 import { useServices } from '../contexts/ServicesContext';
 import { fetchDay } from '../services/api/history';
@@ -35,6 +35,8 @@ export function useHistory(child: Child, day: LocalDay, isToday: boolean) {
     queryFn: () => fetchDay(http, child, day),
     enabled: useIsFocused(),
     staleTime: 0,
+    // Keeps the map, which is slow to make, from one day to the next.
+    placeholderData: keepPreviousData,
     ...(isToday && { refetchInterval: TIMING.staleAfterMs }),
   });
 }

@@ -31,12 +31,14 @@ const firstStopAt = (place: LatLng, stops: Stop[]) =>
 
 interface Props {
   history: ShownDay;
+  blank: boolean;
   chosenId?: string;
   onChoose: (stopId?: string) => void;
 }
 
 export function DayMap({
   history: { route, stops },
+  blank,
   chosenId,
   onChoose,
 }: Props) {
@@ -76,8 +78,8 @@ export function DayMap({
       <MapView
         accessibilityLabel={t('history.map')}
         focus={focus}
-        markers={markers}
-        lines={route.map(({ points, silent }, index) => ({
+        markers={blank ? [] : markers}
+        lines={(blank ? [] : route).map(({ points, silent }, index) => ({
           id: String(index),
           points,
           dashed: silent,

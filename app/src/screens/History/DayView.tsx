@@ -1,8 +1,9 @@
 import type { LocalDay } from '@mitaine/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../components/ListGroup';
+import { LoadingView } from '../../components/states/LoadingView';
 import type { Child } from '../../hooks/useWatches';
 import type { ShownDay } from '../../services/api/history';
 import { space } from '../../styles/theme';
@@ -18,9 +19,11 @@ interface Props {
   child: Child;
   day: LocalDay;
   history: ShownDay;
+  /** `history` is still another day's, and none of it may show. */
+  loading: boolean;
 }
 
-export function DayView({ child, day, history }: Props) {
+export function DayView({ child, day, history, loading }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useDayWording(child.clock, day);
@@ -32,25 +35,40 @@ export function DayView({ child, day, history }: Props) {
 
   return (
     <>
-      <DayMap history={history} chosenId={chosenId} onChoose={setChosenId} />
-      <ScrollView style={styles.list} contentContainerStyle={styles.rows}>
-        <ListGroup title={summary}>
-          {timelineOf(history).map(entry =>
-            'stop' in entry ? (
-              <StopRow
-                key={entry.stop.id}
-                {...entry}
-                familyId={child.familyId}
-                wording={wording}
-                chosen={entry.stop.id === chosenId}
-                onChoose={setChosenId}
-              />
-            ) : (
-              <SilenceRow key={entry.from} label={wording.silence(entry)} />
-            ),
-          )}
-        </ListGroup>
-      </ScrollView>
+      <DayMap
+        blank={loading}
+        history={history}
+        chosenId={chosenId}
+        onChoose={setChosenId}
+      />
+      {loading ? (
+        <View style={styles.list}>
+          <LoadingView />
+        </View>
+      ) : (
+        <ScrollView
+          key={`${child.id} ${day}`}
+          style={styles.list}
+          contentContainerStyle={styles.rows}
+        >
+          <ListGroup title={summary}>
+            {timelineOf(history).map(entry =>
+              'stop' in entry ? (
+                <StopRow
+                  key={entry.stop.id}
+                  {...entry}
+                  familyId={child.familyId}
+                  wording={wording}
+                  chosen={entry.stop.id === chosenId}
+                  onChoose={setChosenId}
+                />
+              ) : (
+                <SilenceRow key={entry.from} label={wording.silence(entry)} />
+              ),
+            )}
+          </ListGroup>
+        </ScrollView>
+      )}
     </>
   );
 }

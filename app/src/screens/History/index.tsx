@@ -5,6 +5,7 @@ import { ChildDropdown } from '../../components/child/ChildDropdown';
 import { NoChildPage } from '../../components/child/NoChildPage';
 import { Page } from '../../components/Page';
 import { EmptyView } from '../../components/states/EmptyView';
+import { LoadingView } from '../../components/states/LoadingView';
 import { QueryView } from '../../components/states/QueryView';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useHistory, useHistoryDays } from '../../hooks/useHistory';
@@ -44,23 +45,29 @@ function Week({ child }: { child: Child }) {
   const [chosenDay, setChosenDay] = useState<LocalDay>();
   const day = days.find(candidate => candidate === chosenDay) ?? today;
   const query = useHistory(child, day, day === today);
+  const loading = query.isPlaceholderData;
 
   return (
     <>
       <DayPicker days={days} value={day} onChange={setChosenDay} />
       <QueryView query={query}>
-        {history =>
-          history.hasFixes &&
-          history.stops.length + history.route.length > 0 ? (
-            <DayView key={`${child.id} ${day}`} {...{ child, day, history }} />
+        {history => {
+          if (
+            history.hasFixes &&
+            history.stops.length + history.route.length > 0
+          ) {
+            return <DayView {...{ child, day, history, loading }} />;
+          }
+          return loading ? (
+            <LoadingView />
           ) : (
             <EmptyView
               icon="map"
               title={t('history.empty')}
               message={t('history.emptyHelp')}
             />
-          )
-        }
+          );
+        }}
       </QueryView>
     </>
   );
