@@ -40,7 +40,7 @@ export class AcceptanceService {
   }
 
   async accept(userId: string, token: string): Promise<Membership> {
-    const { familyId } = await this.openTo(userId, token);
+    const { familyId } = await this.open(token);
     return this.families.inTurn(familyId, async () => {
       // It may have been used or cancelled while we waited for the turn.
       const invite = await this.openTo(userId, token);
@@ -52,9 +52,14 @@ export class AcceptanceService {
     });
   }
 
-  private async openTo(userId: string, token: string) {
+  private async open(token: string) {
     const { invite, fault } = await this.lookUp(token);
     if (fault) throw new Refusal(fault);
+    return invite;
+  }
+
+  private async openTo(userId: string, token: string) {
+    const invite = await this.open(token);
     const user = await this.users.findBy('id', userId);
     if (user?.email !== invite.email) throw new Refusal('wrong_account');
     if (await this.families.findMember(invite.familyId, userId)) {

@@ -20,7 +20,7 @@ const recordsIn = type => ({
 });
 
 /** Everyone has the group; the admin's thread with the child is the admin's alone. */
-const inBothThreads = (more = _type => ({})) => [
+const inBothThreads = (more = () => ({})) => [
   { allow: MEMBERS, records: recordsIn('group'), ...more('group') },
   { allow: ADMIN, hidden: true, records: recordsIn('child'), ...more('child') },
 ];
