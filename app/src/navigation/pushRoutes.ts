@@ -15,6 +15,11 @@ const toSos: Route = ({ familyId, alertId = '' }) => ({
   params: { familyId, alertId },
 });
 
+const toThread: Route = ({ familyId, watchId }) => ({
+  screen: 'Thread',
+  params: { familyId, watchId },
+});
+
 /** The screen that a tap opens, by the push's `type`. */
 const ROUTES: Record<string, Route> = {
   sos: toSos,
@@ -22,6 +27,7 @@ const ROUTES: Record<string, Route> = {
   zone_enter: toAlerts,
   zone_exit: toAlerts,
   low_battery: toAlerts,
+  message: toThread,
 };
 
 /** A type that this version does not know opens the map. */
