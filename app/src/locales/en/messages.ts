@@ -32,7 +32,7 @@ export const messages: typeof fr = {
     failed: 'Failed',
   },
   link: { online: 'Online', offline: 'Offline' },
-  inClass: '{{name}} is in class. Your messages will arrive at {{time}}.',
+  inClass: 'In class: your messages will arrive at {{time}}.',
   watchAway: 'The watch is offline. Your messages will arrive once it is back.',
   olderFailed: 'Older messages could not be loaded.',
   toNewest: 'Go to the latest message',

@@ -34,7 +34,7 @@ export const messages = {
     failed: 'Non envoyé',
   },
   link: { online: 'En ligne', offline: 'Hors ligne' },
-  inClass: '{{name}} est en classe. Vos messages lui seront remis à {{time}}.',
+  inClass: 'En classe\u00A0: vos messages seront remis à {{time}}.',
   watchAway:
     'La montre est hors ligne. Vos messages lui seront remis dès son retour.',
   olderFailed: 'Les messages plus anciens n’ont pas pu être chargés.',

@@ -16,7 +16,7 @@ export function WaitNotice({ child, messages }: Props) {
   const { link } = useWatchNow(child);
   const { inClass } = useClassMode(child);
   if (inClass) {
-    const until = { name: child.childName, time: inClass.end };
+    const until = { time: inClass.end };
     return <Banner icon="book-open" message={t('messages.inClass', until)} />;
   }
   const someWait = messages.some(
