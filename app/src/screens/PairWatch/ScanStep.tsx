@@ -1,6 +1,6 @@
 import { readPairingLink } from '@mitaine/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -20,15 +20,6 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
   const lastScanned = useRef<string>(undefined);
   const [isForeign, setIsForeign] = useState(false);
   const { form, failure, submit } = pairing.label;
-  const valuesBeforeScan = useRef<object>(undefined);
-
-  // Formik checks the values of its last render, so a scan is sent only once it is rendered.
-  useEffect(() => {
-    if (!valuesBeforeScan.current || valuesBeforeScan.current === form.values)
-      return;
-    valuesBeforeScan.current = undefined;
-    submit();
-  });
 
   function read(text: string) {
     // The camera reports a code many times a second, and wrong tries are rationed.
@@ -36,9 +27,7 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
     lastScanned.current = text;
     const label = readPairingLink(text);
     setIsForeign(!label);
-    if (!label) return;
-    valuesBeforeScan.current = form.values;
-    void form.setValues(label);
+    if (label) pairing.checkScanned(label);
   }
 
   return (

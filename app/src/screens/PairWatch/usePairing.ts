@@ -1,7 +1,7 @@
 import { may, PairWatchDto, timeZone, WatchLabelDto } from '@mitaine/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { getCalendars } from 'expo-localization';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { useAccount } from '../../contexts/AccountContext';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
@@ -64,6 +64,19 @@ export function usePairing(linked: WatchLabelDto) {
     },
   });
 
+  // Formik checks the values that its own effects last saw, so a scan is sent after those.
+  const scanned = useRef<WatchLabelDto>(null);
+  useEffect(() => {
+    if (label.form.values !== scanned.current) return;
+    scanned.current = null;
+    label.submit();
+  });
+
+  function checkScanned(read: WatchLabelDto) {
+    scanned.current = read;
+    void label.form.setValues(read);
+  }
+
   const hasTyped =
     child.form.dirty || (labelStep === 'manual' && label.form.dirty);
   useLeaveGuard(hasTyped && !child.form.isSubmitting);
@@ -88,6 +101,7 @@ export function usePairing(linked: WatchLabelDto) {
     camera,
     setEntry,
     label,
+    checkScanned,
     child,
     families,
     confirmChild,
