@@ -60,13 +60,23 @@ export class MessagesRepository {
       .executeTakeFirst();
     const sequence = found(thread).lastSequence + 1;
 
-    const namesakes = await this.inThread(threadId)
-      .where(eb => eb.or({ givenId, 'messages.id': givenId }))
+    const namesakes = await this.db.query
+      .selectFrom('messages')
+      .select(['givenId', 'userId', 'sequence'])
+      .where(eb =>
+        eb.or([
+          eb.and({ threadId, givenId }),
+          eb.and({ threadId, id: givenId }),
+        ]),
+      )
       .execute();
     const earlier = namesakes.find(
       row => row.givenId === givenId && row.userId === userId,
     );
-    if (earlier) return { message: this.opened(earlier), isNew: false };
+    if (earlier) {
+      const message = found(await this.at(threadId, earlier.sequence));
+      return { message, isNew: false };
+    }
 
     await this.db.query
       .with('advanced', db =>
@@ -172,26 +182,32 @@ export class MessagesRepository {
     sentThrough: Record<string, number>,
     perThread: number,
   ): Promise<[watchId: string, message: Message][]> {
-    const rows = await withSenders(this.db)
+    const sent = sql<number>`coalesce((${json(sentThrough)} ->> threads.id::text)::integer, 0)`;
+    const rows = await this.db.query
+      .selectFrom('threads')
+      .innerJoin('users', 'users.id', 'threads.userId')
       .innerJoinLateral(
         ({ selectFrom }) =>
-          selectFrom('messages as waiting')
-            .select('waiting.sequence')
-            .whereRef('waiting.threadId', '=', 'threads.id')
-            .where(sql<boolean>`not waiting.delivered`)
-            .where('waiting.userId', 'is not', null)
-            .where(
-              'waiting.sequence',
-              '>',
-              sql<number>`coalesce((${json(sentThrough)} ->> threads.id::text)::integer, 0)`,
-            )
-            .orderBy('waiting.sequence')
+          selectFrom('messages')
+            .selectAll('messages')
+            .whereRef('threadId', '=', 'threads.id')
+            .where(sql<boolean>`not delivered`)
+            .where('messages.userId', 'is not', null)
+            .where('sequence', '>', sent)
+            .orderBy('sequence')
             .limit(perThread)
-            .as('next'),
-        join => join.onRef('next.sequence', '=', 'messages.sequence'),
+            .as('waiting'),
+        join => join.onTrue(),
       )
-      .where('threads.watchId', '=', anyId(watchIds))
-      .orderBy('messages.sequence')
+      .selectAll('waiting')
+      .select([
+        'familyId',
+        'watchId',
+        'users.id as senderId',
+        'displayName as senderName',
+      ])
+      .where('watchId', '=', anyId(watchIds))
+      .orderBy('sequence')
       .$narrowType<{ watchId: string }>()
       .execute();
     return rows.map(row => [row.watchId, this.opened(row)]);
