@@ -35,20 +35,31 @@ export function writeSnapshot(client: PersistedClient): string {
   return JSON.stringify(withQueries(client, fitting));
 }
 
-/** The saved cache, less the queries and the fixes that are too old to keep. */
+/** The saved cache, less the queries and the places that are too old to keep. */
 export function readSnapshot(row: string, now: number): PersistedClient {
   const oldest = now - LIMITS.historyMs;
-  const isExpiredFix = (value: unknown) =>
+  const isOld = (at: unknown) =>
+    typeof at === 'string' && Date.parse(at) < oldest;
+  const isOldFixOrStop = (value: unknown) =>
     isRecord(value) &&
-    typeof value.recordedAt === 'string' &&
-    Date.parse(value.recordedAt) < oldest;
+    isOld(value.recordedAt ?? (value.arrivedAt && value.lastFixAt));
 
   const client = JSON.parse(
     row,
     function (this: unknown, _key, value: unknown) {
       if (Array.isArray(value))
-        return value.filter(item => !isExpiredFix(item));
-      return isExpiredFix(value) && !Array.isArray(this) ? null : value;
+        return value.filter(item => !isOldFixOrStop(item));
+      // An alert is kept longer than its position.
+      if (isRecord(value) && isOld(value.positionAt)) {
+        return {
+          ...value,
+          lat: null,
+          lng: null,
+          accuracyM: null,
+          positionAt: null,
+        };
+      }
+      return isOldFixOrStop(value) && !Array.isArray(this) ? null : value;
     },
   ) as PersistedClient;
 
