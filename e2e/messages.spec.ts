@@ -6,8 +6,10 @@ import {
   goOnline,
   openTab,
   press,
+  pushOfType,
   relaunch,
   shown,
+  tapPush,
   test,
 } from './harness';
 
@@ -143,4 +145,15 @@ test('older messages load as the thread is scrolled up', async ({ stage }) => {
     await phone.mouse.wheel(0, -3000);
     await expect(shown(phone, 'Number 1.')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
+});
+
+test('a tap on its push opens the thread', async ({ stage }) => {
+  const { admin, watch } = await stage.newFamily();
+  const phone = await stage.openPhone({ as: admin });
+  await openTab(phone, 'Chats');
+  await watch.features.messages.send(admin.user.id, { kind: 'photo' });
+
+  await tapPush(phone, await pushOfType(stage.demo, phone, 'message'));
+
+  await expect(phone.getByLabel('Enlarge the photo from Léa')).toBeVisible();
 });

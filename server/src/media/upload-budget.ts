@@ -5,7 +5,7 @@ import {
   type ExecutionContext,
   type NestInterceptor,
 } from '@nestjs/common';
-import { finalize, type Observable } from 'rxjs';
+import { catchError, finalize, type Observable } from 'rxjs';
 import { requestOf } from '../auth/caller';
 import { Refusal } from '../http/refusal';
 
@@ -37,6 +37,12 @@ export class UploadBudget implements NestInterceptor {
       throw new Refusal('rate_limited');
     }
     this.underWay.add(upload);
-    return next.handle().pipe(finalize(() => this.underWay.delete(upload)));
+    return next.handle().pipe(
+      catchError((error: unknown) => {
+        // A phone that loses its network mid-way is no fault of the server's.
+        throw request.readableAborted ? new Refusal('malformed_body') : error;
+      }),
+      finalize(() => this.underWay.delete(upload)),
+    );
   }
 }
