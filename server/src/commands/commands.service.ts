@@ -101,7 +101,8 @@ export class CommandsService {
   private announce(rows: SettledCommand[], state: SyncState): void {
     for (const row of rows) {
       const command = asCommand(row, state);
-      this.events.toFamily(row.familyId, 'belong', 'command.ack', command);
+      // The server asks for a fix at a zone's edge, so even a request's timing says where the child is.
+      this.events.toFamily(row.familyId, 'seeLocation', 'command.ack', command);
     }
   }
 }
