@@ -5,12 +5,14 @@ import { foundFamily } from './found-family';
 import { inviteRelatives } from './invite-relatives';
 import { loadAddresses } from './load-addresses';
 import { sendWeek } from './send-week';
+import { setUpWatches } from './set-up-watches';
 
 const STEPS: SeedStep[] = [
   // Before any class schedule, since a watch in class sends no message.
   converse,
   loadAddresses,
   // Whatever the week's fixes are judged against goes before them.
+  setUpWatches,
   drawZones,
   sendWeek,
 ];

@@ -42,7 +42,7 @@ export function createFeatures(
     messages: new Messages(link, phonebook, classMode),
     battery,
     movement,
-    sos: new Sos(link, movement),
+    sos: new Sos(link, movement, classMode),
     tracking: new Tracking(link, movement, battery),
   } satisfies Features;
 }

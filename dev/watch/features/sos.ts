@@ -1,6 +1,7 @@
 import type { CommandHandlers, Feature } from '../feature';
 import type { WatchLink } from '../link';
 import type { SosSlice } from '../slices/sos';
+import type { ClassMode } from './class-mode';
 import type { Movement } from './movement';
 
 const CALM = { pressedAt: null, sent: false, acknowledgedBy: null };
@@ -20,6 +21,7 @@ export class Sos implements Feature<'sos'> {
   constructor(
     private readonly link: WatchLink,
     private readonly movement: Movement,
+    private readonly classMode: ClassMode,
   ) {}
 
   state(): SosSlice['state'] {
@@ -40,6 +42,7 @@ export class Sos implements Feature<'sos'> {
     const press: SosSlice['state'] = { ...CALM, pressedAt };
     this.shown = press;
     this.lastPressedAt = pressedAt;
+    this.classMode.lift();
     const outcome = await this.link.send(
       'sos',
       { pressedAt, position: this.movement.fix() },
