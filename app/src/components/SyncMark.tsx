@@ -12,16 +12,18 @@ const LOOKS = {
 
 interface Props {
   state: SyncState;
+  /** In place of the state's usual words. */
+  label?: string;
   onRetry?: () => void;
 }
 
 /** Whether a setting has reached the watch. */
-export function SyncMark({ state, onRetry }: Props) {
+export function SyncMark({ state, label, onRetry }: Props) {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <View style={styles.chip}>
-        <Chip label={t(`common.sync.${state}`)} {...LOOKS[state]} />
+        <Chip label={label ?? t(`common.sync.${state}`)} {...LOOKS[state]} />
       </View>
       {state === 'failed' && onRetry && (
         <Button variant="link" label={t('common.retry')} onPress={onRetry} />

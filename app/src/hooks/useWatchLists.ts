@@ -28,8 +28,10 @@ export type WatchList<Dto extends object> = ReturnType<
   typeof useWatchList<Dto>
 >;
 
-export const useContacts = (watch: WatchRef) =>
-  useWatchList<ContactDto>(watch, 'contacts');
+export function useContacts(watch: WatchRef) {
+  const list = useWatchList<ContactDto>(watch, 'contacts');
+  return { ...list, kept: list.records.filter(contact => !contact.removing) };
+}
 
 export const useClassSchedules = (watch: WatchRef) =>
   useWatchList<ClassScheduleDto>(watch, 'class-schedules');

@@ -1,9 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AlarmsScreen } from '../screens/Alarms';
+import { AlarmEditorScreen } from '../screens/Alarms/AlarmEditor';
 import { AlertsScreen } from '../screens/Alerts';
 import { InvitationScreen } from '../screens/Invitation';
 import { InviteScreen } from '../screens/Invite';
 import { MemberScreen } from '../screens/Member';
 import { MembersScreen } from '../screens/Members';
+import { ClassModeScreen } from '../screens/ClassMode';
+import { DaysOffEditorScreen } from '../screens/ClassMode/DaysOffEditor';
+import { ScheduleEditorScreen } from '../screens/ClassMode/ScheduleEditor';
+import { ContactsScreen } from '../screens/Contacts';
+import { ContactEditorScreen } from '../screens/Contacts/ContactEditor';
 import { PairWatchScreen } from '../screens/PairWatch';
 import { SosDetailScreen } from '../screens/SosDetail';
 import { ZoneEditorScreen } from '../screens/ZoneEditor';
@@ -26,6 +33,13 @@ export function FamilyNavigator() {
       <Stack.Screen name="Invitation" component={InvitationScreen} />
       <Stack.Screen name="Thread" component={ThreadScreen} />
       <Stack.Screen name="PairWatch" component={PairWatchScreen} />
+      <Stack.Screen name="Contacts" component={ContactsScreen} />
+      <Stack.Screen name="ContactEditor" component={ContactEditorScreen} />
+      <Stack.Screen name="ClassMode" component={ClassModeScreen} />
+      <Stack.Screen name="ScheduleEditor" component={ScheduleEditorScreen} />
+      <Stack.Screen name="DaysOffEditor" component={DaysOffEditorScreen} />
+      <Stack.Screen name="Alarms" component={AlarmsScreen} />
+      <Stack.Screen name="AlarmEditor" component={AlarmEditorScreen} />
       <Stack.Screen name="Zones" component={ZonesScreen} />
       <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} />
     </Stack.Navigator>

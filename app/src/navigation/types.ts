@@ -28,6 +28,9 @@ export type TabParams = {
   Settings: undefined;
 };
 
+/** Without `itemId`, the editor makes a new item. */
+type WatchItemParams = { watchId: string; itemId?: string };
+
 /** A member of a family: the tabs, and the screens that open over them. */
 export type FamilyStackParams = AccountStackParams & {
   Alerts: { familyId: string };
@@ -38,6 +41,14 @@ export type FamilyStackParams = AccountStackParams & {
   /** With no watch, the Family group. */
   Thread: { familyId: string; watchId?: string | null };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Contacts: { watchId: string };
+  /** With `self`, a new contact starts linked to the user. */
+  ContactEditor: WatchItemParams & { self?: boolean };
+  ClassMode: { watchId: string };
+  ScheduleEditor: WatchItemParams;
+  DaysOffEditor: WatchItemParams;
+  Alarms: { watchId: string };
+  AlarmEditor: WatchItemParams;
   Zones: { familyId: string };
   ZoneEditor: {
     familyId: string;

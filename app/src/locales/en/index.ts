@@ -1,6 +1,9 @@
+export { alarms } from './alarms';
 export { alerts, sos } from './alerts';
 export { auth } from './auth';
+export { classMode, daysOff } from './classMode';
 export { common } from './common';
+export { contacts } from './contacts';
 export { errors, fields } from './errors';
 export { home } from './home';
 export { invitation, members } from './members';
@@ -10,6 +13,7 @@ export { push } from './push';
 export { settings } from './settings';
 export { tabs } from './tabs';
 export { watch } from './watch';
+export { calendar, ring, setUp, timeZones, watchList } from './watchSettings';
 export { zones } from './zones';
 export { geo } from './geo';
 export { history } from './history';

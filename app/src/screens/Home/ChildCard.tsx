@@ -48,7 +48,7 @@ export function ChildCard({ child, watch }: Props) {
           />
         )}
       </View>
-      <StatusChips watch={watch} />
+      <StatusChips child={child} watch={watch} />
       <RefreshOutcome
         state={state}
         failure={failure}

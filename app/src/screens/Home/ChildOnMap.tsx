@@ -8,6 +8,7 @@ import { ChildCard } from './ChildCard';
 import { HomeBanners } from './HomeBanners';
 import { HomeMap } from './HomeMap';
 import { NoPosition } from './NoPosition';
+import { SetUpCard } from './SetUpCard';
 import { TopBar } from './TopBar';
 
 /** Lays Home out: the map, what floats at its top, and the cards at its foot. */
@@ -50,6 +51,7 @@ export function ChildOnMap({ child }: { child: Child }) {
         onLayout={event => setCardsHeight(event.nativeEvent.layout.height)}
       >
         <ChildCard key={child.id} child={child} watch={watch} />
+        <SetUpCard child={child} />
       </ScrollView>
     </View>
   );

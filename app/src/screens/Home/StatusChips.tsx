@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { WatchNow } from '../../components/child/useWatchNow';
 import { Chip } from '../../components/Chip';
+import type { Child } from '../../hooks/useWatches';
 import { useFormat } from '../../utils/useFormat';
+import { ClassChip } from './ClassChip';
 
 const LINK_LOOKS = {
   online: { icon: 'wifi', tone: 'success' },
@@ -11,7 +13,13 @@ const LINK_LOOKS = {
   unknown: { icon: 'help-circle', tone: 'neutral' },
 } as const;
 
-export function StatusChips({ watch }: { watch: WatchNow }) {
+export function StatusChips({
+  child,
+  watch,
+}: {
+  child: Child;
+  watch: WatchNow;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const { link, battery, position } = watch;
@@ -36,6 +44,7 @@ export function StatusChips({ watch }: { watch: WatchNow }) {
           })}
         />
       )}
+      <ClassChip child={child} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { may } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ChildDropdown } from '../../components/child/ChildDropdown';
@@ -9,23 +10,32 @@ import { Page } from '../../components/Page';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { ZonesTile } from '../Zones/ZonesTile';
 import { MembersRow } from '../Members/MembersRow';
+import { RingRow } from './RingRow';
+import { SettingTiles } from './SettingTiles';
 import { WatchCard } from './WatchCard';
 import { WatchFacts } from './WatchFacts';
 
 export function WatchScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { watch: child } = useChosenChild();
+  const { watch: child, membership } = useChosenChild();
   if (!child) return <NoChildPage title={t('tabs.watch')} />;
+  const editable = may(membership, 'manage');
 
   return (
     <Page variant="tab" wash title={t('tabs.watch')} action={<ChildDropdown />}>
-      <WatchCard child={child} />
+      <WatchCard child={child} editable={editable} />
       <TileGrid>
         <ZonesTile familyId={child.familyId} />
+        <SettingTiles child={child} />
       </TileGrid>
       <ListGroup>
         <MembersRow familyId={child.familyId} />
+        {may(membership, 'seeLocation') && (
+          <RingRow key={child.id} child={child} />
+        )}
+      </ListGroup>
+      <ListGroup>
         <ListRow
           icon="plus"
           tint="teal"
@@ -34,7 +44,7 @@ export function WatchScreen() {
           onPress={() => navigation.navigate('PairWatch')}
         />
       </ListGroup>
-      <WatchFacts child={child} />
+      <WatchFacts child={child} editable={editable} />
     </Page>
   );
 }

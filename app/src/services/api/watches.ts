@@ -1,6 +1,7 @@
 import type {
   Command,
   PairWatchDto,
+  SettingSync,
   Watch,
   WatchLabelDto,
 } from '@mitaine/contract';
@@ -26,6 +27,12 @@ export const pairWatch = (http: Http, pairing: PairWatchDto, key: string) =>
 
 export const locateWatch = (http: Http, watch: WatchRef) =>
   http.post<Command>(watchPath(watch, 'locate')).then(bodyOf);
+
+export const ringWatch = (http: Http, watch: WatchRef) =>
+  http.post<Command>(watchPath(watch, 'ring')).then(bodyOf);
+
+export const retrySync = (http: Http, watch: WatchRef) =>
+  http.post<SettingSync[]>(watchPath(watch, 'sync')).then(bodyOf);
 
 export const putPhoto = (watch: WatchRef, file: LocalFile): Write => ({
   method: 'PUT',

@@ -1,0 +1,148 @@
+import type { DtoClass, FieldErrors, WatchItem } from '@mitaine/contract';
+import { useNavigation } from '@react-navigation/native';
+import { FormikProvider } from 'formik';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../contexts/DeviceContext';
+import type { WatchList } from '../../hooks/useWatchLists';
+import { useDtoForm } from '../../hooks/useDtoForm';
+import { Failure } from '../../services/api/failure';
+import { Button } from '../Button';
+import { FormError } from '../form/FormError';
+import { useLeaveGuard } from '../form/useLeaveGuard';
+import { IconButton } from '../IconButton';
+import { Notice } from '../Notice';
+import { Page } from '../Page';
+import { UnreadyView } from '../states/UnreadyView';
+import { useManagedWatch } from './forWatch';
+
+interface Props<Dto extends object> {
+  /** Where the editor's own texts are. */
+  subject: 'contacts' | 'classMode' | 'daysOff' | 'alarms';
+  list: WatchList<Dto>;
+  /** Without it, the editor makes a new item. */
+  itemId?: string;
+  dto: DtoClass<Dto>;
+  /** What a new item starts from. */
+  proposal: Required<Dto>;
+  /** Stored fields, the way a person would type them. */
+  asTyped?: (item: Dto) => Partial<Dto>;
+  /** What the server would refuse beyond the DTO's own rules. */
+  faultsOf?: (draft: Dto) => FieldErrors | undefined;
+  nameOf: (item: Dto) => string;
+  children: ReactNode;
+}
+
+/** Only what the user changed is sent, so that another admin's edit of the rest stands. */
+const changesFrom = <Dto extends object>(before: Dto, after: Dto) =>
+  Object.fromEntries(
+    Object.entries(after).filter(
+      ([field, value]) =>
+        JSON.stringify(value) !== JSON.stringify(before[field as keyof Dto]),
+    ),
+  ) as Partial<Dto>;
+
+function ItemForm<Dto extends object>({
+  subject,
+  title,
+  list,
+  item,
+  dto,
+  proposal,
+  asTyped,
+  faultsOf,
+  nameOf,
+  children,
+}: Props<Dto> & { title: string; item?: WatchItem & Dto }) {
+  const { t } = useTranslation();
+  const { dialogs } = useDevice();
+  const navigation = useNavigation();
+  const [isDone, setDone] = useState(false);
+  const { form, failure, submit } = useDtoForm({
+    dto,
+    initialValues: item ? { ...item, ...asTyped?.(item) } : proposal,
+    async onSubmit(draft) {
+      const faults = faultsOf?.(draft);
+      if (faults) throw new Failure('invalid_input', faults);
+      if (item) {
+        const changes = changesFrom<Dto>(item, draft);
+        if (Object.keys(changes).length > 0)
+          await list.update(item.id, changes, nameOf(draft));
+      } else {
+        await list.create(draft, nameOf(draft));
+      }
+      setDone(true);
+    },
+  });
+  useLeaveGuard(form.dirty && !isDone);
+  useEffect(() => {
+    if (isDone) navigation.goBack();
+  }, [isDone, navigation]);
+
+  async function remove(id: string, name: string) {
+    const confirmed = await dialogs.confirm({
+      title: t('watchList.deleteTitle', { name }),
+      message: t(`${subject}.deleteMessage`),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await list.remove(id, name);
+    setDone(true);
+  }
+
+  return (
+    <Page
+      title={title}
+      action={
+        item && (
+          <IconButton
+            icon="trash-2"
+            variant="danger"
+            label={t('common.delete')}
+            onPress={() => void remove(item.id, nameOf(item))}
+          />
+        )
+      }
+      footer={
+        <>
+          <FormError code={failure} />
+          <Button
+            label={t('common.save')}
+            busy={form.isSubmitting || isDone}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <FormikProvider value={form}>{children}</FormikProvider>
+    </Page>
+  );
+}
+
+/** Adds, edits or deletes one item of a watch's list. Its children are the fields. */
+export function ItemEditor<Dto extends object>(props: Props<Dto>) {
+  const { t } = useTranslation();
+  const { editable } = useManagedWatch();
+  const { subject, list, itemId } = props;
+  const title = t(itemId ? `${subject}.edit` : `${subject}.new`);
+  // The item as it was when opened: what is being typed outlives any change to the list.
+  const [item] = useState(() =>
+    itemId ? (list.find(itemId) as (WatchItem & Dto) | undefined) : undefined,
+  );
+
+  if (editable && (item || (!itemId && list.status === 'ready'))) {
+    return <ItemForm {...props} title={title} item={item} />;
+  }
+  return (
+    <Page title={title}>
+      <UnreadyView status={list.status} onRetry={list.reload} />
+      {list.status === 'ready' && (
+        <Notice
+          message={t(editable ? 'errors.not_found' : 'watchList.readOnly')}
+        />
+      )}
+    </Page>
+  );
+}

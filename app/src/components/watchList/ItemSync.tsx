@@ -1,0 +1,37 @@
+import type { WatchItem } from '@mitaine/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRetrySync } from '../../hooks/useWatchSync';
+import type { Shown } from '../../services/outbox/effects';
+import { space } from '../../styles/theme';
+import { FormError } from '../form/FormError';
+import { SyncMark } from '../SyncMark';
+import { WaitingMark } from '../WaitingMark';
+import { useManagedWatch } from './forWatch';
+
+/** Under an item: whether its last edit is still on the phone, on its way, or on the watch. */
+export function ItemSync({ item }: { item: Shown<WatchItem> }) {
+  const { t } = useTranslation();
+  const { child, editable } = useManagedWatch();
+  const { retry, failure } = useRetrySync(child);
+  const hasFailed = item.syncState === 'failed';
+  const removal = t(hasFailed ? 'watchList.stillThere' : 'watchList.removing');
+  return (
+    <View style={styles.foot}>
+      {item.waiting ? (
+        <WaitingMark />
+      ) : (
+        <SyncMark
+          state={item.syncState}
+          label={item.removing ? removal : undefined}
+          onRetry={editable ? retry : undefined}
+        />
+      )}
+      {hasFailed && <FormError code={failure} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -1,0 +1,58 @@
+import type { SettingName, WatchItem } from '@mitaine/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LoadStatus } from '../../hooks/loadStatus';
+import { useSyncState } from '../../hooks/useWatchSync';
+import { Button, type Action } from '../Button';
+import { Notice } from '../Notice';
+import { Page } from '../Page';
+import { UnreadyView } from '../states/UnreadyView';
+import { useManagedWatch } from './forWatch';
+import { SyncNotice } from './SyncNotice';
+
+interface Props {
+  title: string;
+  setting: SettingName;
+  lists: { records: WatchItem[]; status: LoadStatus; reload: () => void }[];
+  add: Action & { disabledReason?: string };
+  children: ReactNode;
+}
+
+/** The frame of a watch's lists: loading, read-only, changes on their way, and Add. */
+export function ListPage({ title, setting, lists, add, children }: Props) {
+  const { t } = useTranslation();
+  const watch = useManagedWatch();
+  const state = useSyncState(watch.child, setting);
+  const unready = lists.find(({ status }) => status !== 'ready');
+  if (unready) {
+    return (
+      <Page title={title}>
+        <UnreadyView
+          status={unready.status}
+          onRetry={() => lists.forEach(list => list.reload())}
+        />
+      </Page>
+    );
+  }
+
+  const isOnAnItem = lists.some(({ records }) =>
+    records.some(item => item.syncState === state),
+  );
+  return (
+    <Page
+      title={title}
+      footer={
+        <>
+          {!isOnAnItem && <SyncNotice {...watch} state={state} />}
+          {watch.editable ? (
+            <Button icon="plus" {...add} />
+          ) : (
+            <Notice icon="lock" message={t('watchList.readOnly')} />
+          )}
+        </>
+      }
+    >
+      {children}
+    </Page>
+  );
+}

@@ -1,0 +1,51 @@
+export const contacts = {
+  title: 'Contacts',
+  titleOf: 'Contacts {{name, de}}',
+  used: '{{used}} sur {{limit}}',
+  intro:
+    'Seules ces personnes peuvent joindre la montre. L’alerte SOS va à des membres de la famille, dans l’application, jamais à un simple numéro.',
+  none: 'Aucun contact',
+  noneHelp:
+    'Personne ne peut appeler {{name}} avant l’ajout d’un premier contact.',
+  add: 'Ajouter un contact',
+  new: 'Nouveau contact',
+  edit: 'Modifier le contact',
+  deleteMessage: 'Cette personne et votre enfant ne pourront plus s’appeler.',
+  link: 'Lier à un membre de la famille',
+  linkHint: 'Un membre lié peut appeler et écrire à partir de l’application.',
+  noLink: 'Aucun\u00A0: un simple numéro',
+  name: 'Nom sur la montre',
+  phone: 'Numéro de téléphone',
+  relation: 'Lien avec l’enfant',
+  relations: {
+    parent: 'Parent',
+    grandparent: 'Grand-parent',
+    relative: 'Parenté',
+    caregiver: 'Garde d’enfants',
+    friend: 'Ami ou amie',
+    other: 'Autre',
+  },
+  permissions: 'Autorisations',
+  voice: 'Appels vocaux',
+  video: 'Appels vidéo',
+  emergency: 'Contact d’urgence',
+  emergencyDetail:
+    'Ses appels passent en classe. La montre compose son numéro après un SOS.',
+  marks: {
+    voice: 'Voix',
+    video: 'Vidéo',
+    noCalls: 'Aucun appel',
+    emergency: 'Passe en classe',
+    sos: 'Reçoit l’alerte SOS',
+    noSos: 'Sans alerte SOS',
+  },
+  sos: {
+    already:
+      '{{name}} reçoit les alertes SOS dans l’application. Cela se règle dans Membres de la famille.',
+    will: '{{name}} recevra aussi les alertes SOS dans l’application, avec la position de l’enfant.',
+    not: '{{name}} ne reçoit pas les alertes SOS.',
+    never: 'Un simple numéro ne reçoit pas l’alerte SOS.',
+    neverHelp:
+      'Pour que cette personne la reçoive, invitez-la dans Membres de la famille.',
+  },
+};

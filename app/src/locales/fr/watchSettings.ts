@@ -1,0 +1,60 @@
+export const watchList = {
+  readOnly:
+    'Seule une personne qui administre la famille peut modifier ces réglages.',
+  setByAdmin: 'En lecture seule',
+  watchGone: 'Cette montre n’est plus jumelée à votre famille.',
+  days: 'Jours',
+  edit: 'Modifier {{name}}',
+  deleteTitle: 'Supprimer «\u00A0{{name}}\u00A0»?',
+  pending: 'Une modification est en route vers la montre.',
+  failed: 'Une modification n’est pas encore sur la montre.',
+  failedDetail: 'La montre la recevra à sa prochaine connexion.',
+  removing: 'Retrait de la montre en cours',
+  stillThere: 'Supprimé, mais encore sur la montre',
+  summary: {
+    synced: 'tout est à jour',
+    pending: 'modifications en attente',
+    failed: 'modifications non reçues',
+  },
+};
+
+export const ring = {
+  title: 'Faire sonner la montre',
+  inClass: 'Pas pendant la classe, qui finit à {{time}}.',
+  pending: 'En attente de la montre…',
+  away: 'La montre est hors ligne. Elle sonnera si elle revient d’ici 5 minutes.',
+  synced: 'La montre sonne pendant une minute.',
+  failed: 'La montre n’a pas répondu. Touchez pour réessayer.',
+};
+
+export const setUp = {
+  title: 'Terminez la configuration',
+  contact: 'Vous ajouter aux contacts, pour appeler',
+  zone: 'Ajouter une zone de sécurité',
+  invite: 'Inviter un proche',
+  done: '{{step}}\u00A0: fait',
+};
+
+export const calendar = {
+  tomorrow: 'demain',
+  first: '1er',
+  date: '{{day}} {{month}}',
+  range: 'Du {{first}} au {{last}}',
+  rangeInMonth: 'Du {{day}} au {{last}} {{month}}',
+};
+
+export const timeZones = {
+  effect:
+    'L’heure de la montre, le mode classe, les alarmes et les journées de l’historique suivent ce fuseau.',
+  names: {
+    St_Johns: 'Terre-Neuve (St. John’s)',
+    Halifax: 'Atlantique (Halifax)',
+    'Blanc-Sablon': 'Basse-Côte-Nord',
+    Toronto: 'Est (Montréal, Toronto)',
+    Winnipeg: 'Manitoba',
+    Regina: 'Saskatchewan',
+    Edmonton: 'Alberta',
+    Whitehorse: 'Yukon',
+    Vancouver: 'Pacifique (Vancouver)',
+  },
+};
