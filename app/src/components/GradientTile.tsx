@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius, shadows, sizes, space } from '../styles/theme';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
@@ -14,8 +14,13 @@ interface Props {
 }
 
 export function GradientTile({ icon, title, detail, onPress }: Props) {
+  // Half the screen is too narrow for a word in large text.
+  const isWide = useWindowDimensions().fontScale > 1.3;
   return (
-    <Tappable onPress={() => onPress()} style={styles.cell}>
+    <Tappable
+      onPress={() => onPress()}
+      style={[styles.cell, isWide && styles.wide]}
+    >
       <Gradient name="tile" style={styles.tile}>
         <View style={styles.disc}>
           <Icon name={icon} color={colors.onColor} />
@@ -46,6 +51,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
     boxShadow: shadows.floating,
   },
+  wide: { flexBasis: '100%' },
   tile: {
     flexGrow: 1,
     minHeight: 134,

@@ -1,27 +1,45 @@
 import type { DateTimeInputProps } from '@mitaine/app/src/device/dateTime';
+import { localDate, localHour } from '@mitaine/contract';
 import { useState } from 'react';
 import styles from './BrowserDateTimeInput.module.css';
 
+const RULES = { time: localHour, date: localDate };
+
+/** The browser's own field writes AM and PM whatever the page's language, so only its picker is used. */
 export function BrowserDateTimeInput({
   mode,
   label,
   value,
   onChange,
 }: DateTimeInputProps) {
-  // Half typed, the browser's field has no value. A phone's picker always has one.
-  const [isBlank, setBlank] = useState(false);
+  const [typed, setTyped] = useState<string>();
+
+  // A phone's picker never gives half a value.
+  function offer(text: string) {
+    const padded = text.trim().padStart('HH:mm'.length, '0');
+    if (!RULES[mode].check(padded)) onChange(padded);
+  }
+
   return (
-    <input
-      type={mode}
-      required
-      aria-label={label}
-      className={styles.input}
-      value={isBlank ? '' : value}
-      onChange={({ target }) => {
-        setBlank(!target.value);
-        if (target.value) onChange(target.value);
-      }}
-      onBlur={() => setBlank(false)}
-    />
+    <div className={styles.field}>
+      <input
+        aria-label={label}
+        className={styles.input}
+        value={typed ?? value}
+        onChange={({ target }) => {
+          setTyped(target.value);
+          offer(target.value);
+        }}
+        onBlur={() => setTyped(undefined)}
+      />
+      <input
+        aria-hidden
+        tabIndex={-1}
+        type={mode}
+        className={styles.picker}
+        value={value}
+        onChange={({ target }) => offer(target.value)}
+      />
+    </div>
   );
 }

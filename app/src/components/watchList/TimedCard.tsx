@@ -87,7 +87,7 @@ export function TimedCard({
 }
 
 const styles = StyleSheet.create({
-  body: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: 10 },
+  body: { gap: 6, paddingHorizontal: space.lg, paddingVertical: 10 },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   opener: {
     flex: 1,

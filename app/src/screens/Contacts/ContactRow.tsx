@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Portrait } from '../../components/Portrait';
 import { ItemSync } from '../../components/watchList/ItemSync';
 import type { Shown } from '../../services/outbox/effects';
-import { tints } from '../../styles/theme';
+import { space, tints } from '../../styles/theme';
 import { useRelationName } from './relations';
 
 interface Props {
@@ -38,35 +38,40 @@ export function ContactRow({ contact, member, onOpen }: Props) {
         title={name}
         detail={`${relationName(contact.relation)} · ${displayPhone(contact.phone)}`}
         onPress={removing ? undefined : onOpen}
-      >
-        {!removing && (
-          <View style={styles.chips}>
-            {allowVoice && (
-              <Chip icon="phone" label={t('contacts.marks.voice')} />
-            )}
-            {allowVideo && (
-              <Chip icon="video" label={t('contacts.marks.video')} />
-            )}
-            {!allowVoice && !allowVideo && (
-              <Chip icon="phone-off" label={t('contacts.marks.noCalls')} />
-            )}
-            {isEmergency && (
-              <Chip icon="book-open" label={t('contacts.marks.emergency')} />
-            )}
-            {may(member, 'receiveSos') && (
-              <Chip icon="bell" tone="info" label={t('contacts.marks.sos')} />
-            )}
-            {isEmergency && !userId && (
-              <Chip icon="bell-off" label={t('contacts.marks.noSos')} />
-            )}
-          </View>
-        )}
-      </ListRow>
+      />
+      {!removing && (
+        <View style={styles.chips}>
+          {allowVoice && (
+            <Chip icon="phone" label={t('contacts.marks.voice')} />
+          )}
+          {allowVideo && (
+            <Chip icon="video" label={t('contacts.marks.video')} />
+          )}
+          {!allowVoice && !allowVideo && (
+            <Chip icon="phone-off" label={t('contacts.marks.noCalls')} />
+          )}
+          {isEmergency && (
+            <Chip icon="book-open" label={t('contacts.marks.emergency')} />
+          )}
+          {may(member, 'receiveSos') && (
+            <Chip icon="bell" tone="info" label={t('contacts.marks.sos')} />
+          )}
+          {isEmergency && !userId && (
+            <Chip icon="bell-off" label={t('contacts.marks.noSos')} />
+          )}
+        </View>
+      )}
       <ItemSync item={contact} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    paddingHorizontal: space.lg,
+    paddingBottom: 6,
+  },
 });
