@@ -34,6 +34,23 @@ export interface SignedIn {
   user: Me;
 }
 
+/** A phone that is signed in to the account. */
+export interface SignIn {
+  id: string;
+  /** As the phone named itself, if it did. */
+  phoneName: string | null;
+  createdAt: IsoTime;
+  /** It is the one that asks. */
+  current: boolean;
+}
+
+export interface SupportContact {
+  email: string;
+  /** In E.164. */
+  phone: string;
+  privacyOfficerEmail: string;
+}
+
 export const email = stringRule(
   { format: 'email' },
   value =>
@@ -69,11 +86,26 @@ export class SignUpDto {
   @Field(newPassword) password!: string;
   @Field(name) displayName!: string;
   @Field(oneOf(LANGUAGES)) language!: Language;
+  @Field(optional(name)) phoneName?: string;
 }
 
 export class SignInDto {
   @Field(email) email!: string;
   @Field(currentPassword) password!: string;
+  @Field(optional(name)) phoneName?: string;
+}
+
+/** Proves that the account's owner, not only their phone, is asking. */
+export class PasswordDto {
+  @Field(currentPassword) password!: string;
+}
+
+export class EmailChangeDto extends PasswordDto {
+  @Field(email) email!: string;
+}
+
+export class PasswordChangeDto extends PasswordDto {
+  @Field(newPassword) newPassword!: string;
 }
 
 export class ResetRequestDto {

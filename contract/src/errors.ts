@@ -15,6 +15,8 @@ export const FIELD_CODES = [
   'in_the_past',
   'password_too_short',
   'password_too_long',
+  'wrong_password',
+  'same_email',
   'wrong_code',
   'invalid_imei',
   'invalid_pairing_code',

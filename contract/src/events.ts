@@ -41,6 +41,8 @@ export interface ServerEvents {
   'message.state': MessageStateChange;
   /** This user has read a thread up to there, perhaps on another phone. */
   'thread.read': Pick<Message, 'familyId' | 'threadId' | 'sequence'>;
+  /** This user's profile changed, or their address was confirmed. */
+  'account.changed': { userId: string };
   'family.changed': { familyId: string; subject: FamilySubject };
   /** This user's place in the family changed: drop what is cached of it, and refetch. */
   'rights.changed': { familyId: string };

@@ -5,14 +5,8 @@ import {
   SignUpDto,
   type SignedIn,
 } from '@mitaine/contract';
-import {
-  Body,
-  Controller,
-  HttpCode,
-  HttpStatus,
-  Ip,
-  Post,
-} from '@nestjs/common';
+import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
+import { NetworkAddress } from '../limits/network-address';
 import { AuthService } from './auth.service';
 import { SignedInAs, type Caller } from './caller';
 import { ResetService } from './reset.service';
@@ -27,14 +21,20 @@ export class AuthController {
 
   @Public()
   @Post('signup')
-  signUp(@Body() form: SignUpDto, @Ip() address: string): Promise<SignedIn> {
+  signUp(
+    @Body() form: SignUpDto,
+    @NetworkAddress() address: string,
+  ): Promise<SignedIn> {
     return this.auth.signUp(form, address);
   }
 
   @Public()
   @Post('login')
   @HttpCode(HttpStatus.OK)
-  signIn(@Body() form: SignInDto, @Ip() address: string): Promise<SignedIn> {
+  signIn(
+    @Body() form: SignInDto,
+    @NetworkAddress() address: string,
+  ): Promise<SignedIn> {
     return this.auth.signIn(form, address);
   }
 

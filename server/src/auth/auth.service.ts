@@ -28,7 +28,7 @@ export class AuthService {
   ) {}
 
   async signUp(
-    { password, ...profile }: SignUpDto,
+    { password, phoneName, ...profile }: SignUpDto,
     address: string,
   ): Promise<SignedIn> {
     await this.limits.spend('signUpsPerAddress', address);
@@ -41,12 +41,12 @@ export class AuthService {
       });
       if (!user) throw new Refusal('email_taken', { email: 'email_taken' });
       await this.confirmation.mailLink(user);
-      return this.admit(user);
+      return this.admit(user, phoneName);
     });
   }
 
   async signIn(
-    { email, password }: SignInDto,
+    { email, password, phoneName }: SignInDto,
     address: string,
   ): Promise<SignedIn> {
     const user = await this.limits.guess(
@@ -60,7 +60,7 @@ export class AuthService {
         return matches ? owner : undefined;
       },
     );
-    return this.admit(user);
+    return this.admit(user, phoneName);
   }
 
   async renew(caller: Caller): Promise<{ token: string }> {
@@ -76,8 +76,11 @@ export class AuthService {
     this.sockets.endSignIns(await this.signIns.remove(userId, which));
   }
 
-  private async admit(user: UserRow | undefined): Promise<SignedIn> {
-    const caller = user && (await this.signIns.begin(user));
+  private async admit(
+    user: UserRow | undefined,
+    phoneName: string | undefined,
+  ): Promise<SignedIn> {
+    const caller = user && (await this.signIns.begin(user, phoneName));
     if (!caller) throw new Refusal('wrong_credentials');
     return {
       token: this.tokens.issue(caller),

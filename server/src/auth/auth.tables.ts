@@ -4,6 +4,7 @@ export interface AuthTables {
   signIns: {
     id: Generated<string>;
     userId: string;
+    phoneName: string | null;
     createdAt: Date;
     renewedAt: Date;
   };

@@ -4,6 +4,9 @@ import { Clock, later } from '../config/clock';
 import { InjectSettings, type Settings } from '../config/settings';
 import { keyedDigest } from '../crypto/digests';
 import { Database } from '../database/database';
+import type { UserRow } from '../users/users.repository';
+
+type Owner = Pick<UserRow, 'id' | 'email'>;
 
 @Injectable()
 export class ResetCodesRepository {
@@ -13,10 +16,10 @@ export class ResetCodesRepository {
     @InjectSettings() private readonly settings: Settings,
   ) {}
 
-  async replace(userId: string, code: string): Promise<void> {
+  async replace(user: Owner, code: string): Promise<void> {
     const row = {
-      userId,
-      codeHash: this.hashOf(userId, code),
+      userId: user.id,
+      codeHash: this.hashOf(user, code),
       expiresAt: later(this.clock.now(), LIMITS.resetCodeLifeMs),
     };
     await this.db.query
@@ -27,17 +30,25 @@ export class ResetCodesRepository {
   }
 
   /** True at most once for a code. */
-  async redeem(userId: string, code: string): Promise<boolean> {
+  async redeem(user: Owner, code: string): Promise<boolean> {
     const { numDeletedRows } = await this.db.query
       .deleteFrom('resetCodes')
-      .where('userId', '=', userId)
-      .where('codeHash', '=', this.hashOf(userId, code))
+      .where('userId', '=', user.id)
+      .where('codeHash', '=', this.hashOf(user, code))
       .where('expiresAt', '>', this.clock.now())
       .executeTakeFirst();
     return numDeletedRows > 0;
   }
 
-  private hashOf(userId: string, code: string): Buffer {
-    return keyedDigest(this.settings.JWT_SECRET, `${userId} ${code}`);
+  async revoke(userId: string): Promise<void> {
+    await this.db.query
+      .deleteFrom('resetCodes')
+      .where('userId', '=', userId)
+      .execute();
+  }
+
+  /** With the address in it, a code mailed just as the address changes is void too. */
+  private hashOf({ id, email }: Owner, code: string): Buffer {
+    return keyedDigest(this.settings.JWT_SECRET, `${id} ${email} ${code}`);
   }
 }

@@ -32,7 +32,7 @@ export class ResetService {
       const user = await this.users.findBy('email', email);
       if (!user) return;
       const code = randomCode();
-      await this.codes.replace(user.id, code);
+      await this.codes.replace(user, code);
       await this.mail.send(email, resetMail(user.language, code), {
         userId: user.id,
       });
@@ -44,7 +44,7 @@ export class ResetService {
     const done = await this.limits.guess([['wrongResetCodes', email]], () =>
       this.db.atomically(async () => {
         const user = await this.users.findBy('email', email);
-        if (!user || !(await this.codes.redeem(user.id, code))) return;
+        if (!user || !(await this.codes.redeem(user, code))) return;
         await this.users.update(user.id, {
           passwordHash: await hashPassword(password),
           emailConfirmed: true,

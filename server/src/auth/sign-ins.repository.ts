@@ -15,10 +15,13 @@ export class SignInsRepository {
   ) {}
 
   /** Undefined if the password changed while it was being checked. */
-  begin(user: {
-    id: string;
-    passwordHash: string;
-  }): Promise<Caller | undefined> {
+  begin(
+    user: {
+      id: string;
+      passwordHash: string;
+    },
+    phoneName?: string,
+  ): Promise<Caller | undefined> {
     const now = this.clock.now();
     return this.db.atomically(async () => {
       const unchanged = await this.db.query
@@ -32,7 +35,12 @@ export class SignInsRepository {
         unchanged &&
         this.db.query
           .insertInto('signIns')
-          .values({ userId: user.id, createdAt: now, renewedAt: now })
+          .values({
+            userId: user.id,
+            phoneName,
+            createdAt: now,
+            renewedAt: now,
+          })
           .returning(['id as signInId', 'userId'])
           .executeTakeFirst()
       );
@@ -60,6 +68,15 @@ export class SignInsRepository {
       .where('id', '=', signInId)
       .executeTakeFirst();
     return row && { signInId, userId, member: row.role && (row as Member) };
+  }
+
+  ofUser(userId: string) {
+    return this.db.query
+      .selectFrom('signIns')
+      .select(['id', 'phoneName', 'createdAt'])
+      .where('userId', '=', userId)
+      .orderBy('createdAt', 'desc')
+      .execute();
   }
 
   async renew(signInId: string): Promise<void> {

@@ -4,6 +4,8 @@ import { DAY, HOUR, LIMITS, MINUTE } from '@mitaine/contract';
 export const RATES = {
   failedLoginsPerAccountAndAddress: { count: 10, perMs: 15 * MINUTE },
   failedLoginsPerAddress: { count: 100, perMs: 15 * MINUTE },
+  wrongPasswordsPerAccount: { count: 10, perMs: 15 * MINUTE },
+  confirmationMailsPerAccount: { count: 5, perMs: HOUR },
   signUpsPerAddress: { count: 60, perMs: HOUR },
   invitesPerFamily: { count: 20, perMs: DAY },
   resetCodesPerAccount: { count: 5, perMs: HOUR },

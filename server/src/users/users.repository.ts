@@ -20,14 +20,49 @@ export class UsersRepository {
       .executeTakeFirst();
   }
 
-  findBy(
-    column: 'id' | 'email' | 'confirmationHash',
-    value: string | Buffer,
-  ): Promise<UserRow | undefined> {
+  findBy(column: 'id' | 'email', value: string): Promise<UserRow | undefined> {
     return this.db.query
       .selectFrom('users')
       .selectAll()
       .where(column, '=', value)
+      .executeTakeFirst();
+  }
+
+  /** Locks the user until the transaction ends. Undefined if their password has changed since. */
+  holdWithPassword({
+    id,
+    passwordHash,
+  }: UserRow): Promise<UserRow | undefined> {
+    return this.db.query
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', id)
+      .where('passwordHash', '=', passwordHash)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+  }
+
+  /** False if the address has changed since it was read. */
+  async expectConfirmation(
+    { id, email }: Pick<UserRow, 'id' | 'email'>,
+    confirmationHash: Buffer,
+  ): Promise<boolean> {
+    const { numUpdatedRows } = await this.db.query
+      .updateTable('users')
+      .set({ confirmationHash })
+      .where('id', '=', id)
+      .where('email', '=', email)
+      .executeTakeFirst();
+    return numUpdatedRows > 0;
+  }
+
+  /** One statement, so that an old address's link can never confirm a new address. */
+  confirm(confirmationHash: Buffer): Promise<UserRow | undefined> {
+    return this.db.query
+      .updateTable('users')
+      .set({ emailConfirmed: true })
+      .where('confirmationHash', '=', confirmationHash)
+      .returningAll()
       .executeTakeFirst();
   }
 

@@ -6,6 +6,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { FamiliesRepository } from '../families/families.repository';
 import { found } from '../http/refusal';
+import { LiveEvents } from '../realtime/live-events';
 import { UsersRepository } from './users.repository';
 
 @Injectable()
@@ -13,6 +14,7 @@ export class UsersService {
   constructor(
     private readonly users: UsersRepository,
     private readonly families: FamiliesRepository,
+    private readonly events: LiveEvents,
   ) {}
 
   async describe(userId: string): Promise<Me> {
@@ -31,6 +33,7 @@ export class UsersService {
 
   async change(userId: string, changes: MeChangesDto): Promise<Me> {
     await this.users.update(userId, changes);
+    this.events.toUsers([userId], 'account.changed', { userId });
     return this.describe(userId);
   }
 }

@@ -166,15 +166,20 @@ describe.each(Object.entries(SUBJECTS))('%s', (_file, subject) => {
         [family.id, family.watch.id].some(id =>
           JSON.stringify(payload).includes(id),
         );
-      const leaks = heard.filter(event =>
-        OUTSIDERS.includes(name)
-          ? name !== 'stranger' || isOurs(event)
-          : holdsCoordinates(event) &&
-            !casesOf(subject.events).some(
-              ([key, one]) =>
-                key === event.name && one.alsoLocates?.includes(name),
-            ),
-      );
+      const isTheirOwn = event =>
+        event.name === 'account.changed' &&
+        event.payload.userId === family[name].id;
+      const leaks = heard
+        .filter(event => !isTheirOwn(event))
+        .filter(event =>
+          OUTSIDERS.includes(name)
+            ? name !== 'stranger' || isOurs(event)
+            : holdsCoordinates(event) &&
+              !casesOf(subject.events).some(
+                ([key, one]) =>
+                  key === event.name && one.alsoLocates?.includes(name),
+              ),
+        );
       expect(leaks, name).toEqual([]);
     }
   });

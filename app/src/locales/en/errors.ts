@@ -64,6 +64,8 @@ export const fields: typeof fr.fields = {
   email_taken: errors.email_taken,
   password_too_short: `Use at least ${LIMITS.passwordMinLength} characters.`,
   password_too_long: `Use at most ${LIMITS.passwordMaxLength} characters.`,
+  wrong_password: 'This password is incorrect.',
+  same_email: 'This is already your address.',
   wrong_code: 'This code is incorrect or has expired.',
   invalid_imei: 'Check the 15 digits of the IMEI.',
   invalid_pairing_code: 'The code has 6 letters or digits.',

@@ -67,6 +67,8 @@ export const fields: Record<FieldCode, string> = {
   email_taken: errors.email_taken,
   password_too_short: `Utilisez au moins ${LIMITS.passwordMinLength} caractères.`,
   password_too_long: `Utilisez au plus ${LIMITS.passwordMaxLength} caractères.`,
+  wrong_password: 'Ce mot de passe est incorrect.',
+  same_email: 'C’est déjà votre adresse.',
   wrong_code: 'Ce code est incorrect ou expiré.',
   invalid_imei: 'Vérifiez les 15 chiffres de l’IMEI.',
   invalid_pairing_code: 'Le code compte 6 lettres ou chiffres.',

@@ -7,6 +7,8 @@ export function followFamilies(socket: LiveSocket, cache: ServerCache) {
     cache.refresh(keys.subject(familyId, subject)),
   );
 
+  socket.on('account.changed', () => cache.refresh(keys.me));
+
   socket.on('rights.changed', ({ familyId }) => {
     cache.dropFamily(familyId);
     cache.refresh(keys.me);

@@ -8,10 +8,12 @@ import { push } from './040-push';
 import { history } from './100-history';
 import { geo } from './110-geo';
 import { messages } from './080-messages';
+import { phoneNames } from './130-phone-names';
 
 /** In order of name. They only go forward: a released one is never edited. */
 export const MIGRATIONS: Record<string, string> = {
   '010-accounts': accounts,
+  '130-phone-names': phoneNames,
   '020-watches': watches,
   '030-members': members,
   '060-zones': zones,

@@ -1,0 +1,3 @@
+export const phoneNames = `
+  alter table sign_ins add column phone_name text;
+`;
