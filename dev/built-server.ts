@@ -10,6 +10,7 @@ const POLL_MS = 100;
 
 export interface BuiltServer {
   url: string;
+  pid?: number;
   /** Ends the process and gives its exit code, which is null if a signal killed it. */
   close(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -39,7 +40,8 @@ export const startSourceServer = (environment: NodeJS.ProcessEnv) =>
     environment,
   );
 
-async function startProcess(
+/** Any Node program that listens on `PORT` and answers `/health`. */
+export async function startProcess(
   nodeArguments: string[],
   environment: NodeJS.ProcessEnv,
 ): Promise<BuiltServer> {
@@ -65,5 +67,5 @@ async function startProcess(
     }
     await sleep(POLL_MS);
   }
-  return { url, close };
+  return { url, pid: child.pid, close };
 }
