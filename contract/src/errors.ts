@@ -70,6 +70,8 @@ export const ERRORS = {
   days_off_limit: [409, 'This watch has as many days off as it may.'],
   alarm_limit: [409, 'This watch has as many alarms as it may.'],
   in_class: [409, 'The watch is in class mode.'],
+  watch_busy: [409, 'The watch is on another call.'],
+  wrong_call_state: [409, 'The call is not in a state that allows this.'],
   watch_limit: [409, 'This family has as many watches as it may.'],
   zone_limit: [409, 'This family has as many zones as it may.'],
   idempotency_mismatch: [409, 'This key was used for another request.'],

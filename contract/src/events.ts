@@ -1,4 +1,5 @@
 import type { Alert } from './alerts';
+import type { CallEvents } from './calls';
 import type { CommandOutcome } from './commands';
 import type { ErrorBody } from './errors';
 import type { Message, MessageStateChange } from './messages';
@@ -23,7 +24,7 @@ export const FAMILY_SUBJECTS = [
 export type FamilySubject = (typeof FAMILY_SUBJECTS)[number];
 
 /** What the server tells a phone. Events are hints: a phone that reconnects refetches. */
-export interface ServerEvents {
+export interface ServerEvents extends CallEvents {
   'position.new': Position;
   /** A fix of the 30 minutes after an SOS, for SOS detail alone. */
   'sos.position': Position;

@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './activity';
 export * from './alerts';
 export * from './alarms';
+export * from './calls';
 export * from './class-mode';
 export * from './commands';
 export * from './contacts';

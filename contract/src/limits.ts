@@ -44,6 +44,12 @@ export const LIMITS = {
   alarmLabelLength: 30,
   findRingMs: MINUTE,
 
+  callRingMs: 30 * SECOND,
+  callCheckEveryMs: 10 * SECOND,
+  callSilenceMs: 30 * SECOND,
+  callWithoutServerMs: 45 * SECOND,
+  sdpLength: 32 * KIB,
+
   frameIdLength: 64,
   framesUnanswered: 100,
   helloWithinMs: 10 * SECOND,

@@ -1,3 +1,4 @@
+import type { CallServerFrames, CallWatchFrames } from './calls';
 import type { CommandName, CommandPayloads } from './commands';
 import type { FieldErrors } from './errors';
 import { latitude, longitude } from './geometry';
@@ -48,7 +49,7 @@ export class CommandAckDto {
 }
 
 /** The fields of each frame that a watch sends, beside its `id` and `type`. */
-export interface WatchFrames {
+export interface WatchFrames extends CallWatchFrames {
   hello: HelloDto;
   position: PositionFrameDto;
   status: StatusFrameDto;
@@ -73,6 +74,9 @@ export const FRAME_ERRORS = {
   null_island: { retry: false },
   fix_in_future: { retry: false },
   fix_too_old: { retry: false },
+  call_not_allowed: { retry: false },
+  watch_busy: { retry: false },
+  wrong_call_state: { retry: false },
   rate_limited: { retry: true },
   server_error: { retry: true },
 } as const;
@@ -107,7 +111,7 @@ export type CommandFrame = {
 }[CommandName];
 
 /** Each frame that the server sends, by its `type`. */
-export interface ServerFrames {
+export interface ServerFrames extends CallServerFrames {
   ack: AckFrame | HelloAckFrame;
   error: ErrorFrame;
   'message.new': MessageFrame;

@@ -6,6 +6,7 @@ import { AlertsModule } from './alerts/alerts.module';
 import { AlarmsModule } from './alarms/alarms.module';
 import { AuthModule } from './auth/auth.module';
 import { SignedInGuard } from './auth/signed-in.guard';
+import { CallsModule } from './calls/calls.module';
 import { CommandsModule } from './commands/commands.module';
 import { ContactsModule } from './contacts/contacts.module';
 import { CoreModule, type ServerParts } from './core.module';
@@ -37,6 +38,7 @@ import { ZonesModule } from './zones/zones.module';
   imports: [
     AlertsModule,
     AuthModule,
+    CallsModule,
     CommandsModule,
     AlarmsModule,
     ContactsModule,

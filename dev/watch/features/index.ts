@@ -3,6 +3,7 @@ import type { Features } from '../feature';
 import type { WatchLink } from '../link';
 import { Alarms } from './alarms';
 import { Battery } from './battery';
+import { Calls } from './calls';
 import { ClassMode } from './class-mode';
 import { LocalClock } from './clock';
 import { Finder } from './finder';
@@ -40,6 +41,7 @@ export function createFeatures(
     alarms: new Alarms(clock),
     finder: new Finder(classMode),
     messages: new Messages(link, phonebook, classMode),
+    calls: new Calls(link, phonebook),
     battery,
     movement,
     sos: new Sos(link, movement, classMode),

@@ -1,5 +1,6 @@
 import type { BatterySlice } from './battery';
 import type { MessagesSlice } from './messages';
+import type { CallsSlice } from './calls';
 import type { MovementSlice } from './movement';
 import type { PairingSlice } from './pairing';
 import type { RadioSlice } from './radio';
@@ -23,6 +24,7 @@ export interface WatchSlices {
   alarms: AlarmsSlice;
   finder: FinderSlice;
   messages: MessagesSlice;
+  calls: CallsSlice;
   battery: BatterySlice;
   movement: MovementSlice;
   sos: SosSlice;

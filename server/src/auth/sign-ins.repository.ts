@@ -6,8 +6,12 @@ import { FamiliesRepository } from '../families/families.repository';
 import type { Member } from '../families/member';
 import type { Caller, CallerInFamily } from './caller';
 
+type RemovalHook = (signInId: string) => Promise<unknown>;
+
 @Injectable()
 export class SignInsRepository {
+  private readonly removalHooks: RemovalHook[] = [];
+
   constructor(
     private readonly db: Database,
     private readonly families: FamiliesRepository,
@@ -87,6 +91,11 @@ export class SignInsRepository {
       .execute();
   }
 
+  /** Runs `hook` for each sign-in that ends, in the same transaction if there is one. */
+  afterRemoval(hook: RemovalHook): void {
+    this.removalHooks.push(hook);
+  }
+
   /** Deletes a user's sign-ins, all of them unless told otherwise, and answers their ids. */
   async remove(
     userId: string,
@@ -97,6 +106,10 @@ export class SignInsRepository {
       .where('userId', '=', userId);
     if (only) query = query.where('id', '=', only);
     if (except) query = query.where('id', '!=', except);
-    return (await query.returning('id').execute()).map(({ id }) => id);
+    const ids = (await query.returning('id').execute()).map(({ id }) => id);
+    for (const hook of this.removalHooks) {
+      for (const id of ids) await hook(id);
+    }
+    return ids;
   }
 }

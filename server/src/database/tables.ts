@@ -2,6 +2,7 @@ import type { ActivityTables } from '../activity/activity.tables';
 import type { AlertTables } from '../alerts/alerts.tables';
 import type { AlarmTables } from '../alarms/alarms.tables';
 import type { AuthTables } from '../auth/auth.tables';
+import type { CallTables } from '../calls/calls.tables';
 import type { ClusterTables } from '../cluster/cluster.tables';
 import type { CommandTables } from '../commands/commands.tables';
 import type { ContactTables } from '../contacts/contacts.tables';
@@ -24,6 +25,7 @@ import type { ZoneTables } from '../zones/zones.tables';
 /** Every table. Each module describes its own, in camelCase. */
 export type Tables = AlertTables &
   AuthTables &
+  CallTables &
   ClusterTables &
   CommandTables &
   AlarmTables &

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { Bus } from '../cluster/bus';
 import { Database } from '../database/database';
 import { Audiences } from './audiences';
-import { familyRoom, userRoom } from './rooms';
+import { familyRoom, signInRoom, userRoom } from './rooms';
 
 type LiveEvent = {
   [Name in keyof ServerEvents]: [name: Name, payload: ServerEvents[Name]];
@@ -33,6 +33,11 @@ export class LiveEvents {
     // To Socket.IO, no room at all means everyone.
     if (userIds.length === 0) return;
     this.everywhere({ rooms: userIds.map(userRoom), event });
+  }
+
+  /** To one of a user's phones. */
+  toSignIn(signInId: string, ...event: LiveEvent): void {
+    this.everywhere({ rooms: [signInRoom(signInId)], event });
   }
 
   /** To the family's members who hold `right`. */

@@ -37,6 +37,8 @@ export const errors: typeof fr.errors = {
   schedule_limit: `The watch holds at most ${LIMITS.schedulesPerWatch} schedules. Delete one to add another.`,
   days_off_limit: `The watch holds at most ${LIMITS.daysOffPerWatch} periods off. Delete one to add another.`,
   alarm_limit: `The watch holds at most ${LIMITS.alarmsPerWatch} alarms. Delete one to add another.`,
+  watch_busy: 'The watch is on another call. Try again in a moment.',
+  wrong_call_state: 'This call has ended or was already answered.',
   in_class: 'The watch is in class mode. Try again after class.',
   watch_limit: `A family can have at most ${LIMITS.watchesPerFamily} watches.`,
   zone_limit: `A family can have up to ${LIMITS.zonesPerFamily} zones. Delete one first.`,

@@ -6,6 +6,7 @@ import { alerts } from './050-alerts';
 import { watchSettings } from './070-watch-settings';
 import { push } from './040-push';
 import { history } from './100-history';
+import { calls } from './090-calls';
 import { geo } from './110-geo';
 import { messages } from './080-messages';
 import { phoneNames } from './130-phone-names';
@@ -21,6 +22,7 @@ export const MIGRATIONS: Record<string, string> = {
   '070-watch-settings': watchSettings,
   '040-push': push,
   '100-history': history,
+  '090-calls': calls,
   '110-geo': geo,
   '080-messages': messages,
 };
