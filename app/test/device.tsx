@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native';
 import type { Device } from '../src/device/device';
+import { createTestCalls } from './calls';
 
 export const CLIP = { uri: 'file:///outgoing/clip.m4a', mimeType: 'audio/mp4' };
 
@@ -57,6 +58,7 @@ export function createTestDevice() {
         close: jest.fn(),
       })),
     },
+    calls: createTestCalls(),
     dialogs: { confirm: jest.fn(async () => true) },
     files: {
       attach: jest.fn(async (form, field, file) =>

@@ -1,7 +1,14 @@
 import { LIMITS } from './limits';
 import type { IsoTime } from './time';
 import { Field } from './validation/dto';
-import { integer, oneOf, optional, stringRule, text, uuid } from './validation/rules';
+import {
+  integer,
+  oneOf,
+  optional,
+  stringRule,
+  text,
+  uuid,
+} from './validation/rules';
 
 export const CALL_MEDIA = ['voice', 'video'] as const;
 export type CallMedia = (typeof CALL_MEDIA)[number];

@@ -8,6 +8,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCovered } from '../contexts/CoveredContext';
 import { colors, radius, space } from '../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -22,6 +23,7 @@ interface Props {
 export function Sheet({ visible, title, onClose, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isCovered = useIsCovered();
   return (
     <Modal
       transparent
@@ -29,7 +31,7 @@ export function Sheet({ visible, title, onClose, children }: Props) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      visible={visible}
+      visible={visible && !isCovered}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView

@@ -1,3 +1,4 @@
+import type { CallDevice } from './calls';
 import type { DateTimeInputComponent } from './dateTime';
 import type { Audio } from './audio';
 import type { MapViewComponent } from './map';
@@ -22,6 +23,7 @@ export interface Device {
   photoPicker: PhotoPicker;
   push: PushGateway;
   audio: Audio;
+  calls: CallDevice;
   dialogs: Dialogs;
   files: Files;
   links: Links;

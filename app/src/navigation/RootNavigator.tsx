@@ -6,11 +6,14 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { AccountProvider } from '../contexts/AccountContext';
+import { CallProvider } from '../contexts/CallContext';
 import { ChosenChildProvider } from '../contexts/ChosenChildContext';
 import { useDestination } from '../contexts/DestinationContext';
 import { PushProvider } from '../contexts/PushContext';
 import { SessionProvider } from '../contexts/SessionContext';
 import { useMe } from '../hooks/useMe';
+import { CallBar } from '../screens/Call/CallBar';
+import { CallLayer } from '../screens/Call/CallLayer';
 import { OpeningScreen } from '../screens/Opening';
 import type { Session } from '../services/session';
 import { navigationTheme } from '../styles/navigationTheme';
@@ -48,20 +51,25 @@ function SignedInFlows() {
     <AccountProvider me={me}>
       <ChosenChildProvider>
         <PushProvider>
-          <NoticeFrame
-            notices={
-              <>
-                <SosBanners />
-                <RefusedEdit />
-                <LostFamily />
-              </>
-            }
-          >
-            <RootStack
-              flow={me.memberships.length > 0 ? 'Family' : 'Setup'}
-              families={me.memberships.map(one => one.familyId)}
-            />
-          </NoticeFrame>
+          <CallProvider>
+            <NoticeFrame
+              notices={
+                <>
+                  <SosBanners />
+                  <CallBar />
+                  <RefusedEdit />
+                  <LostFamily />
+                </>
+              }
+            >
+              <CallLayer>
+                <RootStack
+                  flow={me.memberships.length > 0 ? 'Family' : 'Setup'}
+                  families={me.memberships.map(one => one.familyId)}
+                />
+              </CallLayer>
+            </NoticeFrame>
+          </CallProvider>
         </PushProvider>
       </ChosenChildProvider>
     </AccountProvider>

@@ -2,17 +2,15 @@ import { MINUTE } from '@mitaine/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
-import { Tappable } from '../components/Tappable';
+import { View } from 'react-native';
+import { FloatingBanner } from '../components/FloatingBanner';
 import { useDestination } from '../contexts/DestinationContext';
 import { useOpenSos } from '../hooks/useAlerts';
 import { useNow } from '../hooks/useNow';
 import { useStore } from '../hooks/useStore';
 import type { KnownAlert } from '../services/api/alerts';
 import { Store } from '../services/store';
-import { colors, radius, shadows, sizes, space } from '../styles/theme';
+import { colors } from '../styles/theme';
 import { useFormat } from '../utils/useFormat';
 
 const sosInFront = new Store<string | null>(null);
@@ -32,28 +30,15 @@ function SosBanner({ sos }: { sos: KnownAlert }) {
   const when = useFormat().moment(sos.occurredAt, useNow(MINUTE));
   const { setDestination } = useDestination();
   const params = { familyId: sos.familyId, alertId: sos.id };
-  const line = {
-    color: 'onColor',
-    numberOfLines: 1,
-    maxFontSizeMultiplier: 1.4,
-  } as const;
   return (
     <View role="alert" aria-live="assertive">
-      <Tappable
+      <FloatingBanner
+        icon="alert-triangle"
+        ground={colors.danger}
+        title={t('alerts.types.sos', { name: sos.childName })}
+        detail={`${when} · ${t('sos.open')}`}
         onPress={() => setDestination({ screen: 'SosDetail', params })}
-        style={styles.banner}
-      >
-        <Icon name="alert-triangle" color={colors.onColor} />
-        <View style={styles.texts}>
-          <AppText {...line} variant="strong">
-            {t('alerts.types.sos', { name: sos.childName })}
-          </AppText>
-          <AppText {...line} variant="detail">
-            {when} · {t('sos.open')}
-          </AppText>
-        </View>
-        <Icon name="chevron-right" color={colors.onColor} />
-      </Tappable>
+      />
     </View>
   );
 }
@@ -65,19 +50,3 @@ export function SosBanners() {
     .filter(({ id }) => id !== inFront)
     .map(sos => <SosBanner key={sos.id} sos={sos} />);
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    marginTop: space.sm,
-    marginHorizontal: sizes.floatingMargin,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderRadius: radius.card,
-    backgroundColor: colors.danger,
-    boxShadow: shadows.floating,
-  },
-  texts: { flex: 1 },
-});

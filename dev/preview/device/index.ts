@@ -1,6 +1,7 @@
 import type { Device } from '@mitaine/app/src/device/device';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { audio } from './audio';
+import { calls } from './calls';
 import { dialogs } from './dialogs';
 import { files } from './files';
 import { links } from './links';
@@ -15,6 +16,7 @@ export const browserDevice: Device = {
   MapView: SchematicMap,
   DateTimeInput: BrowserDateTimeInput,
   audio,
+  calls,
   dialogs,
   files,
   links,

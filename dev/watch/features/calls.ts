@@ -14,7 +14,12 @@ import type { Phonebook } from './phonebook';
 
 type State = CallsSlice['state'];
 
-const idle = (): State => ({ call: null, pageId: null, signals: [], unanswered: false });
+const idle = (): State => ({
+  call: null,
+  pageId: null,
+  signals: [],
+  unanswered: false,
+});
 
 /** The watch's end of a call's signalling. Its sound and picture are a page's. */
 export class Calls implements Feature<'calls'> {
@@ -27,7 +32,10 @@ export class Calls implements Feature<'calls'> {
     },
     'call.end': ({ call }) => {
       if (call.id !== this.line.call?.id) return;
-      this.line = { ...idle(), unanswered: call.initiator === 'watch' && !call.answeredAt };
+      this.line = {
+        ...idle(),
+        unanswered: call.initiator === 'watch' && !call.answeredAt,
+      };
     },
     'call.signal': signal => {
       if (signal.callId === this.line.call?.id) this.line.signals.push(signal);
@@ -63,7 +71,8 @@ export class Calls implements Feature<'calls'> {
   tick(elapsedMs: number): void {
     this.silentMs += elapsedMs;
     const isInUse = this.line.call ?? this.line.pageId;
-    if (isInUse && this.silentMs > LIMITS.callWithoutServerMs) this.hangUp('lost');
+    if (isInUse && this.silentMs > LIMITS.callWithoutServerMs)
+      this.hangUp('lost');
   }
 
   wipe(): void {
@@ -72,7 +81,9 @@ export class Calls implements Feature<'calls'> {
 
   private dial({ to, media }: CallMemberDto, pageId: string): void {
     if (this.line.call ?? this.line.pageId) return;
-    const contact = this.phonebook.state().contacts.find(({ userId }) => userId === to);
+    const contact = this.phonebook
+      .state()
+      .contacts.find(({ userId }) => userId === to);
     if (!this.link.connected || !allowsCall(contact, media)) {
       this.line.unanswered = true;
       return;
@@ -80,7 +91,8 @@ export class Calls implements Feature<'calls'> {
     const line = (this.line = { ...idle(), pageId });
     this.silentMs = 0;
     void this.send('call.ring', { to, media }).then(({ type }) => {
-      if (type !== 'ack' && this.line === line) this.line = { ...idle(), unanswered: true };
+      if (type !== 'ack' && this.line === line)
+        this.line = { ...idle(), unanswered: true };
     });
   }
 
@@ -109,12 +121,18 @@ export class Calls implements Feature<'calls'> {
     this.line = idle();
   }
 
-  private async endIfRefused(outcome: Promise<{ type: string }>): Promise<void> {
+  private async endIfRefused(
+    outcome: Promise<{ type: string }>,
+  ): Promise<void> {
     const { line } = this;
-    if ((await outcome).type !== 'ack' && this.line === line) this.line = idle();
+    if ((await outcome).type !== 'ack' && this.line === line)
+      this.line = idle();
   }
 
-  private send<Type extends keyof CallWatchFrames>(type: Type, fields: WatchFrames[Type]) {
+  private send<Type extends keyof CallWatchFrames>(
+    type: Type,
+    fields: WatchFrames[Type],
+  ) {
     return this.link.send(type, fields, { urgent: true });
   }
 }

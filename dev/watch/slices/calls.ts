@@ -1,4 +1,9 @@
-import type { CallMedia, CallSession, CallSignal, HangUpDto } from '@mitaine/contract';
+import type {
+  CallMedia,
+  CallSession,
+  CallSignal,
+  HangUpDto,
+} from '@mitaine/contract';
 
 export interface CallsSlice {
   state: {

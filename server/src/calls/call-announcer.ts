@@ -1,8 +1,15 @@
-import { LIMITS, type CallNews, type CallSession, type CallSide, type CallSignalDto } from '@mitaine/contract';
+import {
+  LIMITS,
+  type CallNews,
+  type CallSession,
+  type CallSide,
+  type CallSignalDto,
+} from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../config/clock';
 import { InjectSettings, type Settings } from '../config/settings';
 import { found } from '../http/refusal';
+import { ThreadNotes } from '../messages/thread-notes';
 import type { Push } from '../push/push';
 import { PushService } from '../push/push.service';
 import { LiveEvents } from '../realtime/live-events';
@@ -20,6 +27,7 @@ export class CallAnnouncer {
     private readonly events: LiveEvents,
     private readonly links: WatchLinks,
     private readonly pushes: PushService,
+    private readonly notes: ThreadNotes,
     private readonly clock: Clock,
     @InjectSettings() private readonly settings: Settings,
   ) {}
@@ -40,7 +48,10 @@ export class CallAnnouncer {
       answeredAt: call.answeredAt?.toISOString() ?? null,
       endedAt: call.endedAt?.toISOString() ?? null,
       ending: call.ending,
-      iceServers: state === 'active' ? [turnCredentials(this.settings, channel, this.clock.now())] : [],
+      iceServers:
+        state === 'active'
+          ? [turnCredentials(this.settings, channel, this.clock.now())]
+          : [],
     };
   }
 
@@ -52,7 +63,11 @@ export class CallAnnouncer {
     return call;
   }
 
-  relay({ watchId, signInId }: CallRow, from: CallSide, signal: CallSignalDto): void {
+  relay(
+    { watchId, signInId }: CallRow,
+    from: CallSide,
+    signal: CallSignalDto,
+  ): void {
     if (from === 'user') {
       this.links.send([[watchId, { type: 'call.signal', ...signal }]]);
     } else if (signInId) {
@@ -61,10 +76,14 @@ export class CallAnnouncer {
   }
 
   async ringing(call: CallRow): Promise<void> {
-    await this.push(call, 'call', RINGING, { tone: 'call', lifeMs: LIMITS.callRingMs });
+    await this.push(call, 'call', RINGING, {
+      tone: 'call',
+      lifeMs: LIMITS.callRingMs,
+    });
   }
 
   async missed(call: CallRow): Promise<void> {
+    await this.notes.missedCall(call);
     await this.push(call, 'missed_call', MISSED, { tone: 'alert' });
   }
 

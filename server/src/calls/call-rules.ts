@@ -8,10 +8,17 @@ export type Party =
 /** Once one of a member's phones has the call, their other phones are strangers to it. */
 export function isParty(call: CallRow, party: Party): boolean {
   if (party.side === 'watch') return call.watchId === party.watchId;
-  return call.userId === party.userId && (call.signInId ?? party.signInId) === party.signInId;
+  return (
+    call.userId === party.userId &&
+    (call.signInId ?? party.signInId) === party.signInId
+  );
 }
 
-export function endingOfHangUp(call: CallRow, { side }: Party, { ending }: HangUpDto): CallEnding {
+export function endingOfHangUp(
+  call: CallRow,
+  { side }: Party,
+  { ending }: HangUpDto,
+): CallEnding {
   if (call.state === 'active') return ending ?? 'hung_up';
   if (side === call.initiator) return 'cancelled';
   return ending ? 'no_answer' : 'declined';
@@ -19,5 +26,6 @@ export function endingOfHangUp(call: CallRow, { side }: Party, { ending }: HangU
 
 export const hasLostAParty = (call: CallRow, now: Date) =>
   [call.userHeardAt, call.watchHeardAt].some(
-    heardAt => !heardAt || now.getTime() - heardAt.getTime() >= LIMITS.callSilenceMs,
+    heardAt =>
+      !heardAt || now.getTime() - heardAt.getTime() >= LIMITS.callSilenceMs,
   );

@@ -12,7 +12,13 @@ import { WatchCalls } from './watch-calls';
 @Module({
   imports: [CommandsModule, ContactsModule, SchedulesModule],
   controllers: [CallsController],
-  providers: [CallAnnouncer, CallsRepository, CallsService, PhoneCalls, WatchCalls],
+  providers: [
+    CallAnnouncer,
+    CallsRepository,
+    CallsService,
+    PhoneCalls,
+    WatchCalls,
+  ],
   exports: [CallsService],
 })
 export class CallsModule {}

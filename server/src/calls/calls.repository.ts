@@ -3,7 +3,8 @@ import type { Insertable, Updateable } from 'kysely';
 import { Database } from '../database/database';
 import type { CallRow, CallTables } from './calls.tables';
 
-export type CallOwner = { watchId: string } | { userId: string } | { signInId: string };
+export type CallOwner =
+  { watchId: string } | { userId: string } | { signInId: string };
 
 @Injectable()
 export class CallsRepository {
@@ -27,10 +28,17 @@ export class CallsRepository {
   }
 
   insert(call: Insertable<CallTables['calls']>): Promise<CallRow> {
-    return this.db.query.insertInto('calls').values(call).returningAll().executeTakeFirstOrThrow();
+    return this.db.query
+      .insertInto('calls')
+      .values(call)
+      .returningAll()
+      .executeTakeFirstOrThrow();
   }
 
-  update(id: string, changes: Updateable<CallTables['calls']>): Promise<CallRow> {
+  update(
+    id: string,
+    changes: Updateable<CallTables['calls']>,
+  ): Promise<CallRow> {
     return this.db.query
       .updateTable('calls')
       .set(changes)
@@ -40,7 +48,10 @@ export class CallsRepository {
   }
 
   /** Runs one change to a call at a time, across servers. */
-  locked<T>(id: string, change: (call: CallRow | undefined) => Promise<T>): Promise<T> {
+  locked<T>(
+    id: string,
+    change: (call: CallRow | undefined) => Promise<T>,
+  ): Promise<T> {
     return this.db.atomically(async () =>
       change(await this.byId(id).forUpdate().executeTakeFirst()),
     );

@@ -21,16 +21,23 @@ import { Jobs } from '../jobs/jobs';
 import type { Queue } from '../jobs/queue';
 import { ClassMode } from '../schedules/class-mode';
 import { CallAnnouncer } from './call-announcer';
-import { endingOfHangUp, hasLostAParty, isParty, type Party } from './call-rules';
+import {
+  endingOfHangUp,
+  hasLostAParty,
+  isParty,
+  type Party,
+} from './call-rules';
 import { CallsRepository, type CallOwner } from './calls.repository';
 import type { CallRow } from './calls.tables';
 
 type Dialled = Pick<CallRow, 'watchId' | 'userId' | 'media'>;
 
 /** It applies only while the call is still in `state`. */
-type Deadline = Pick<CallRow, 'familyId' | 'watchId' | 'userId' | 'state'> & CallRefDto;
+type Deadline = Pick<CallRow, 'familyId' | 'watchId' | 'userId' | 'state'> &
+  CallRefDto;
 
-const ownCall = (party: Party, call?: CallRow) => found(call && isParty(call, party) ? call : undefined);
+const ownCall = (party: Party, call?: CallRow) =>
+  found(call && isParty(call, party) ? call : undefined);
 
 /** A call's states. Each open call has a deadline waiting, so none outlives its parties. */
 @Injectable()
@@ -67,7 +74,13 @@ export class CallsService {
       await this.authorize(caller, familyId, dialled);
       await this.clearLine(caller, watchId);
       const startedAt = this.clock.now();
-      const call = await this.calls.insert({ ...dialled, familyId, initiator, signInId, startedAt });
+      const call = await this.calls.insert({
+        ...dialled,
+        familyId,
+        initiator,
+        signInId,
+        startedAt,
+      });
       await this.setDeadline(call, LIMITS.callRingMs);
       await this.announcer.ringing(call);
       return this.announcer.tell('call.ring', call);
@@ -104,14 +117,19 @@ export class CallsService {
   hear(party: Party, { callId }: CallRefDto): Promise<CallSession> {
     return this.calls.locked(callId, async row => {
       const call = ownCall(party, row);
-      await this.calls.update(callId, { [`${party.side}HeardAt`]: this.clock.now() });
+      await this.calls.update(callId, {
+        [`${party.side}HeardAt`]: this.clock.now(),
+      });
       return this.announcer.sessionOf(call);
     });
   }
 
   async signal(party: Party, signal: CallSignalDto): Promise<CallRefDto> {
     const { callId } = signal;
-    const call = ownCall(party, await this.calls.byId(callId).executeTakeFirst());
+    const call = ownCall(
+      party,
+      await this.calls.byId(callId).executeTakeFirst(),
+    );
     if (call.state !== 'active') throw new Refusal('wrong_call_state');
     this.announcer.relay(call, party.side, signal);
     return { callId };
@@ -119,7 +137,10 @@ export class CallsService {
 
   /** The calls from a watch that this user can still answer. */
   async ringingFor(userId: string): Promise<CallSession[]> {
-    const calls = await this.calls.openOf({ userId }).where('signInId', 'is', null).execute();
+    const calls = await this.calls
+      .openOf({ userId })
+      .where('signInId', 'is', null)
+      .execute();
     return calls.map(call => this.announcer.sessionOf(call));
   }
 
@@ -132,7 +153,11 @@ export class CallsService {
     });
   }
 
-  private async authorize({ side }: Party, familyId: string, { watchId, userId, media }: Dialled): Promise<void> {
+  private async authorize(
+    { side }: Party,
+    familyId: string,
+    { watchId, userId, media }: Dialled,
+  ): Promise<void> {
     found(await this.families.findMember(familyId, userId));
     const contact = await this.contacts.linkedTo(watchId, userId);
     if (!allowsCall(contact, media)) throw new Refusal('forbidden');
@@ -143,7 +168,10 @@ export class CallsService {
   }
 
   /** A phone or a watch that dials while on a call has restarted, and lost that call. */
-  private async clearLine({ side, signInId }: Party, watchId: string): Promise<void> {
+  private async clearLine(
+    { side, signInId }: Party,
+    watchId: string,
+  ): Promise<void> {
     if (signInId) await this.endAllOf({ signInId }, 'lost');
     const call = await this.lockOpenCall(watchId);
     if (!call) return;
@@ -163,8 +191,14 @@ export class CallsService {
     return this.calls.openOf({ watchId }).forUpdate().executeTakeFirst();
   }
 
-  private setDeadline({ id: callId, familyId, watchId, userId, state }: CallRow, inMs: number): Promise<void> {
-    return this.deadlines.enqueue([{ callId, familyId, watchId, userId, state }], later(this.clock.now(), inMs));
+  private setDeadline(
+    { id: callId, familyId, watchId, userId, state }: CallRow,
+    inMs: number,
+  ): Promise<void> {
+    return this.deadlines.enqueue(
+      [{ callId, familyId, watchId, userId, state }],
+      later(this.clock.now(), inMs),
+    );
   }
 
   private reach({ callId, state }: Deadline): Promise<unknown> {
@@ -179,7 +213,11 @@ export class CallsService {
 
   private async end({ id }: CallRow, ending: CallEnding): Promise<CallSession> {
     const state = CALL_ENDINGS[ending];
-    const call = await this.calls.update(id, { state, ending, endedAt: this.clock.now() });
+    const call = await this.calls.update(id, {
+      state,
+      ending,
+      endedAt: this.clock.now(),
+    });
     if (state === 'missed') await this.announcer.missed(call);
     return this.announcer.tell('call.end', call);
   }

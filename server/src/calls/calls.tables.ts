@@ -1,4 +1,9 @@
-import type { CallEnding, CallMedia, CallSession, CallSide } from '@mitaine/contract';
+import type {
+  CallEnding,
+  CallMedia,
+  CallSession,
+  CallSide,
+} from '@mitaine/contract';
 import type { Generated, Selectable } from 'kysely';
 
 export interface CallTables {

@@ -1,6 +1,9 @@
 import type { CallMedia, Language, PushText } from '@mitaine/contract';
 
-type Wording = Record<Language, (childName: string, media: CallMedia) => PushText>;
+type Wording = Record<
+  Language,
+  (childName: string, media: CallMedia) => PushText
+>;
 
 export const RINGING: Wording = {
   fr: (name, media) => ({

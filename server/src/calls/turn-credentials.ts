@@ -11,6 +11,8 @@ export function turnCredentials(
   now: Date,
 ): IceServer {
   const username = `${Math.floor((now.getTime() + LIFE_MS) / SECOND)}:${channel}`;
-  const credential = createHmac('sha1', TURN_SECRET).update(username).digest('base64');
+  const credential = createHmac('sha1', TURN_SECRET)
+    .update(username)
+    .digest('base64');
   return { urls: TURN_URLS, username, credential };
 }

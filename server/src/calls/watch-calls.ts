@@ -48,13 +48,19 @@ export class WatchCalls {
     this.once('call.ring', CallMemberDto, (watch, { to, media }) =>
       service.ring(watch, { watchId: watch.watchId, userId: to, media }),
     );
-    this.once('call.accept', CallRefDto, (watch, body) => service.accept(watch, body));
+    this.once('call.accept', CallRefDto, (watch, body) =>
+      service.accept(watch, body),
+    );
     this.once('call.alive', CallRefDto, async (watch, body) => {
       const { endedAt } = await service.hear(watch, body);
       if (endedAt) throw new Refusal('wrong_call_state');
     });
-    this.once('call.signal', CallSignalDto, (watch, body) => service.signal(watch, body));
-    this.once('call.end', HangUpDto, (watch, body) => service.hangUp(watch, body));
+    this.once('call.signal', CallSignalDto, (watch, body) =>
+      service.signal(watch, body),
+    );
+    this.once('call.end', HangUpDto, (watch, body) =>
+      service.hangUp(watch, body),
+    );
     links.catchUp(watches => this.openCallsOf(watches));
   }
 
@@ -62,13 +68,18 @@ export class WatchCalls {
   private once<Type extends keyof CallWatchFrames>(
     type: Type,
     Dto: DtoClass<CallWatchFrames[Type]>,
-    handle: (watch: Party & { side: 'watch' }, body: CallWatchFrames[Type]) => Promise<unknown>,
+    handle: (
+      watch: Party & { side: 'watch' },
+      body: CallWatchFrames[Type],
+    ) => Promise<unknown>,
   ): void {
     this.routes.on(type, 'inTurn', async ({ imei, watchId }, frame) => {
       const body = fieldsOf(frame, Dto);
       await this.db
         .atomically(async () => {
-          const [isNew] = await this.handled.keepNew([{ imei, frameId: frame.id }]);
+          const [isNew] = await this.handled.keepNew([
+            { imei, frameId: frame.id },
+          ]);
           if (isNew) await handle({ side: 'watch', watchId }, body);
         })
         .catch(refuseAsFrame);
@@ -82,7 +93,10 @@ export class WatchCalls {
       .execute();
     return open.map(row => [
       row.watchId,
-      { type: row.state === 'active' ? 'call.check' : 'call.ring', call: this.announcer.sessionOf(row) },
+      {
+        type: row.state === 'active' ? 'call.check' : 'call.ring',
+        call: this.announcer.sessionOf(row),
+      },
     ]);
   }
 }

@@ -1,5 +1,6 @@
 import type { Device } from '../device';
 import { audio } from './audio';
+import { calls } from './calls';
 import { dialogs } from './dialogs';
 import { files } from './files';
 import { GoogleMap } from './GoogleMap';
@@ -20,6 +21,7 @@ export const nativeDevice: Device = {
   photoPicker,
   push,
   audio,
+  calls,
   dialogs,
   files,
   links,

@@ -2,6 +2,7 @@ export { alarms } from './alarms';
 export { alerts, sos } from './alerts';
 export { auth } from './auth';
 export { classMode, daysOff } from './classMode';
+export { calls } from './calls';
 export { common } from './common';
 export { contacts } from './contacts';
 export { errors, fields } from './errors';

@@ -39,7 +39,8 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   schedule_limit: `La montre contient au plus ${LIMITS.schedulesPerWatch} horaires. Supprimez-en un pour en ajouter un autre.`,
   days_off_limit: `La montre contient au plus ${LIMITS.daysOffPerWatch} congés. Supprimez-en un pour en ajouter un autre.`,
   alarm_limit: `La montre contient au plus ${LIMITS.alarmsPerWatch} alarmes. Supprimez-en une pour en ajouter une autre.`,
-  watch_busy: 'Un autre appel est en cours sur la montre. Réessayez dans un instant.',
+  watch_busy:
+    'Un autre appel est en cours sur la montre. Réessayez dans un instant.',
   wrong_call_state: 'Cet appel est terminé ou a déjà été pris.',
   in_class: 'La montre est en mode classe. Réessayez après les cours.',
   watch_limit: `Une famille peut avoir au plus ${LIMITS.watchesPerFamily} montres.`,

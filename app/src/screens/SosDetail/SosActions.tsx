@@ -7,6 +7,7 @@ import { useAcknowledgeSos } from '../../hooks/useSos';
 import type { KnownAlert } from '../../services/api/alerts';
 import { useFormat } from '../../utils/useFormat';
 import { answerOf } from './answer';
+import { CallChild } from './CallChild';
 
 /** Whether anyone has answered, and what this member can do. */
 export function SosActions({ sos, now }: { sos: KnownAlert; now: number }) {
@@ -30,6 +31,7 @@ export function SosActions({ sos, now }: { sos: KnownAlert; now: number }) {
           message={t('sos.alerted', { count: sos.alertedCount ?? 0 })}
         />
       )}
+      <CallChild sos={sos} />
       {canAnswer && (
         <Button
           variant="outlined"

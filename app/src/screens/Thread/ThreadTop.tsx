@@ -10,6 +10,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import type { Child } from '../../hooks/useWatches';
 import { colors, space, type ColorName } from '../../styles/theme';
 import { groupName } from '../../utils/messageWording';
+import { CallButtons } from './CallButtons';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
@@ -40,6 +41,7 @@ function WithChild({ child }: { child: Child }) {
         detail={link === 'unknown' ? undefined : t(`messages.link.${link}`)}
         color={link === 'online' ? 'success' : undefined}
       />
+      <CallButtons child={child} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { useIsCovered } from '../../contexts/CoveredContext';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { Playback } from '../../device/audio';
 import { useStore } from '../../hooks/useStore';
@@ -18,6 +19,7 @@ export function useClipPlayer(clipId: string, uri: string | undefined) {
   const [failed, setFailed] = useState(false);
   const playing = useStore(heardClip) === clipId;
   const isOnTop = useIsFocused();
+  const isCovered = useIsCovered();
 
   useEffect(() => {
     if (!playing || !uri) return;
@@ -44,7 +46,7 @@ export function useClipPlayer(clipId: string, uri: string | undefined) {
     () => () => {
       if (heardClip.get() === clipId) pauseClips();
     },
-    [clipId, isOnTop],
+    [clipId, isOnTop, isCovered],
   );
   useEffect(() => () => playback.current?.close(), []);
 

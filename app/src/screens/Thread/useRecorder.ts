@@ -2,6 +2,7 @@ import { LIMITS, SECOND } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { useIsCovered } from '../../contexts/CoveredContext';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { Recording } from '../../device/audio';
 import type { LocalFile } from '../../device/parts';
@@ -26,6 +27,7 @@ export function useRecorder(
 ) {
   const { audio, files } = useDevice();
   const navigation = useNavigation();
+  const isCovered = useIsCovered();
   const current = useRef<Take>(null);
   const isLeft = useRef(false);
   const [stage, setStage] = useState<Stage>('idle');
@@ -75,7 +77,7 @@ export function useRecorder(
     const timer = setInterval(() => {
       const elapsed = (Date.now() - take.startedAt) / SECOND;
       setSeconds(Math.min(elapsed, LIMITS.voiceSeconds));
-      if (elapsed >= LIMITS.voiceSeconds) stop();
+      if (isCovered || elapsed >= LIMITS.voiceSeconds) stop();
     }, TICK_MS);
     const appState = AppState.addEventListener('change', state => {
       if (state === 'background') stop();
@@ -86,7 +88,7 @@ export function useRecorder(
       appState.remove();
       stopListening();
     };
-  }, [stage, navigation]);
+  }, [stage, navigation, isCovered]);
 
   const onLeft = useEffectEvent(cancel);
   useEffect(() => {

@@ -1,0 +1,1 @@
+export const CALL_ICONS = { voice: 'phone', video: 'video' } as const;

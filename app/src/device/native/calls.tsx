@@ -1,0 +1,99 @@
+import { LIMITS, SECOND, type CallMedia } from '@mitaine/contract';
+import { StyleSheet } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import {
+  mediaDevices,
+  RTCPeerConnection,
+  RTCView,
+  type MediaStream,
+} from 'react-native-webrtc';
+import {
+  cameraSettings,
+  type CallDevice,
+  type CallSound,
+  type Capture,
+  type VideoViewProps,
+} from '../calls';
+
+const RING_SECONDS = LIMITS.callRingMs / SECOND;
+// The library plays a pattern once, so it is as long as the ringing.
+const VIBRATION = [0, ...Array<number>(RING_SECONDS).fill(SECOND)];
+
+const routeOf = (media: CallMedia) => (media === 'video' ? 'video' : 'audio');
+
+const sound: CallSound = {
+  ring: () =>
+    InCallManager.startRingtone(
+      '_DEFAULT_',
+      VIBRATION,
+      'default',
+      RING_SECONDS,
+    ),
+  ringBack: media =>
+    InCallManager.start({ media: routeOf(media), ringback: '_DTMF_' }),
+  talk(media) {
+    InCallManager.stopRingback();
+    InCallManager.start({ media: routeOf(media) });
+  },
+  setSpeaker: isOn => InCallManager.setForceSpeakerphoneOn(isOn),
+  stop() {
+    InCallManager.stopRingtone();
+    InCallManager.stop();
+  },
+};
+
+function captureOf(stream: MediaStream): Capture {
+  const [camera] = stream.getVideoTracks();
+  const [microphone] = stream.getAudioTracks();
+  // In this library `stop` only disables a track: `release` gives the device back.
+  const release = () => stream.release();
+  // It also resolves when only one of two permissions was granted.
+  if (!microphone) {
+    release();
+    throw new Error('The microphone was refused');
+  }
+  return {
+    video: camera ? stream.toURL() : null,
+    release,
+    setMuted: muted => void (microphone.enabled = !muted),
+    face: async facing => camera?.applyConstraints(cameraSettings(facing)),
+    connect(iceServers, { onCandidate, onConnected, onVideo }) {
+      const peer = new RTCPeerConnection({ iceServers });
+      for (const track of stream.getTracks()) peer.addTrack(track, stream);
+      peer.addEventListener('icecandidate', ({ candidate }) => {
+        if (candidate) onCandidate(candidate);
+      });
+      peer.addEventListener('connectionstatechange', () =>
+        onConnected(peer.connectionState === 'connected'),
+      );
+      peer.addEventListener('track', ({ track, streams: [theirs] }) => {
+        if (theirs && track?.kind === 'video') onVideo(theirs.toURL());
+      });
+      return peer;
+    },
+  };
+}
+
+function VideoView({ video, mirrored, inset }: VideoViewProps) {
+  return (
+    <RTCView
+      streamURL={video}
+      mirror={mirrored}
+      objectFit={inset ? 'cover' : 'contain'}
+      zOrder={inset ? 1 : 0}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export const calls: CallDevice = {
+  sound,
+  VideoView,
+  capture: media =>
+    mediaDevices
+      .getUserMedia({
+        audio: true,
+        video: media === 'video' && cameraSettings('user'),
+      })
+      .then(captureOf),
+};

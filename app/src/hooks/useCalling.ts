@@ -1,0 +1,18 @@
+import { allowsCall, CALL_MEDIA, may, type CallMedia } from '@mitaine/contract';
+import { useSwitchboard } from '../contexts/CallContext';
+import { useMembership } from './useMembers';
+import type { Child } from './useWatches';
+import { useMyContact } from './useWatchLists';
+
+/** How the user may call this child, if at all. */
+export function useCalling(child: Pick<Child, 'id' | 'familyId'>) {
+  const switchboard = useSwitchboard();
+  const { contact, status } = useMyContact(child);
+  const isAdmin = may(useMembership(child.familyId), 'manage');
+  return {
+    /** Voice first. */
+    allowed: CALL_MEDIA.filter(media => allowsCall(contact, media)),
+    canAddSelf: isAdmin && status === 'ready' && !contact,
+    dial: (media: CallMedia) => switchboard.dial(child.id, media),
+  };
+}

@@ -1,0 +1,56 @@
+export const calls = {
+  shortcut: { voice: 'Appeler', video: 'Vidéo' },
+  kind: { voice: 'Appel vocal', video: 'Appel vidéo' },
+  callChild: 'Appeler l’enfant',
+  setUp: 'Activer les appels',
+  addSelf: 'Ajoutez-vous aux contacts pour appeler',
+  incoming: { voice: 'Appel vocal entrant', video: 'Appel vidéo entrant' },
+  stage: {
+    preparing: 'Appel en cours…',
+    ringing: 'En attente de réponse…',
+    connecting: 'Connexion…',
+    reconnecting: 'Reconnexion…',
+  },
+  private: 'Chiffré, jamais enregistré',
+  answer: 'Répondre',
+  decline: 'Refuser',
+  hangUp: 'Raccrocher',
+  mute: 'Sourdine',
+  speaker: 'Haut-parleur',
+  flip: 'Changer de caméra',
+  redial: 'Rappeler',
+  minimize: 'Réduire l’appel',
+  return: 'Revenir à l’appel',
+  theirPicture: 'Image de la montre',
+  camera: { user: 'Votre caméra avant', environment: 'Votre caméra arrière' },
+  noCamera:
+    'On vous entend sans vous voir. Autorisez la caméra dans les réglages du téléphone.',
+  outcome: {
+    ended: 'Appel terminé',
+    elsewhere: 'Appel pris sur un autre téléphone',
+    unavailable: 'Montre non disponible',
+    declined: 'Appel refusé',
+    busy: 'La montre est occupée',
+    inClass: 'La montre est en mode classe',
+    notAllowed: 'Appel non autorisé',
+    lost: 'L’appel a été coupé',
+    offline: 'Aucune connexion',
+    failed: 'L’appel n’a pas abouti',
+    microphone: 'Le micro est nécessaire',
+  },
+  advice: {
+    unavailable:
+      'Personne n’a répondu. La montre est peut-être éteinte ou hors réseau.',
+    declined: 'Rappelez un peu plus tard ou laissez un message.',
+    busy: 'Un autre appel est en cours. Réessayez dans un instant.',
+    inClass:
+      'Seuls les contacts d’urgence peuvent appeler pendant les cours. Un message sera remis après la classe.',
+    notAllowed:
+      'Un administrateur de la famille peut vous autoriser dans les contacts de la montre.',
+    lost: 'Votre téléphone ou la montre a perdu le réseau.',
+    offline: 'Vérifiez le Wi-Fi ou les données mobiles, puis rappelez.',
+    failed: 'Un problème est survenu de notre côté. Réessayez.',
+    microphone:
+      'Autorisez le micro pour Mitaine dans les réglages du téléphone, puis rappelez.',
+  },
+};

@@ -1,0 +1,69 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon, type IconName } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
+import { colors, radius, space } from '../../styles/theme';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  ground?: string;
+  /** Makes it a switch. */
+  isOn?: boolean;
+}
+
+export function CallKey({
+  icon,
+  label,
+  onPress,
+  ground = colors.onColorVeil,
+  isOn,
+}: Props) {
+  return (
+    <Tappable
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-checked={isOn}
+      onPress={() => void onPress()}
+      style={styles.key}
+    >
+      <View
+        style={[
+          styles.square,
+          { backgroundColor: isOn ? colors.surface : ground },
+        ]}
+      >
+        <Icon
+          name={icon}
+          size={24}
+          color={isOn ? colors.primary : colors.onColor}
+        />
+      </View>
+      <AppText
+        variant="caption"
+        color="onColor"
+        center
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+export function CallKeyRow({ children }: PropsWithChildren) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingTop: space.lg },
+  key: { flex: 1, alignItems: 'center', gap: space.sm },
+  square: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tile,
+  },
+});
