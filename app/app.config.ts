@@ -42,7 +42,12 @@ const config: ExpoConfig = {
         'com.apple.developer.usernotifications.critical-alerts': true,
       }),
     },
-    infoPlist: { ...PROMPTS.en, CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      ...PROMPTS.en,
+      CFBundleAllowMixedLocalizations: true,
+      // Keeps a call going when the phone is locked or another app is opened.
+      UIBackgroundModes: ['audio'],
+    },
   },
   android: {
     package: ID,
@@ -56,6 +61,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    '@config-plugins/react-native-webrtc',
     ['expo-audio', { enableBackgroundPlayback: false }],
     'expo-camera',
     'expo-font',

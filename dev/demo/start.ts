@@ -9,6 +9,7 @@ import { buildPreview } from '../preview-build';
 import { FakePushGateway } from '../push/fake-gateway';
 import { hurrySosRepeats } from '../push/hurry-repeats';
 import { localEnvironment } from '../settings';
+import { holdTurnPort } from '../turn/held-port';
 import type { WatchOptions } from '../watch/features';
 import { newIdentity } from '../watch/identity';
 import { SimulatedWatch } from '../watch/simulated-watch';
@@ -33,6 +34,8 @@ export interface DemoOptions {
   seed?: boolean;
   /** A web build of the preview. Without it, one is built. */
   previewFolder?: string;
+  /** A coturn to relay calls. Without it, they go direct. */
+  turnUrl?: string;
 }
 
 export interface Demo {
@@ -70,6 +73,7 @@ async function assemble(options: DemoOptions, cleanup: Cleanup): Promise<Demo> {
       DATABASE_URL: databaseUrl,
       PUBLIC_URL: front.url,
       SMTP_URL: mailbox.url,
+      TURN_URLS: options.turnUrl ?? cleanup.own(await holdTurnPort()).url,
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     }),
   );

@@ -1,7 +1,7 @@
-import type { FrameLocator, Locator, Page } from '@playwright/test';
+import type { Frame, FrameLocator, Locator, Page } from '@playwright/test';
 
 /** A phone, the phone in the demo page's frame, or a part of either. */
-export type Screen = Page | FrameLocator | Locator;
+export type Screen = Page | Frame | FrameLocator | Locator;
 
 /** Text on the screen in front. Those under it in the stack stay mounted, but hidden. */
 export const shown = (screen: Screen, text: string | RegExp) =>

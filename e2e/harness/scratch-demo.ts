@@ -7,7 +7,7 @@ import {
 
 /** Runs the demo on a free port and a database of its own, for as long as `work` lasts. */
 export async function withScratchDemo(
-  options: Pick<DemoOptions, 'seed' | 'previewFolder'>,
+  options: Pick<DemoOptions, 'seed' | 'previewFolder' | 'turnUrl'>,
   work: (demo: Demo) => Promise<void>,
 ) {
   const database = await scratchDatabase('e2e');
