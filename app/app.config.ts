@@ -8,7 +8,7 @@ const criticalAlerts = process.env.IOS_CRITICAL_ALERTS === 'true';
 const PROMPTS = {
   fr: {
     NSCameraUsageDescription:
-      'Mitaine utilise l’appareil photo pour lire le code QR de la montre et prendre la photo de votre enfant.',
+      'Mitaine utilise l’appareil photo pour lire le code QR de la montre, prendre des photos et faire des appels vidéo.',
     NSPhotoLibraryUsageDescription:
       'Mitaine n’accède qu’aux photos que vous choisissez.',
     NSMicrophoneUsageDescription:
@@ -16,7 +16,7 @@ const PROMPTS = {
   },
   en: {
     NSCameraUsageDescription:
-      'Mitaine uses the camera to read the watch’s QR code and take your child’s photo.',
+      'Mitaine uses the camera to read the watch’s QR code, take photos and make video calls.',
     NSPhotoLibraryUsageDescription:
       'Mitaine sees only the photos that you choose.',
     NSMicrophoneUsageDescription:

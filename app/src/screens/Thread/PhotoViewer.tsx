@@ -5,6 +5,7 @@ import { Image, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { useClearance } from '../../components/useClearance';
+import { useIsCovered } from '../../contexts/CoveredContext';
 import { useNow } from '../../hooks/useNow';
 import { gradients, space } from '../../styles/theme';
 import { useFormat } from '../../utils/useFormat';
@@ -20,9 +21,11 @@ export function PhotoViewer({ message, uri, onClose }: Props) {
   const format = useFormat();
   const now = useNow(MINUTE);
   const { top, bottom } = useClearance();
+  const isCovered = useIsCovered();
   const title = t('messages.photo.of', { name: message.senderName });
   return (
     <Modal
+      visible={!isCovered}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
