@@ -2,9 +2,11 @@ import { hasCoturn, startCoturn } from '@mitaine/dev/turn/coturn';
 import {
   allowCalls,
   expect,
+  launchByPush,
   mediaIn,
   openCallPage,
   press,
+  pushOfType,
   sendFix,
   shown,
   test,
@@ -90,6 +92,31 @@ test('a voice call runs from the watch to the phone, until its contact is remove
   );
   await expect(shown(phone, 'Appel non autorisé')).toBeVisible();
   await expectClosed(phone, page);
+});
+
+test('a call’s push starts the app while it still rings', async ({ stage }) => {
+  const family = await stage.newFamily();
+  const { admin, watch } = family;
+  await allowCalls(family);
+  const phone = await stage.openPhone({ as: admin });
+  await phone.waitForResponse('**/me/push-tokens');
+  // A page of the same origin keeps the phone's storage, and runs no app.
+  await phone.goto('/health');
+
+  watch.act({
+    feature: 'calls',
+    type: 'dial',
+    to: admin.user.id,
+    media: 'video',
+    pageId: 'none',
+  });
+  await launchByPush(phone, await pushOfType(stage.demo, phone, 'call'));
+
+  await expect(shown(phone, 'Incoming video call')).toBeVisible();
+  await press(phone, 'Decline');
+  await expect.poll(() => watch.view().calls.unanswered).toBe(true);
+  await press(phone, 'Voice call');
+  await expect(shown(phone, 'Waiting for an answer…')).toBeVisible();
 });
 
 test('acceptance check 8: a member with no linked contact sees no Call button', async ({

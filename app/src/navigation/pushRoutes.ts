@@ -28,6 +28,9 @@ const ROUTES: Record<string, Route> = {
   zone_exit: toAlerts,
   low_battery: toAlerts,
   message: toThread,
+  // A call that still rings shows itself over the thread.
+  call: toThread,
+  missed_call: toThread,
 };
 
 /** A type that this version does not know opens the map. */
