@@ -5,7 +5,7 @@ export function createTestCalls() {
   const captures = [];
   const peers = [];
 
-  function connect(iceServers, listener) {
+  function connect(_configuration, listener) {
     const peer = {
       listener,
       createOffer: jest.fn(async () => ({ sdp: 'the offer' })),

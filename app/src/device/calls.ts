@@ -13,6 +13,11 @@ export interface Candidate {
   sdpMid?: string | null;
 }
 
+export interface PeerConfiguration {
+  iceServers: IceServer[];
+  bundlePolicy: 'max-bundle';
+}
+
 /** What calls need of the standard `RTCPeerConnection`. */
 export interface PeerConnection {
   createOffer(options: {
@@ -23,7 +28,7 @@ export interface PeerConnection {
   setLocalDescription(description: Description): Promise<void>;
   setRemoteDescription(description: Description): Promise<void>;
   addIceCandidate(candidate: Candidate): Promise<void>;
-  setConfiguration(configuration: { iceServers: IceServer[] }): void;
+  setConfiguration(configuration: PeerConfiguration): void;
   close(): void;
 }
 
@@ -40,7 +45,10 @@ export interface Capture {
   setMuted: (muted: boolean) => void;
   face: (facing: Facing) => Promise<void>;
   /** A connection that sends this capture, and plays the sound that it receives. */
-  connect: (iceServers: IceServer[], listener: PeerListener) => PeerConnection;
+  connect: (
+    configuration: PeerConfiguration,
+    listener: PeerListener,
+  ) => PeerConnection;
   release: () => void;
 }
 

@@ -30,8 +30,8 @@ export async function captureInBrowser(
       for (const track of own.getAudioTracks()) track.enabled = !muted;
     },
     face: async facing => camera?.applyConstraints(cameraSettings(facing)),
-    connect(iceServers, listener) {
-      const peer = new RTCPeerConnection({ iceServers });
+    connect(configuration, listener) {
+      const peer = new RTCPeerConnection(configuration);
       for (const track of own.getTracks()) peer.addTrack(track, own);
       peer.onicecandidate = ({ candidate }) =>
         candidate && listener.onCandidate(candidate);

@@ -57,8 +57,8 @@ function captureOf(stream: MediaStream): Capture {
     release,
     setMuted: muted => void (microphone.enabled = !muted),
     face: async facing => camera?.applyConstraints(cameraSettings(facing)),
-    connect(iceServers, { onCandidate, onConnected, onVideo }) {
-      const peer = new RTCPeerConnection({ iceServers });
+    connect(configuration, { onCandidate, onConnected, onVideo }) {
+      const peer = new RTCPeerConnection(configuration);
       for (const track of stream.getTracks()) peer.addTrack(track, stream);
       peer.addEventListener('icecandidate', ({ candidate }) => {
         if (candidate) onCandidate(candidate);

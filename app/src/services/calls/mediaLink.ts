@@ -6,7 +6,12 @@ import {
   type CallSignal,
   type IceServer,
 } from '@mitaine/contract';
-import type { Capture, Description, PeerConnection } from '../../device/calls';
+import type {
+  Capture,
+  Description,
+  PeerConfiguration,
+  PeerConnection,
+} from '../../device/calls';
 
 /** A connection that drops often comes back by itself within this. */
 const HEALS_WITHIN_MS = 2 * SECOND;
@@ -43,7 +48,7 @@ export class MediaLink {
 
   constructor(private readonly parts: MediaLinkParts) {
     this.iceServers = parts.call.iceServers;
-    this.peer = parts.capture.connect(this.iceServers, {
+    this.peer = parts.capture.connect(this.configuration, {
       onCandidate: ({ candidate: sdp, sdpMid }) => {
         if (sdp)
           this.send({ kind: 'candidate', sdp, sdpMid: sdpMid ?? undefined });
@@ -69,6 +74,11 @@ export class MediaLink {
     this.isClosed = true;
     this.stopSeeking();
     this.peer.close();
+  }
+
+  /** Sound and picture share one route, and so one place on the relay. */
+  private get configuration(): PeerConfiguration {
+    return { iceServers: this.iceServers, bundlePolicy: 'max-bundle' };
   }
 
   private follow(isConnected: boolean) {
@@ -111,8 +121,7 @@ export class MediaLink {
   }
 
   private begin(round: number) {
-    if (this.round > 0)
-      this.peer.setConfiguration({ iceServers: this.iceServers });
+    if (this.round > 0) this.peer.setConfiguration(this.configuration);
     this.round = round;
   }
 

@@ -44,7 +44,8 @@ export class Switchboard {
   }
 
   dial(watchId: string, media: CallMedia) {
-    if (!this.ongoing) void this.begin(watchId, media).dial();
+    if (this.ongoing) this.ongoing.setMinimized(false);
+    else void this.begin(watchId, media).dial();
   }
 
   private get ongoing() {

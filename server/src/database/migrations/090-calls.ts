@@ -20,4 +20,5 @@ export const calls = `
   create index on calls (sign_in_id) where ended_at is null;
   create index on calls (watch_id);
   create index on calls (user_id);
+  create index on calls (ended_at);
 `;
