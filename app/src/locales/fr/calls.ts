@@ -17,7 +17,7 @@ export const calls = {
   hangUp: 'Raccrocher',
   mute: 'Sourdine',
   speaker: 'Haut-parleur',
-  flip: 'Changer de caméra',
+  flip: 'Autre caméra',
   redial: 'Rappeler',
   minimize: 'Réduire l’appel',
   return: 'Revenir à l’appel',

@@ -44,7 +44,10 @@ export function CallKey({
         variant="caption"
         color="onColor"
         center
+        numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -56,9 +59,22 @@ export function CallKeyRow({ children }: PropsWithChildren) {
   return <View style={styles.row}>{children}</View>;
 }
 
+/** Keeps a double tap on Answer away from Hang up, which comes in the middle. */
+export function CallKeyGap() {
+  return <View style={styles.gap} />;
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingTop: space.lg },
-  key: { flex: 1, alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', justifyContent: 'center', paddingTop: space.md },
+  key: {
+    flexBasis: 140,
+    flexShrink: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  label: { alignSelf: 'stretch', paddingHorizontal: 2 },
+  gap: { width: 60 },
   square: {
     width: 60,
     height: 60,

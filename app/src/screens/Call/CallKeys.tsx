@@ -4,7 +4,7 @@ import { useSwitchboard, type ShownCall } from '../../contexts/CallContext';
 import { useDestination } from '../../contexts/DestinationContext';
 import { useDevice } from '../../contexts/DeviceContext';
 import { colors } from '../../styles/theme';
-import { CallKey, CallKeyRow } from './CallKey';
+import { CallKey, CallKeyGap, CallKeyRow } from './CallKey';
 import { NEXT_STEPS } from './outcomes';
 
 function IncomingKeys({ call }: ShownCall) {
@@ -17,6 +17,7 @@ function IncomingKeys({ call }: ShownCall) {
         ground={colors.danger}
         onPress={call.hangUp}
       />
+      <CallKeyGap />
       <CallKey
         icon={CALL_ICONS[call.media]}
         label={t('calls.answer')}
@@ -30,33 +31,37 @@ function IncomingKeys({ call }: ShownCall) {
 function TalkKeys({ call, view }: ShownCall) {
   const { t } = useTranslation();
   return (
-    <CallKeyRow>
-      <CallKey
-        icon={view.muted ? 'mic-off' : 'mic'}
-        label={t('calls.mute')}
-        isOn={view.muted}
-        onPress={call.toggleMute}
-      />
-      <CallKey
-        icon={view.speaker ? 'volume-2' : 'volume'}
-        label={t('calls.speaker')}
-        isOn={view.speaker}
-        onPress={call.toggleSpeaker}
-      />
-      {!!view.ownVideo && (
+    <>
+      <CallKeyRow>
         <CallKey
-          icon="refresh-cw"
-          label={t('calls.flip')}
-          onPress={call.flipCamera}
+          icon={view.muted ? 'mic-off' : 'mic'}
+          label={t('calls.mute')}
+          isOn={view.muted}
+          onPress={call.toggleMute}
         />
-      )}
-      <CallKey
-        icon="phone-off"
-        label={t('calls.hangUp')}
-        ground={colors.danger}
-        onPress={call.hangUp}
-      />
-    </CallKeyRow>
+        <CallKey
+          icon={view.speaker ? 'volume-2' : 'volume'}
+          label={t('calls.speaker')}
+          isOn={view.speaker}
+          onPress={call.toggleSpeaker}
+        />
+        {!!view.ownVideo && (
+          <CallKey
+            icon="refresh-cw"
+            label={t('calls.flip')}
+            onPress={call.flipCamera}
+          />
+        )}
+      </CallKeyRow>
+      <CallKeyRow>
+        <CallKey
+          icon="phone-off"
+          label={t('calls.hangUp')}
+          ground={colors.danger}
+          onPress={call.hangUp}
+        />
+      </CallKeyRow>
+    </>
   );
 }
 
@@ -75,31 +80,35 @@ function OutcomeKeys({ call, view, child }: ShownCall) {
 
   // Close stands where Hang up stood, so that a late tap places no call.
   return (
-    <CallKeyRow>
-      {steps.includes('redial') && (
-        <CallKey
-          icon={CALL_ICONS[media]}
-          label={t('calls.redial')}
-          ground={colors.success}
-          onPress={() => switchboard.dial(watchId, media)}
-        />
-      )}
-      {steps.includes('settings') && (
-        <CallKey
-          icon="settings"
-          label={t('tabs.settings')}
-          onPress={links.openSettings}
-        />
-      )}
-      {steps.includes('write') && child && (
-        <CallKey
-          icon="message-square"
-          label={t('messages.shortcut')}
-          onPress={() => write(child.familyId)}
-        />
-      )}
-      <CallKey icon="x" label={t('common.close')} onPress={call.dismiss} />
-    </CallKeyRow>
+    <>
+      <CallKeyRow>
+        {steps.includes('redial') && (
+          <CallKey
+            icon={CALL_ICONS[media]}
+            label={t('calls.redial')}
+            ground={colors.success}
+            onPress={() => switchboard.dial(watchId, media)}
+          />
+        )}
+        {steps.includes('settings') && (
+          <CallKey
+            icon="settings"
+            label={t('tabs.settings')}
+            onPress={links.openSettings}
+          />
+        )}
+        {steps.includes('write') && child && (
+          <CallKey
+            icon="message-square"
+            label={t('messages.shortcut')}
+            onPress={() => write(child.familyId)}
+          />
+        )}
+      </CallKeyRow>
+      <CallKeyRow>
+        <CallKey icon="x" label={t('common.close')} onPress={call.dismiss} />
+      </CallKeyRow>
+    </>
   );
 }
 

@@ -29,6 +29,10 @@ const TEXT = {
   maxFontSizeMultiplier: 1.5,
 } as const;
 
+/** The pictures then take the middle, and the heading goes to the top. */
+const isFilming = ({ view }: ShownCall) =>
+  Boolean(view.ownVideo ?? view.theirVideo);
+
 function Heading({ compact, ...shown }: ShownCall & { compact?: boolean }) {
   return (
     <View style={styles.heading}>
@@ -37,14 +41,14 @@ function Heading({ compact, ...shown }: ShownCall & { compact?: boolean }) {
           {...TEXT}
           heading
           variant={compact ? 'title' : 'largeTitle'}
-          numberOfLines={compact ? 1 : 2}
+          numberOfLines={1}
         >
           {shown.child.childName}
         </AppText>
       )}
       <AppText
         {...TEXT}
-        variant={shown.view.outcome ? 'title' : 'lead'}
+        variant={shown.view.outcome ? 'title' : 'body'}
         // A screen reader must not count the seconds aloud.
         aria-live={shown.view.stage === 'active' ? 'off' : 'assertive'}
         style={styles.status}
@@ -68,7 +72,7 @@ function Correspondent(shown: ShownCall) {
           <ChildPortrait child={child} size={112} />
         </View>
       )}
-      <Heading {...shown} />
+      {!isFilming(shown) && <Heading {...shown} />}
       {outcome && !isPassing(outcome) && (
         <AppText {...TEXT}>{t(`calls.advice.${outcome}`)}</AppText>
       )}
@@ -120,10 +124,10 @@ export function CallScreen(shown: ShownCall) {
             onPress={() => call.setMinimized(true)}
           />
           <View style={styles.title}>
-            {picture ? (
+            {isFilming(shown) ? (
               <Heading {...shown} compact />
             ) : (
-              <AppText {...TEXT} variant="detail">
+              <AppText {...TEXT} variant="detail" numberOfLines={1}>
                 {t('calls.private')}
               </AppText>
             )}
@@ -169,7 +173,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.lg,
     padding: space.xl,
-    paddingBottom: space.xxl * 2,
   },
   halo: {
     padding: space.sm,
