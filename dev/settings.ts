@@ -1,3 +1,5 @@
+export const TURN_SECRET = 'local-only-turn-secret';
+
 /** A complete set of server settings for this computer. Its secrets protect nothing. */
 export function localEnvironment(
   overrides: { DATABASE_URL: string } & Record<string, string>,
@@ -12,7 +14,7 @@ export function localEnvironment(
     MAIL_FROM: 'Mitaine <bonjour@mitaine.example>',
     PUSH_RELAY_URL: 'http://127.0.0.1:1',
     TURN_URLS: 'turn:127.0.0.1:3478',
-    TURN_SECRET: 'local-only-turn-secret',
+    TURN_SECRET,
     SUPPORT_EMAIL: 'soutien@mitaine.example',
     SUPPORT_PHONE: '+15145550100',
     PRIVACY_OFFICER_EMAIL: 'vieprivee@mitaine.example',

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { localEnvironment } from '../settings';
+import { TURN_SECRET } from '../settings';
 import { holdTurnPort } from './held-port';
 
 export const hasCoturn = () => !spawnSync('turnserver', ['--version']).error;
@@ -22,7 +22,7 @@ export async function startCoturn() {
     'allowed-peer-ip=127.0.0.1',
     'denied-peer-ip=0.0.0.0-255.255.255.255',
     'use-auth-secret',
-    `static-auth-secret=${localEnvironment({}).TURN_SECRET}`,
+    `static-auth-secret=${TURN_SECRET}`,
     'realm=mitaine.example',
     `userdb=${join(folder, 'turndb')}`,
     `pidfile=${join(folder, 'pid')}`,
