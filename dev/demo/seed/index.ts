@@ -8,11 +8,10 @@ import { sendWeek } from './send-week';
 import { setUpWatches } from './set-up-watches';
 
 const STEPS: SeedStep[] = [
-  // Before any class schedule, since a watch in class sends no message.
   converse,
+  setUpWatches,
   loadAddresses,
   // Whatever the week's fixes are judged against goes before them.
-  setUpWatches,
   drawZones,
   sendWeek,
 ];

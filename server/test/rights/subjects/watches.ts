@@ -50,7 +50,7 @@ export const events = {
     cause: ({ link }) => link.sendFix({ battery: 64 }),
   },
   'command.ack': {
-    heardBy: MEMBERS,
+    heardBy: WITH_LOCATION,
     async cause({ admin, watch, link }) {
       const { id } = await ok(admin.post(`${watch.path}/locate`));
       await link.send('command.ack', { commandId: id });
