@@ -74,7 +74,7 @@ export abstract class WatchList<Dto extends object> {
     const { table, limit, whenFull } = this.kind;
     const { watchId } = editor;
     return this.write(editor, async revision => {
-      const columns = await this.columnsFor(editor, draft);
+      const columns = (await this.columnsFor?.(editor, draft)) ?? draft;
       const others = await this.kept([watchId]).execute();
       if (others.length >= limit) throw new Refusal(whenFull);
       const row = await this.tables
@@ -94,7 +94,7 @@ export abstract class WatchList<Dto extends object> {
     return this.rewrite(editor, id, before => {
       // Rules between fields hold for the result, not only for what was sent.
       const after = validated(this.kind.dto, { ...before, ...changes });
-      return this.columnsFor(editor, after, before);
+      return this.columnsFor?.(editor, after, before) ?? after;
     });
   }
 
@@ -109,13 +109,11 @@ export abstract class WatchList<Dto extends object> {
   }
 
   /** A list's own rules: refuses an item, or gives the columns to store for it. */
-  protected async columnsFor(
-    _editor: Editor,
+  protected columnsFor?(
+    editor: Editor,
     item: Dto,
-    _before?: Required<Dto>,
-  ): Promise<object> {
-    return item;
-  }
+    before?: Required<Dto>,
+  ): Promise<object>;
 
   protected rewrite(
     editor: Editor,
