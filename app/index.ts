@@ -1,9 +1,11 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './App';
-import { SERVER_URL } from './src/config/server';
+import { readServerUrl } from './src/config/server';
 import { nativeDevice } from './src/device/native';
 
+const serverUrl = readServerUrl();
+
 registerRootComponent(() =>
-  createElement(App, { device: nativeDevice, serverUrl: SERVER_URL }),
+  createElement(App, { device: nativeDevice, serverUrl }),
 );

@@ -4,6 +4,7 @@ import type {
   SignInDto,
   SignUpDto,
 } from '@mitaine/contract';
+import { PHONE_NAME } from '../config/phone';
 import { useServices } from '../contexts/ServicesContext';
 import * as accounts from '../services/api/accounts';
 import { useStore } from './useStore';
@@ -15,9 +16,13 @@ export function useEntry() {
   return {
     wasSignedOut: useStore(services.wasSignedOut),
     signIn: async (credentials: SignInDto) =>
-      services.beginSession(await accounts.signIn(http, credentials)),
+      services.beginSession(
+        await accounts.signIn(http, { ...credentials, phoneName: PHONE_NAME }),
+      ),
     signUp: async (account: SignUpDto) =>
-      services.beginSession(await accounts.signUp(http, account)),
+      services.beginSession(
+        await accounts.signUp(http, { ...account, phoneName: PHONE_NAME }),
+      ),
     requestReset: (request: ResetRequestDto) =>
       accounts.requestReset(http, request),
     confirmReset: (reset: ResetConfirmDto) =>

@@ -6,6 +6,7 @@ import { useSession } from '../contexts/SessionContext';
 import { changeMe, fetchMe } from '../services/api/accounts';
 import { keys } from '../services/cache/keys';
 import { withEdits } from '../services/outbox/effects';
+import { useConnection } from './useConnection';
 import { useOutboxItems } from './useOutbox';
 
 function familiesWithLostRights(before: Me | undefined, now: Me) {
@@ -52,4 +53,12 @@ export function useChangeMe() {
         fields: changes,
       },
     });
+}
+
+/** Whether a change of this field waits for a connection. */
+export function useIsHeldUp(field: keyof MeChangesDto) {
+  const isWaiting = useOutboxItems(keys.me).some(
+    ({ refusal, effect }) => !refusal && field in (effect.fields ?? {}),
+  );
+  return useConnection() !== 'online' && isWaiting;
 }

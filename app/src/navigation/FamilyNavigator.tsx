@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AlarmsScreen } from '../screens/Alarms';
 import { AlarmEditorScreen } from '../screens/Alarms/AlarmEditor';
 import { AlertsScreen } from '../screens/Alerts';
+import { ChildScreen } from '../screens/Child';
 import { InvitationScreen } from '../screens/Invitation';
 import { InviteScreen } from '../screens/Invite';
 import { MemberScreen } from '../screens/Member';
@@ -17,6 +18,7 @@ import { ZoneEditorScreen } from '../screens/ZoneEditor';
 import { ZonesScreen } from '../screens/Zones';
 import { ThreadScreen } from '../screens/Thread';
 import { TabNavigator } from './TabNavigator';
+import { accountScreens } from './accountScreens';
 import type { FamilyStackParams } from './types';
 
 const Stack = createNativeStackNavigator<FamilyStackParams>();
@@ -27,11 +29,13 @@ export function FamilyNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Alerts" component={AlertsScreen} />
       <Stack.Screen name="SosDetail" component={SosDetailScreen} />
+      <Stack.Screen name="Child" component={ChildScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="Member" component={MemberScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="Invitation" component={InvitationScreen} />
       <Stack.Screen name="Thread" component={ThreadScreen} />
+      {accountScreens}
       <Stack.Screen name="PairWatch" component={PairWatchScreen} />
       <Stack.Screen name="Contacts" component={ContactsScreen} />
       <Stack.Screen name="ContactEditor" component={ContactEditorScreen} />

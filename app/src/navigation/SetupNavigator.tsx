@@ -3,6 +3,7 @@ import { InvitationScreen } from '../screens/Invitation';
 import { useIsInvited } from '../screens/Invitation/useIsInvited';
 import { PairWatchScreen } from '../screens/PairWatch';
 import { SettingsScreen } from '../screens/Settings';
+import { accountScreens } from './accountScreens';
 import type { SetupStackParams } from './types';
 
 const Stack = createNativeStackNavigator<SetupStackParams>();
@@ -15,6 +16,7 @@ export function SetupNavigator() {
       initialRouteName={first}
       screenOptions={{ headerShown: false }}
     >
+      {accountScreens}
       <Stack.Screen name="PairWatch" component={PairWatchScreen} />
       <Stack.Screen name="Invitation" component={InvitationScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Icon, type IconName } from '../components/Icon';
+import { useAccount } from '../contexts/AccountContext';
 import { useThreadsAtHand, useUnreadTotal } from '../hooks/useThreads';
 import { ChatsScreen } from '../screens/Chats';
 import { HistoryScreen } from '../screens/History';
@@ -30,6 +31,7 @@ const tab = (
 export function TabNavigator() {
   const { t } = useTranslation();
   const unread = useUnreadTotal();
+  const toConfirm = useAccount().me.emailConfirmed ? 0 : 1;
   useThreadsAtHand();
   return (
     <Tab.Navigator
@@ -59,7 +61,7 @@ export function TabNavigator() {
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}
-        options={tab(t('tabs.settings'), 'settings')}
+        options={tab(t('tabs.settings'), 'settings', toConfirm)}
       />
     </Tab.Navigator>
   );

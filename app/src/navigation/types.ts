@@ -1,8 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** What anyone can read, even before signing up. */
+export type PublicStackParams = {
+  Privacy: undefined;
+  Support: undefined;
+};
+
 /** Signed out. */
-export type AuthStackParams = {
+export type AuthStackParams = PublicStackParams & {
   Welcome: undefined;
   SignIn: { passwordChanged: true } | undefined;
   SignUp: { email: string };
@@ -10,7 +16,13 @@ export type AuthStackParams = {
 };
 
 /** What any signed-in user can open, with or without a family. */
-export type AccountStackParams = {
+export type AccountStackParams = PublicStackParams & {
+  EditName: undefined;
+  EditEmail: undefined;
+  EditPassword: undefined;
+  Phones: undefined;
+  Notifications: undefined;
+  Credits: undefined;
   PairWatch: { imei?: string; code?: string } | undefined;
   Invitation: { token: string } | undefined;
 };
@@ -35,6 +47,7 @@ type WatchItemParams = { watchId: string; itemId?: string };
 export type FamilyStackParams = AccountStackParams & {
   Alerts: { familyId: string };
   SosDetail: { familyId: string; alertId: string };
+  Child: { watchId: string };
   Members: { familyId: string };
   Member: { familyId: string; userId: string };
   Invite: { familyId: string };

@@ -1,5 +1,7 @@
 import {
+  EmailChangeDto,
   MeChangesDto,
+  PasswordChangeDto,
   PushTokenDto,
   ResetConfirmDto,
   ResetRequestDto,
@@ -7,6 +9,8 @@ import {
   SignUpDto,
   type Me,
   type SignedIn,
+  type SignIn,
+  type SupportContact,
 } from '@mitaine/contract';
 import { aUser, RESET_CODE } from '../records';
 import { checked, Refusal, type Routes } from '../routing';
@@ -14,6 +18,12 @@ import type { World } from '../world';
 
 const accountOf = (world: World, email: string) =>
   world.accounts.find(({ user }) => user.email === email);
+
+function unlocked(world: World, user: Me, password: string) {
+  const account = accountOf(world, user.email);
+  if (account?.password === password) return account;
+  throw new Refusal('invalid_input', { password: 'wrong_password' });
+}
 
 export const accounts: Routes = {
   'POST /auth/signup': ({ world, body }): SignedIn => {
@@ -49,6 +59,34 @@ export const accounts: Routes = {
     }
     account.password = password;
   },
+
+  'GET /support': (): SupportContact => ({
+    email: 'soutien@mitaine.example',
+    phone: '+15145550100',
+    privacyOfficerEmail: 'vieprivee@mitaine.example',
+  }),
+
+  'POST /me/confirmation': ({ user }) => void user(),
+
+  'PUT /me/email': ({ world, user, body }): Me => {
+    const { email, password } = checked(EmailChangeDto, body);
+    unlocked(world, user(), password);
+    return Object.assign(user(), { email, emailConfirmed: false });
+  },
+
+  'PUT /me/password': ({ world, user, body }) => {
+    const { password, newPassword } = checked(PasswordChangeDto, body);
+    unlocked(world, user(), password).password = newPassword;
+  },
+
+  'GET /me/sign-ins': ({ user }): SignIn[] => [
+    {
+      id: user().id,
+      phoneName: 'iPhone',
+      createdAt: user().createdAt,
+      current: true,
+    },
+  ],
 
   'GET /me': ({ user }): Me => user(),
 

@@ -8,6 +8,7 @@ import type { WatchList } from '../../hooks/useWatchLists';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { Failure } from '../../services/api/failure';
 import { Button } from '../Button';
+import { changesFrom } from '../form/changesFrom';
 import { FormError } from '../form/FormError';
 import { useLeaveGuard } from '../form/useLeaveGuard';
 import { IconButton } from '../IconButton';
@@ -32,15 +33,6 @@ interface Props<Dto extends object> {
   nameOf: (item: Dto) => string;
   children: ReactNode;
 }
-
-/** Only what the user changed is sent, so that another admin's edit of the rest stands. */
-const changesFrom = <Dto extends object>(before: Dto, after: Dto) =>
-  Object.fromEntries(
-    Object.entries(after).filter(
-      ([field, value]) =>
-        JSON.stringify(value) !== JSON.stringify(before[field as keyof Dto]),
-    ),
-  ) as Partial<Dto>;
 
 function ItemForm<Dto extends object>({
   subject,

@@ -1,4 +1,6 @@
 export { alarms } from './alarms';
+export { about, privacyInfo } from './about';
+export { account, childProfile } from './account';
 export { alerts, sos } from './alerts';
 export { auth } from './auth';
 export { classMode, daysOff } from './classMode';

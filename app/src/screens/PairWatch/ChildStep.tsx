@@ -1,18 +1,15 @@
 import { FormikProvider } from 'formik';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
-import { TextField } from '../../components/form/TextField';
+import { ChildFields } from '../Child/ChildFields';
 import { PhotoChooser } from './PhotoChooser';
 import { StepPage } from './StepPage';
 import type { Pairing } from './usePairing';
 
 export function ChildStep({ pairing }: { pairing: Pairing }) {
   const { t } = useTranslation();
-  const yearInput = useRef<TextInput>(null);
   const { form } = pairing.child;
   const next = () => void pairing.confirmChild();
   return (
@@ -30,24 +27,7 @@ export function ChildStep({ pairing }: { pairing: Pairing }) {
         onChange={pairing.setPhoto}
       />
       <FormikProvider value={form}>
-        <TextField
-          name="childName"
-          label={t('pairing.child.name')}
-          autoCapitalize="words"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="next"
-          onSubmitEditing={() => yearInput.current?.focus()}
-        />
-        <TextField
-          ref={yearInput}
-          name="birthYear"
-          label={t('pairing.child.birthYear')}
-          inputMode="numeric"
-          autoComplete="off"
-          enterKeyHint="done"
-          onSubmitEditing={next}
-        />
+        <ChildFields onDone={next} />
         {pairing.families.length > 1 && (
           <ChoiceField
             name="familyId"

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { CheckboxField } from '../../components/form/CheckboxField';
 import { IconTile } from '../../components/IconTile';
 import { currentLanguage } from '../../locales';
+import { PublicLinks } from '../Privacy/PublicLinks';
 import { PairingRefusal } from './PairingRefusal';
 import { StepPage } from './StepPage';
 import type { Pairing } from './usePairing';
@@ -38,6 +39,7 @@ export function ConsentStep({ pairing }: { pairing: Pairing }) {
         <IconTile icon="shield" tint="teal" />
         <AppText>{CONSENT_TEXT[currentLanguage()]}</AppText>
       </Card>
+      <PublicLinks />
     </StepPage>
   );
 }

@@ -7,15 +7,14 @@ import { RadioRow } from '../../components/ListRow';
 import { WaitingMark } from '../../components/WaitingMark';
 import { LANGUAGE_OPTIONS } from '../../config/languages';
 import { useAccount } from '../../contexts/AccountContext';
-import { useConnection } from '../../hooks/useConnection';
-import { useChangeMe } from '../../hooks/useMe';
+import { useChangeMe, useIsHeldUp } from '../../hooks/useMe';
 import { failureCode } from '../../services/api/failure';
 
 export function LanguageChoice() {
   const { t } = useTranslation();
   const { me } = useAccount();
   const changeMe = useChangeMe();
-  const isHeldUp = useConnection() !== 'online' && me.waiting;
+  const isHeldUp = useIsHeldUp('language');
   const { mutate: choose, error } = useMutation({
     mutationFn: (language: Language) =>
       changeMe({ language }, t('settings.language')),

@@ -3,11 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
+import { APP_VERSION } from '../../config/phone';
 import { useAccount } from '../../contexts/AccountContext';
+import { AccountRows } from './AccountRows';
 import { FamilyRows } from './FamilyRows';
 import { LanguageChoice } from './LanguageChoice';
 import { PushReachRow } from './PushReachRow';
 import { SignOutRow } from './SignOutRow';
+import { UnconfirmedAddress } from './UnconfirmedAddress';
+import { WatchRows } from './WatchRows';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -18,21 +22,37 @@ export function SettingsScreen() {
 
   return (
     <Page title={t('settings.title')} variant={hasFamily ? 'tab' : 'stack'}>
-      <ListGroup title={t('settings.account')}>
-        <ListRow icon="user" title={me.displayName} detail={me.email} />
-      </ListGroup>
+      {!me.emailConfirmed && (
+        <UnconfirmedAddress key={me.email} email={me.email} />
+      )}
+      <AccountRows />
       <LanguageChoice />
       {hasFamily && <PushReachRow />}
+      <WatchRows />
       <FamilyRows />
-      <ListGroup title={t('settings.watches')}>
+      <ListGroup title={t('privacyInfo.group')}>
         <ListRow
-          icon="plus"
-          tint="teal"
-          title={t('settings.addWatch')}
-          detail={t('settings.addWatchDetail')}
-          onPress={() =>
-            navigation.navigate('PairWatch', undefined, { pop: true })
-          }
+          icon="shield"
+          tint="green"
+          title={t('privacyInfo.title')}
+          detail={t('privacyInfo.detail')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </ListGroup>
+      <ListGroup title={t('about.group')}>
+        <ListRow
+          icon="life-buoy"
+          tint="sky"
+          title={t('about.support.title')}
+          detail={t('about.support.detail')}
+          onPress={() => navigation.navigate('Support')}
+        />
+        <ListRow
+          icon="info"
+          tint="slate"
+          title={t('about.title')}
+          detail={t('about.version', { version: APP_VERSION })}
+          onPress={() => navigation.navigate('Credits')}
         />
       </ListGroup>
       <ListGroup>

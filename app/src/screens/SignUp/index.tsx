@@ -15,6 +15,7 @@ import { useEntry } from '../../hooks/useEntry';
 import { currentLanguage } from '../../locales';
 import type { AuthScreenProps } from '../../navigation/types';
 import { useIsInvited } from '../Invitation/useIsInvited';
+import { PublicLinks } from '../Privacy/PublicLinks';
 import { EmailField } from '../SignIn/EmailField';
 
 export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>) {
@@ -71,6 +72,7 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>) {
           busy={form.isSubmitting}
           onPress={submit}
         />
+        <PublicLinks />
       </Page>
     </FormikProvider>
   );

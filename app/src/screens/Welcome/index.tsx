@@ -14,6 +14,7 @@ import type { AuthScreenProps } from '../../navigation/types';
 import { showLanguage } from '../../services/language';
 import { colors, space } from '../../styles/theme';
 import { useIsInvited } from '../Invitation/useIsInvited';
+import { PublicLinks } from '../Privacy/PublicLinks';
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   const { t } = useTranslation();
@@ -50,6 +51,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
           {t('auth.welcome.promise')}
         </AppText>
       </View>
+      <PublicLinks />
     </Page>
   );
 }

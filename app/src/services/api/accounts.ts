@@ -1,11 +1,15 @@
 import type {
+  EmailChangeDto,
   Me,
   MeChangesDto,
+  PasswordChangeDto,
   ResetConfirmDto,
   ResetRequestDto,
   SignedIn,
+  SignIn,
   SignInDto,
   SignUpDto,
+  SupportContact,
 } from '@mitaine/contract';
 import type { Write } from '../outbox/edit';
 import { bearer, bodyOf, type Http } from './client';
@@ -29,6 +33,31 @@ export const requestReset = (http: Http, request: ResetRequestDto) =>
 
 export const confirmReset = (http: Http, reset: ResetConfirmDto) =>
   http.post<void>('/auth/reset/confirm', reset).then(bodyOf);
+
+export const resendConfirmation = (http: Http) =>
+  http.post<void>('/me/confirmation').then(bodyOf);
+
+export const changeEmail = (http: Http, change: EmailChangeDto) =>
+  http.put<Me>('/me/email', change).then(bodyOf);
+
+/** With its key, trying again after a lost answer does not call the old password wrong. */
+export const changePassword = (
+  http: Http,
+  change: PasswordChangeDto,
+  key: string,
+) =>
+  http
+    .put<void>('/me/password', change, { headers: { 'Idempotency-Key': key } })
+    .then(bodyOf);
+
+export const fetchSignIns = (http: Http) =>
+  http.get<SignIn[]>('/me/sign-ins').then(bodyOf);
+
+export const endSignIn = (http: Http, id: string) =>
+  http.delete<void>(`/me/sign-ins/${id}`).then(bodyOf);
+
+export const fetchSupport = (http: Http) =>
+  http.get<SupportContact>('/support').then(bodyOf);
 
 export const fetchMe = (http: Http) => http.get<Me>('/me').then(bodyOf);
 

@@ -1,6 +1,8 @@
 /** Every query key. All that belongs to a family starts alike, so it can be dropped at once. */
 export const keys = {
   me: ['me'] as const,
+  signIns: ['sign-ins'] as const,
+  support: ['support'] as const,
   families: ['families'] as const,
   family: (familyId: string) => ['families', familyId] as const,
   /** `family.changed` refetches everything under its subject. */

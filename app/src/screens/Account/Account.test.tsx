@@ -1,0 +1,46 @@
+import { PASSWORD } from '@mitaine/dev/canned/records';
+import { waitFor } from '@testing-library/react-native';
+import { expectText, fill, press, setUpPhone } from '../../../test/phone';
+
+async function openSetting(row) {
+  const phone = await setUpPhone();
+  phone.launch();
+  await press('Settings', 'tab');
+  await press(row);
+  return phone;
+}
+
+test('a password is changed only online, and with the current one', async () => {
+  const { setOnline, world } = await openSetting(/Password/);
+  await fill('Current password', 'not mine');
+  await fill('New password', 'bottes de neige');
+  await press('Save');
+  await expectText('This password is incorrect.');
+
+  await fill('Current password', PASSWORD);
+  await setOnline(false);
+  await press('Save');
+  await expectText(/This needs a connection/);
+
+  await setOnline(true);
+  await press('Save');
+  await expectText('Your password has been changed');
+  expect(world.accounts[0].password).toBe('bottes de neige');
+});
+
+test('two notifications turned off offline both stay off', async () => {
+  const { setOnline, world } = await openSetting(/Zones, battery/);
+  await setOnline(false);
+  await press(/Low battery/, 'switch');
+  await expectText('Waiting to be sent');
+  await press(/Messages/, 'switch');
+  await setOnline(true);
+  await waitFor(() =>
+    expect(world.me.notifications).toEqual({
+      zoneEnter: true,
+      zoneExit: true,
+      lowBattery: false,
+      messages: false,
+    }),
+  );
+});

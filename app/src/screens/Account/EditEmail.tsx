@@ -1,0 +1,47 @@
+import { EmailChangeDto } from '@mitaine/contract';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { FormPage } from '../../components/form/FormPage';
+import { PasswordField } from '../../components/form/PasswordField';
+import { useAccount } from '../../contexts/AccountContext';
+import { useChangeEmail } from '../../hooks/useCredentials';
+import { EmailField } from '../SignIn/EmailField';
+
+export function EditEmailScreen() {
+  const { t } = useTranslation();
+  const { email, emailConfirmed } = useAccount().me;
+  const password = useRef<TextInput>(null);
+  const change = useChangeEmail();
+  return (
+    <FormPage
+      title={t('account.email.title')}
+      dto={EmailChangeDto}
+      // An address that was never confirmed is most often one letter off.
+      initialValues={{ email: emailConfirmed ? '' : email, password: '' }}
+      save={change.mutateAsync}
+    >
+      {submit => (
+        <>
+          <AppText color="textSoft">
+            {t('account.email.intro', { email })}
+          </AppText>
+          <EmailField
+            label={t('account.email.new')}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => password.current?.focus()}
+          />
+          <PasswordField
+            ref={password}
+            name="password"
+            label={t('account.password.current')}
+            returnKeyType="done"
+            onSubmitEditing={submit}
+          />
+        </>
+      )}
+    </FormPage>
+  );
+}
