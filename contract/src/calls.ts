@@ -119,11 +119,10 @@ export interface CallWatchFrames {
   'call.signal': CallSignalDto;
 }
 
-/** The events that a phone sends: each one's body, and what acknowledges it. */
+/** The events whose answer a phone waits for: each one's body, and what acknowledges it. */
 export interface CallRequests {
   'call.ring': [CallWatchDto, CallSession];
   'call.accept': [CallRefDto, CallSession];
   'call.alive': [CallRefDto, CallSession];
-  'call.end': [HangUpDto, CallSession];
   'call.signal': [CallSignalDto, CallRefDto];
 }

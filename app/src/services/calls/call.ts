@@ -10,7 +10,7 @@ import type { CallDevice, Capture } from '../../device/calls';
 import type { LiveSocket } from '../live/socket';
 import { Store } from '../store';
 import { MediaLink } from './mediaLink';
-import { ask } from './requests';
+import { ask, sendHangUp } from './requests';
 import {
   firstView,
   OUTCOME_OF_ENDING,
@@ -200,8 +200,7 @@ export class Call {
   }
 
   private tellEnd(ending?: HangUpDto['ending']) {
-    if (this.id)
-      void ask(this.parts.socket, 'call.end', { callId: this.id, ending });
+    if (this.id) sendHangUp(this.parts.socket, { callId: this.id, ending });
   }
 
   private finish(outcome: CallOutcome | null) {

@@ -1,8 +1,8 @@
 import {
-  LIMITS,
   SECOND,
   type CallRequests,
   type ErrorCode,
+  type HangUpDto,
 } from '@mitaine/contract';
 import type { Socket } from 'socket.io-client';
 
@@ -18,7 +18,12 @@ export function ask<Name extends keyof CallRequests>(
 ): Promise<CallRequests[Name][1] | Refused> {
   const event: string = name;
   return socket
-    .timeout(name === 'call.end' ? LIMITS.callSilenceMs : ANSWER_WITHIN_MS)
+    .timeout(ANSWER_WITHIN_MS)
     .emitWithAck(event, body)
     .catch(() => ({ code: 'offline' }));
+}
+
+/** A hang-up is right however late it comes, so it waits for the socket with no time limit. */
+export function sendHangUp(socket: Socket, body: HangUpDto) {
+  socket.emit('call.end', body);
 }
