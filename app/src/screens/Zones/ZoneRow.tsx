@@ -39,23 +39,28 @@ export function ZoneRow({ zone, zones, onOpen }: Props) {
   const remove = () => void askToRemove(zone);
   return (
     <SwipeToDelete onDelete={remove}>
-      <View style={styles.row}>
-        <View style={styles.opener}>
-          <ListRow
-            {...row}
-            chevron={false}
-            onPress={onOpen}
-            spokenAction={{ label: t('zones.remove.action'), onPress: remove }}
+      {swiping => (
+        <View style={styles.row}>
+          <View style={styles.opener}>
+            <ListRow
+              {...row}
+              chevron={false}
+              onPress={() => swiping || onOpen()}
+              spokenAction={{
+                label: t('zones.remove.action'),
+                onPress: remove,
+              }}
+            />
+          </View>
+          <Toggle
+            label={zone.name}
+            checked={zone.enabled}
+            onChange={enabled =>
+              swiping || void zones.update(zone.id, { enabled }, zone.name)
+            }
           />
         </View>
-        <Toggle
-          label={zone.name}
-          checked={zone.enabled}
-          onChange={enabled =>
-            void zones.update(zone.id, { enabled }, zone.name)
-          }
-        />
-      </View>
+      )}
     </SwipeToDelete>
   );
 }
