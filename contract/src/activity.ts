@@ -10,5 +10,6 @@ export const ACTIVITY_ACTIONS = [
   'member_removed',
   'member_left',
   'access_ended',
+  'watch_unpaired',
 ] as const;
 export type ActivityAction = (typeof ACTIVITY_ACTIONS)[number];

@@ -30,3 +30,4 @@ export * from './watches';
 export * from './zones';
 export * from './geo';
 export * from './history';
+export * from './privacy';

@@ -23,6 +23,7 @@ import { InvitesModule } from './invites/invites.module';
 import { logOptions } from './logging/log-options';
 import { MessagesModule } from './messages/messages.module';
 import { PairingModule } from './pairing/pairing.module';
+import { PrivacyModule } from './privacy/privacy.module';
 import { PurgeModule } from './purge/purge.module';
 import { PushModule } from './push/push.module';
 import { RealtimeModule } from './realtime/realtime.module';
@@ -51,6 +52,7 @@ import { ZonesModule } from './zones/zones.module';
     HistoryModule,
     MessagesModule,
     PairingModule,
+    PrivacyModule,
     PurgeModule,
     PushModule,
     RealtimeModule,

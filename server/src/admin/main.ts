@@ -2,6 +2,7 @@ import 'reflect-metadata';
 import { program } from 'commander';
 import { readSomeSettings } from '../config/settings';
 import { fail } from '../fail';
+import { describeRotation, rotateKeys } from '../privacy/keys/rotate-keys';
 import { describeImport, importAddresses } from './import-addresses';
 import { importWatches } from './import-watches';
 import { progress, say } from './terminal';
@@ -35,6 +36,18 @@ program
       importAddresses(db, path, progress('rows read')),
     );
     say(describeImport(report));
+  });
+
+program
+  .command('rotate-keys')
+  .description('encrypt everything anew under the first of DATA_KEYS')
+  .action(async () => {
+    const { DATABASE_URL, DATA_KEYS } = settings();
+    const rotation = await withDatabase(DATABASE_URL, db =>
+      rotateKeys(db, DATA_KEYS, progress('values encrypted anew')),
+    );
+    say(describeRotation(DATA_KEYS, rotation));
+    if (rotation.obstacles.length > 0) process.exitCode = 1;
   });
 
 program.parseAsync().catch(fail);

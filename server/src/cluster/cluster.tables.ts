@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
 
 export interface ClusterTables {
-  servers: { id: string; seenAt: Generated<Date> };
+  servers: { id: string; keyIds: string[]; seenAt: Generated<Date> };
 }

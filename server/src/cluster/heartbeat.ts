@@ -5,6 +5,7 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 import { sql } from 'kysely';
+import { InjectSettings, type Settings } from '../config/settings';
 import { Database } from '../database/database';
 import { unattended } from '../logging/unattended';
 
@@ -24,7 +25,10 @@ export class Heartbeat implements OnApplicationBootstrap, OnModuleDestroy {
   private timer?: NodeJS.Timeout;
   private beating?: Promise<void>;
 
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    @InjectSettings() private readonly settings: Settings,
+  ) {}
 
   watch(watcher: ServerWatcher): void {
     this.watchers.push(watcher);
@@ -63,7 +67,8 @@ export class Heartbeat implements OnApplicationBootstrap, OnModuleDestroy {
       .where('id', '=', id)
       .executeTakeFirst();
     if (numUpdatedRows > 0) return true;
-    await this.db.query.insertInto('servers').values({ id }).execute();
+    const keyIds = this.settings.DATA_KEYS.map(key => key.id);
+    await this.db.query.insertInto('servers').values({ id, keyIds }).execute();
     return false;
   }
 

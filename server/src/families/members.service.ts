@@ -63,11 +63,7 @@ export class MembersService {
   ) {
     this.endings = jobs.define({
       name: 'access-end',
-      handle: job =>
-        families.inTurn(job.familyId, async () => {
-          const member = await members.findEndingAt(job, new Date(job.until));
-          if (member) await this.dismiss({ action: 'access_ended', member });
-        }),
+      handle: job => this.endAccess(job, new Date(job.until)),
     });
   }
 
@@ -144,6 +140,14 @@ export class MembersService {
         member,
         by,
       });
+    });
+  }
+
+  /** Does nothing if the member has gone, or if their access no longer ends then. */
+  endAccess(seat: Seat, until: Date): Promise<void> {
+    return this.families.inTurn(seat.familyId, async () => {
+      const member = await this.members.findEndingAt(seat, until);
+      if (member) await this.dismiss({ action: 'access_ended', member });
     });
   }
 

@@ -4,6 +4,7 @@ import type PgBoss from 'pg-boss';
 import type { Clock } from '../config/clock';
 import type { Database } from '../database/database';
 import { logFailure, unattended } from '../logging/unattended';
+import { deleteJobs } from './delete-jobs';
 
 export interface QueueOptions<Data> {
   name: string;
@@ -84,12 +85,7 @@ export class Queue<Data extends object> {
     if (values.length === 0) return;
     const { name } = this.options;
     const matches = sql`name = ${name} and data ->> ${field} = any(${values})`;
-    const { rows: missed } = await sql`
-      with gone as (delete from pgboss.job where ${matches} returning id)
-      select id from pgboss.job where ${matches} except select id from gone
-    `.execute(this.db.query);
-    // A job that fails meanwhile comes back as a new row, which that delete cannot see.
-    if (missed.length > 0) await this.discard(field, values);
+    await deleteJobs(this.db, matches);
   }
 
   start(): void {

@@ -7,6 +7,7 @@ export const RATES = {
   wrongPasswordsPerAccount: { count: 10, perMs: 15 * MINUTE },
   confirmationMailsPerAccount: { count: 5, perMs: HOUR },
   signUpsPerAddress: { count: 60, perMs: HOUR },
+  exportsPerAccount: { count: 10, perMs: HOUR },
   invitesPerFamily: { count: 20, perMs: DAY },
   resetCodesPerAccount: { count: 5, perMs: HOUR },
   wrongResetCodes: { count: 5, perMs: LIMITS.resetCodeLifeMs },

@@ -125,8 +125,23 @@ export class MessagesRepository {
         .executeTakeFirst();
       query = query.where('sequence', '<', found(cursor).sequence);
     }
-    const rows = await query.orderBy('sequence', 'desc').limit(limit).execute();
-    return rows.map(row => this.opened(row));
+    return this.newest(query, limit);
+  }
+
+  /** A user's own messages in a thread, newest first, whether or not they still read it. */
+  async sentBy(
+    {
+      threadId,
+      userId,
+      until,
+    }: { threadId: string; userId: string; until?: Date },
+    limit: number,
+    beforeSequence?: number,
+  ): Promise<Message[]> {
+    let query = this.inThread(threadId).where('messages.userId', '=', userId);
+    if (until) query = query.where('messages.createdAt', '<', until);
+    if (beforeSequence) query = query.where('sequence', '<', beforeSequence);
+    return this.newest(query, limit);
   }
 
   async unreadCount(seat: Seat): Promise<number> {
@@ -211,6 +226,11 @@ export class MessagesRepository {
       .$narrowType<{ watchId: string }>()
       .execute();
     return rows.map(row => [row.watchId, this.opened(row)]);
+  }
+
+  private async newest(query: ReturnType<typeof withSenders>, limit: number) {
+    const rows = await query.orderBy('sequence', 'desc').limit(limit).execute();
+    return rows.map(row => this.opened(row));
   }
 
   private inThread(threadId: string) {

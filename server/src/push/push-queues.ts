@@ -12,7 +12,8 @@ import { PushTokensRepository } from './push-tokens.repository';
 /** One push to one phone. */
 export interface PushJob {
   userId: string;
-  familyId: string;
+  /** Without it, no right is needed. */
+  familyId?: string;
   watchId?: string;
   token: string;
   right: Right;
@@ -100,16 +101,22 @@ export class PushQueues {
 
   /** Each job's phone, unless it changed hands or its owner lost the right while the job waited. */
   private async entitledPhones(jobs: PushJob[]) {
-    const phones = await this.tokens.phonesOf(jobs.map(job => job.familyId));
-    return jobs.map(({ familyId, userId, token, right }) =>
-      phones
-        .get(familyId)
-        ?.find(
-          phone =>
-            phone.token === token &&
-            phone.userId === userId &&
-            may(phone, right),
-        ),
+    const phones = await this.tokens.phonesOf(
+      jobs.flatMap(job => job.familyId ?? []),
+    );
+    return Promise.all(
+      jobs.map(async ({ familyId, userId, token, right }) =>
+        familyId
+          ? phones
+              .get(familyId)
+              ?.find(
+                phone =>
+                  phone.token === token &&
+                  phone.userId === userId &&
+                  may(phone, right),
+              )
+          : this.tokens.find(userId, token),
+      ),
     );
   }
 }

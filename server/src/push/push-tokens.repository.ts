@@ -6,6 +6,7 @@ import { Database } from '../database/database';
 import { anyId } from '../database/sql';
 import { FamiliesRepository } from '../families/families.repository';
 import type { MemberPhone } from './push';
+import type { Phone } from './push-gateway';
 
 @Injectable()
 export class PushTokensRepository {
@@ -44,6 +45,14 @@ export class PushTokensRepository {
           .offset(LIMITS.pushTokensPerSignIn),
       )
       .execute();
+  }
+
+  find(userId: string, token: string): Promise<Phone | undefined> {
+    return this.db.query
+      .selectFrom('pushTokens')
+      .select(['token', 'platform', 'ringsWhenSilenced'])
+      .where(({ and }) => and({ userId, token }))
+      .executeTakeFirst();
   }
 
   async remove(token: string): Promise<void> {

@@ -11,7 +11,7 @@ function jobFor(push: Push, phone: MemberPhone, now: number): PushJob {
   const lifeMs = push.lifeMs ?? (tone === 'sos' ? 7 * DAY : DAY);
   return {
     userId: phone.userId,
-    familyId: data.familyId,
+    familyId: push.outlivesFamily ? undefined : data.familyId,
     watchId: data.watchId,
     token: phone.token,
     right: push.to.right,

@@ -25,6 +25,8 @@ export interface Push {
   collapseKey?: string;
   /** How long it is worth delivering. */
   lifeMs?: number;
+  /** Goes to those who are members now, even if they no longer are when it is sent. */
+  outlivesFamily?: boolean;
 }
 
 /** One phone of one member of one family. */

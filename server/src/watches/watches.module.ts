@@ -10,6 +10,6 @@ import { WatchesService } from './watches.service';
   imports: [CommandsModule],
   controllers: [WatchesController, ChildPhotosController],
   providers: [ChildPhotosService, WatchesRepository, WatchesService],
-  exports: [WatchesRepository, WatchesService],
+  exports: [ChildPhotosService, WatchesRepository, WatchesService],
 })
 export class WatchesModule {}

@@ -7,6 +7,7 @@ import { watchSettings } from './070-watch-settings';
 import { push } from './040-push';
 import { history } from './100-history';
 import { calls } from './090-calls';
+import { privacy } from './120-privacy';
 import { geo } from './110-geo';
 import { messages } from './080-messages';
 import { phoneNames } from './130-phone-names';
@@ -23,6 +24,7 @@ export const MIGRATIONS: Record<string, string> = {
   '040-push': push,
   '100-history': history,
   '090-calls': calls,
+  '120-privacy': privacy,
   '110-geo': geo,
   '080-messages': messages,
 };

@@ -1,0 +1,66 @@
+import { HOUR, may, type Watch } from '@mitaine/contract';
+import { Injectable } from '@nestjs/common';
+import { AlarmsService } from '../../alarms/alarms.service';
+import { Clock, later } from '../../config/clock';
+import { ContactsService } from '../../contacts/contacts.service';
+import type { Member } from '../../families/member';
+import { HistoryService } from '../../history/history.service';
+import { PositionsRepository } from '../../history/positions.repository';
+import { found } from '../../http/refusal';
+import { PHOTO_TYPE } from '../../media/photo';
+import { DaysOffService } from '../../schedules/days-off.service';
+import { SchedulesService } from '../../schedules/schedules.service';
+import { ChildPhotosService } from '../../watches/child-photos.service';
+import { WatchesRepository } from '../../watches/watches.repository';
+import type { Sections } from './lazy-json';
+
+const PAGE_MS = 6 * HOUR;
+
+@Injectable()
+export class WatchSections {
+  constructor(
+    private readonly clock: Clock,
+    private readonly watches: WatchesRepository,
+    private readonly photos: ChildPhotosService,
+    private readonly contacts: ContactsService,
+    private readonly schedules: SchedulesService,
+    private readonly daysOff: DaysOffService,
+    private readonly alarms: AlarmsService,
+    private readonly history: HistoryService,
+    private readonly positions: PositionsRepository,
+  ) {}
+
+  of(member: Member, { id, photoUrl }: Watch): Sections {
+    const locates = may(member, 'seeLocation');
+    return {
+      photo: async () =>
+        photoUrl && { type: PHOTO_TYPE, base64: await this.photos.read(id) },
+      contacts: () => this.contacts.list(id),
+      classSchedules: () => this.schedules.list(id),
+      daysOff: () => this.daysOff.list(id),
+      alarms: () => this.alarms.list(id),
+      stops: () => (locates ? this.stopsOf(member, id) : []),
+      positions: () => (locates ? this.positionsOf(id) : []),
+    };
+  }
+
+  /** Past the present, since a watch's clock may run a little ahead. */
+  private get horizon(): Date {
+    return later(this.clock.now(), HOUR);
+  }
+
+  private async stopsOf(member: Member, watchId: string) {
+    const watch = found(await this.watches.find(watchId));
+    const { oldestServed } = this.history;
+    return this.history.stopsBetween(member, watch, oldestServed, this.horizon);
+  }
+
+  private async *positionsOf(watchId: string) {
+    let from = this.history.oldestServed;
+    while (from < this.horizon) {
+      const to = later(from, PAGE_MS);
+      yield await this.positions.during(watchId, [from, to]);
+      from = to;
+    }
+  }
+}
