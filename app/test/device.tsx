@@ -32,7 +32,7 @@ export function createTestDevice() {
       requestAccess: jest.fn(async () => true),
       Viewfinder: props => <View testID="viewfinder" {...props} />,
     },
-    sharing: { text: jest.fn(async () => {}) },
+    sharing: { text: jest.fn(async () => {}), file: jest.fn(async () => {}) },
     photoPicker: { pick: jest.fn(async () => PHOTO) },
     push: {
       nameChannels: jest.fn(async () => {}),
@@ -68,6 +68,11 @@ export function createTestDevice() {
       download: jest.fn(
         async url => `file:///downloads/${encodeURIComponent(url)}`,
       ),
+      downloadToShare: jest.fn(async ({ name }) => ({
+        uri: `file:///shared/${name}`,
+        name,
+      })),
+      clearShared: jest.fn(async () => {}),
       clearDownloads: jest.fn(async () => {}),
     },
     links: {

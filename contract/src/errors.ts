@@ -18,6 +18,7 @@ export const FIELD_CODES = [
   'wrong_password',
   'same_email',
   'wrong_code',
+  'wrong_name',
   'invalid_imei',
   'invalid_pairing_code',
   'invalid_birth_year',

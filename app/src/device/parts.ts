@@ -41,6 +41,20 @@ export interface Dialogs {
 export interface Sharing {
   /** Opens the phone's share sheet. Closing it unused is no fault. */
   text: (message: string) => Promise<void>;
+  file: (file: NamedFile) => Promise<void>;
+}
+
+export interface NamedFile {
+  uri: string;
+  name: string;
+}
+
+export interface Transfer {
+  url: string;
+  headers: Record<string, string>;
+  name: string;
+  signal: AbortSignal;
+  onProgress: (bytes: number) => void;
 }
 
 export interface Files {
@@ -50,6 +64,13 @@ export interface Files {
   discard: (file: LocalFile) => Promise<void>;
   /** A local `uri` for what is at `url`, which never changes. Rejects unless the server answers 2xx. */
   download: (url: string, headers: Record<string, string>) => Promise<string>;
+  /** Streams a file to the disk in place of the one before, or answers the status that refused it. */
+  downloadToShare: (
+    transfer: Transfer,
+  ) => Promise<NamedFile | { status: number }>;
+  /** Not right after sharing: the app that was chosen may still be reading the file. */
+  clearShared: () => Promise<void>;
+  /** That file too. */
   clearDownloads: () => Promise<void>;
 }
 

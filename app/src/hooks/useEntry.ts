@@ -15,6 +15,7 @@ export function useEntry() {
   const { http } = services;
   return {
     wasSignedOut: useStore(services.wasSignedOut),
+    wasDeleted: useStore(services.wasDeleted),
     signIn: async (credentials: SignInDto) =>
       services.beginSession(
         await accounts.signIn(http, { ...credentials, phoneName: PHONE_NAME }),

@@ -14,6 +14,7 @@ import { ContactsScreen } from '../screens/Contacts';
 import { ContactEditorScreen } from '../screens/Contacts/ContactEditor';
 import { PairWatchScreen } from '../screens/PairWatch';
 import { SosDetailScreen } from '../screens/SosDetail';
+import { UnpairScreen } from '../screens/Unpair';
 import { ZoneEditorScreen } from '../screens/ZoneEditor';
 import { ZonesScreen } from '../screens/Zones';
 import { ThreadScreen } from '../screens/Thread';
@@ -30,7 +31,8 @@ export function FamilyNavigator() {
       <Stack.Screen name="Alerts" component={AlertsScreen} />
       <Stack.Screen name="SosDetail" component={SosDetailScreen} />
       <Stack.Screen name="Child" component={ChildScreen} />
-      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="Unpair" component={UnpairScreen} />
+<Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="Member" component={MemberScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="Invitation" component={InvitationScreen} />

@@ -20,6 +20,7 @@ import { navigationTheme } from '../styles/navigationTheme';
 import { AuthNavigator } from './AuthNavigator';
 import { FamilyNavigator } from './FamilyNavigator';
 import { LostFamily } from './LostFamily';
+import { LostWatch } from './LostWatch';
 import { NoticeFrame } from './NoticeFrame';
 import { RefusedEdit } from './RefusedEdit';
 import { SetupNavigator } from './SetupNavigator';
@@ -59,6 +60,7 @@ function SignedInFlows() {
                   <CallBar />
                   <RefusedEdit />
                   <LostFamily />
+                  <LostWatch />
                 </>
               }
             >

@@ -3,6 +3,8 @@ import { EditEmailScreen } from '../screens/Account/EditEmail';
 import { EditNameScreen } from '../screens/Account/EditName';
 import { EditPasswordScreen } from '../screens/Account/EditPassword';
 import { CreditsScreen } from '../screens/Credits';
+import { DeleteAccountScreen } from '../screens/DeleteAccount';
+import { ExportScreen } from '../screens/Export';
 import { NotificationChoicesScreen } from '../screens/Notifications';
 import { PhonesScreen } from '../screens/Phones';
 import { PrivacyScreen } from '../screens/Privacy';
@@ -28,6 +30,8 @@ export const accountScreens = (
     <Screen name="EditPassword" component={EditPasswordScreen} />
     <Screen name="Phones" component={PhonesScreen} />
     <Screen name="Notifications" component={NotificationChoicesScreen} />
-    <Screen name="Credits" component={CreditsScreen} />
+    <Screen name="Export" component={ExportScreen} />
+<Screen name="DeleteAccount" component={DeleteAccountScreen} />
+<Screen name="Credits" component={CreditsScreen} />
   </>
 );

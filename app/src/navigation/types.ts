@@ -23,6 +23,8 @@ export type AccountStackParams = PublicStackParams & {
   Phones: undefined;
   Notifications: undefined;
   Credits: undefined;
+  Export: undefined;
+  DeleteAccount: undefined;
   PairWatch: { imei?: string; code?: string } | undefined;
   Invitation: { token: string } | undefined;
 };
@@ -48,6 +50,7 @@ export type FamilyStackParams = AccountStackParams & {
   Alerts: { familyId: string };
   SosDetail: { familyId: string; alertId: string };
   Child: { watchId: string };
+  Unpair: { watchId: string };
   Members: { familyId: string };
   Member: { familyId: string; userId: string };
   Invite: { familyId: string };

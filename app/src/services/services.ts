@@ -1,4 +1,5 @@
 import type { SignedIn } from '@mitaine/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Device } from '../device/device';
 import type { Files } from '../device/parts';
 import { bearer, createClient, type Http } from './api/client';
@@ -20,6 +21,7 @@ export class Services implements SessionParts {
   readonly connection = new Connection();
   /** Whether the server, rather than the user, ended the last sign-in. */
   readonly wasSignedOut = new Store(false);
+  readonly wasDeleted = new Store(false);
   readonly http: Http;
   readonly files: Files;
   private readonly credentials: Credentials;
@@ -62,6 +64,7 @@ export class Services implements SessionParts {
     const session = await openSession(user.id, this);
     session.cache.client.setQueryData(keys.me, user);
     this.wasSignedOut.set(false);
+    this.wasDeleted.set(false);
     this.session.get()?.close();
     this.session.set(session);
   }
@@ -71,6 +74,24 @@ export class Services implements SessionParts {
     await Promise.allSettled([this.credentials.retire(), this.endSession()]);
     this.upkeep();
   };
+
+  /** Once the server has deleted the account: its outbox and preferences go too. */
+  async forgetAccount({ userId, outbox }: Session) {
+    // A 401 may have come before the deletion's own answer.
+    this.wasSignedOut.set(false);
+    this.wasDeleted.set(true);
+    await this.endSession();
+    const rows = await AsyncStorage.getAllKeys();
+    const uploads = outbox.items
+      .get()
+      .flatMap(({ write }) => write.upload ?? []);
+    await Promise.allSettled([
+      ...rows
+        .filter(key => key.includes(userId))
+        .map(key => AsyncStorage.removeItem(key)),
+      ...uploads.map(({ file }) => this.files.discard(file)),
+    ]);
+  }
 
   /** A local address for a file that the server gives only to a bearer. */
   async download(path: string) {
@@ -86,6 +107,8 @@ export class Services implements SessionParts {
       this.credentials.restore(),
       this.clock.restore(),
       restoreLanguage(),
+      // An export holds positions, which must not linger on the phone.
+      this.files.clearShared().catch(() => undefined),
     ]);
     const session = userId ? await openSession(userId, this) : null;
     if (stopped.aborted) return session?.close();

@@ -13,6 +13,8 @@ async function fetchInto(
   return response;
 }
 
+let sharedUri = '';
+
 /** A local file is a `data:` address: it outlives the page, and leaves nothing to delete. */
 export const files: Files = {
   async attach(form, field, file) {
@@ -26,7 +28,24 @@ export const files: Files = {
       (await cache.match(url)) ?? (await fetchInto(cache, url, headers));
     return URL.createObjectURL(await content.blob());
   },
+  async downloadToShare({ url, name, onProgress, ...options }) {
+    await files.clearShared();
+    const { ok, status, body } = await fetch(url, options);
+    if (!ok) return { status };
+    let bytes = 0;
+    const counter = new TransformStream<Uint8Array, Uint8Array>({
+      transform(chunk, next) {
+        onProgress((bytes += chunk.length));
+        next.enqueue(chunk);
+      },
+    });
+    const content = await new Response(body?.pipeThrough(counter)).blob();
+    sharedUri = URL.createObjectURL(content);
+    return { uri: sharedUri, name };
+  },
+  clearShared: async () => URL.revokeObjectURL(sharedUri),
   async clearDownloads() {
+    await files.clearShared();
     await caches.delete(DOWNLOADS);
   },
 };

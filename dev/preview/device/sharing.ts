@@ -8,4 +8,13 @@ export const sharing: Sharing = {
       await navigator.clipboard.writeText(message);
     }
   },
+  async file({ uri, name }) {
+    const labels = { confirmLabel: 'Save', cancelLabel: 'Close' };
+    if (await dialogs.confirm({ title: 'Share', message: name, ...labels })) {
+      Object.assign(document.createElement('a'), {
+        href: uri,
+        download: name,
+      }).click();
+    }
+  },
 };

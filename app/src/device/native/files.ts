@@ -14,6 +14,7 @@ function folder(parent: Directory, name: string) {
 
 const outgoing = () => folder(Paths.document, 'outgoing');
 const downloads = () => folder(Paths.cache, 'downloads');
+const shared = () => folder(downloads(), 'shared');
 
 /** By name, because iOS moves the app's folders at each update. */
 const locate = ({ uri }: LocalFile) =>
@@ -55,6 +56,31 @@ export const files: Files = {
       await partial.move(file, { overwrite: true });
     }
     return file.uri;
+  },
+
+  async downloadToShare({ url, name, onProgress, ...options }) {
+    shared().delete();
+    try {
+      const { uri } = await File.downloadFileAsync(
+        url,
+        new File(shared(), name),
+        {
+          ...options,
+          onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+        },
+      );
+      return { uri, name };
+    } catch (error) {
+      shared().delete();
+      // Expo gives the status only in its message.
+      const status = /response has status:? (\d+)/.exec(String(error))?.[1];
+      if (!status) throw error;
+      return { status: Number(status) };
+    }
+  },
+
+  async clearShared() {
+    shared().delete();
   },
 
   async clearDownloads() {

@@ -1,3 +1,4 @@
+import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from '../parts';
 
@@ -5,4 +6,5 @@ export const sharing: Sharing = {
   async text(message) {
     await Share.share({ message });
   },
+  file: ({ uri, name }) => shareAsync(uri, { dialogTitle: name }),
 };

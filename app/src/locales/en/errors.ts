@@ -69,6 +69,7 @@ export const fields: typeof fr.fields = {
   wrong_password: 'This password is incorrect.',
   same_email: 'This is already your address.',
   wrong_code: 'This code is incorrect or has expired.',
+  wrong_name: 'This is not this child’s name.',
   invalid_imei: 'Check the 15 digits of the IMEI.',
   invalid_pairing_code: 'The code has 6 letters or digits.',
   invalid_birth_year: `Enter a 4-digit year, for a child aged ${LIMITS.oldestChildYears} or under.`,

@@ -17,6 +17,7 @@ export { settings } from './settings';
 export { tabs } from './tabs';
 export { watch } from './watch';
 export { calendar, ring, setUp, timeZones, watchList } from './watchSettings';
+export { dataExport, deleteAccount, unpair } from './yourData';
 export { zones } from './zones';
 export { geo } from './geo';
 export { history } from './history';

@@ -73,6 +73,7 @@ export const fields: Record<FieldCode, string> = {
   wrong_password: 'Ce mot de passe est incorrect.',
   same_email: 'C’est déjà votre adresse.',
   wrong_code: 'Ce code est incorrect ou expiré.',
+  wrong_name: 'Ce n’est pas le prénom de cet enfant.',
   invalid_imei: 'Vérifiez les 15 chiffres de l’IMEI.',
   invalid_pairing_code: 'Le code compte 6 lettres ou chiffres.',
   invalid_birth_year: `Saisissez l’année en 4 chiffres, pour un enfant de ${LIMITS.oldestChildYears} ans ou moins.`,

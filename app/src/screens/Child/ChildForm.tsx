@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { changesFrom } from '../../components/form/changesFrom';
 import { FormError } from '../../components/form/FormError';
 import { FormPage } from '../../components/form/FormPage';
+import { ListGroup } from '../../components/ListGroup';
 import { useProtectedImage } from '../../hooks/useProtectedImage';
 import { useChildEdits, type Child } from '../../hooks/useWatches';
 import type { LocalFile } from '../../device/parts';
 import { failureCode } from '../../services/api/failure';
 import { PhotoChooser } from '../PairWatch/PhotoChooser';
+import { UnpairRow } from '../Unpair/UnpairRow';
 import { ChildFields } from './ChildFields';
 import { TimeZoneField } from './TimeZoneField';
 
@@ -45,6 +47,7 @@ export function ChildForm({ child }: { child: Child }) {
           {error && <FormError code={failureCode(error)} />}
           <ChildFields onDone={submit} />
           <TimeZoneField />
+<ListGroup><UnpairRow child={child} /></ListGroup>
         </>
       )}
     </FormPage>

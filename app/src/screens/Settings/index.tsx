@@ -6,6 +6,7 @@ import { Page } from '../../components/Page';
 import { APP_VERSION } from '../../config/phone';
 import { useAccount } from '../../contexts/AccountContext';
 import { AccountRows } from './AccountRows';
+import { DeleteAccountRow, ExportRow } from './DataRows';
 import { FamilyRows } from './FamilyRows';
 import { LanguageChoice } from './LanguageChoice';
 import { PushReachRow } from './PushReachRow';
@@ -37,7 +38,9 @@ export function SettingsScreen() {
           title={t('privacyInfo.title')}
           detail={t('privacyInfo.detail')}
           onPress={() => navigation.navigate('Privacy')}
-        />
+/>
+<ExportRow />
+<DeleteAccountRow />
       </ListGroup>
       <ListGroup title={t('about.group')}>
         <ListRow

@@ -19,7 +19,7 @@ import { PublicLinks } from '../Privacy/PublicLinks';
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const isInvited = useIsInvited();
-  const { wasSignedOut } = useEntry();
+  const { wasSignedOut, wasDeleted } = useEntry();
   return (
     <Page variant="bare" wash>
       <View style={styles.brand}>
@@ -33,6 +33,9 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
       </View>
       {wasSignedOut && (
         <Notice tone="warning" message={t('errors.unauthorized')} />
+      )}
+      {wasDeleted && (
+        <Notice tone="success" message={t('deleteAccount.done')} />
       )}
       {isInvited && <Notice icon="mail" message={t('invitation.waiting')} />}
       <Segmented

@@ -9,6 +9,8 @@ export const keys = {
   subject: (familyId: string, subject: string, ...rest: string[]) =>
     ['families', familyId, subject, ...rest] as const,
   inviteOffer: (token: string) => ['invite-offers', token] as const,
+  /** The names of those whose watch has gone, until the user has read so. */
+  unpairedChildren: ['unpaired-children'] as const,
   commands: ['commands'] as const,
   command: (commandId?: string) => ['commands', commandId] as const,
   draft: (threadId: string) => ['drafts', threadId] as const,

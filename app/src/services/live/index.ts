@@ -1,6 +1,7 @@
 import { followAlerts } from './alerts';
 import { followFamilies } from './families';
 import { followMessages } from './messages';
+import { followUnpairings } from './unpairings';
 import { followWatches } from './watches';
 import { followZones } from './zones';
 
@@ -10,6 +11,7 @@ export const FOLLOWERS = [
   followAlerts,
   followFamilies,
   followMessages,
+  followUnpairings,
   followWatches,
   followZones,
 ];

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { space, tints, type Tint } from '../styles/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { SectionHeading } from './SectionHeading';
+
+export type Point = [icon: IconName, text: string];
+
+interface Props {
+  title: string;
+  points: Point[];
+  tint?: Tint;
+}
+
+/** Sentences to read before acting. Unlike rows, they do not look as if they could be tapped. */
+export function PointList({ title, points, tint = 'navy' }: Props) {
+  return (
+    <View style={styles.list}>
+      <SectionHeading title={title} />
+      <Card role="list">
+        {points.map(([icon, text], index) => (
+          <View key={index} role="listitem" style={styles.point}>
+            <Icon name={icon} color={tints[tint]} />
+            <AppText style={styles.text}>{text}</AppText>
+          </View>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  point: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,16 @@
+import type { AccountDeletionDto } from '@mitaine/contract';
+import { bodyOf, type Http } from './client';
+import { familyPath } from './collections';
+import type { WatchRef } from './watches';
+
+export const EXPORT_PATH = '/me/export';
+
+export const deleteAccount = (http: Http, data: AccountDeletionDto) =>
+  http.delete<void>('/me', { data }).then(bodyOf);
+
+export const unpairWatch = (http: Http, watch: WatchRef, key: string) =>
+  http
+    .delete<void>(`${familyPath(watch.familyId, 'watches')}/${watch.id}`, {
+      headers: { 'Idempotency-Key': key },
+    })
+    .then(bodyOf);
