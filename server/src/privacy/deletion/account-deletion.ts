@@ -1,6 +1,7 @@
 import { isLastToHold } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { AuthService } from '../../auth/auth.service';
+import { CurrentPassword } from '../../auth/current-password';
 import { Database } from '../../database/database';
 import { anyId } from '../../database/sql';
 import { FamiliesRepository } from '../../families/families.repository';
@@ -17,6 +18,7 @@ export class AccountDeletion {
   constructor(
     private readonly db: Database,
     private readonly auth: AuthService,
+    private readonly currentPassword: CurrentPassword,
     private readonly families: FamiliesRepository,
     private readonly memberRows: MembersRepository,
     private readonly members: MembersService,
@@ -28,7 +30,7 @@ export class AccountDeletion {
   ) {}
 
   async delete(userId: string, password: string): Promise<void> {
-    const user = await this.auth.checkPassword(userId, password);
+    const user = await this.currentPassword.require(userId, password);
     await this.db.atomically(async () => {
       await this.freeze(userId);
       await this.auth.signOut(userId);
