@@ -98,16 +98,14 @@ async function converse(server, family) {
   await withChild.receipt(3, true);
   await ok((await threadOf(relative, family)).write(words.relativeToChild));
   const message = await ok(
-    (await threadOf(relative, family, 'family')).write(words.relativeToFamily),
+    (await threadOf(relative, family, 'group')).write(words.relativeToFamily),
   );
   // An event this large crosses between servers by way of a table.
-  server
-    .get(LiveEvents)
-    .toUsers([admin.id], 'message.new', {
-      ...message,
-      watchId: watch.id,
-      body: '🧤'.repeat(2000),
-    });
+  server.get(LiveEvents).toUsers([admin.id], 'message.new', {
+    ...message,
+    watchId: watch.id,
+    body: '🧤'.repeat(2000),
+  });
 }
 
 async function call(server, { relative, watch, link }) {

@@ -18,10 +18,16 @@ const FRAMEWORK_REFUSALS = new Map<unknown, ErrorCode>([
   [503, 'unavailable'],
 ]);
 
+/** A write raced the deletion of its account, family or watch. */
+const FOREIGN_KEY_VIOLATION = '23503';
+
 export function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   const code = isRecord(error) && FRAMEWORK_REFUSALS.get(error.status);
   if (code) return new Refusal(code);
+  if (isRecord(error) && error.code === FOREIGN_KEY_VIOLATION) {
+    return new Refusal('not_found');
+  }
   logFailure('A request', error);
   return new Refusal('server_error');
 }

@@ -122,7 +122,7 @@ describe('a family that has used every feature', () => {
 
   it('gives someone who has left only what they wrote', async () => {
     const { admin, relative, path, words } = family;
-    await ok((await threadOf(admin, family, 'family')).write('Au revoir'));
+    await ok((await threadOf(admin, family, 'group')).write('Au revoir'));
     await ok(relative.delete(`${path}/members/${relative.id}`));
 
     const { families, formerThreads } = await exportOf(relative);
