@@ -1,10 +1,5 @@
-import { currentPassword } from './accounts';
 import { Field } from './validation/dto';
 import { name } from './validation/rules';
-
-export class AccountDeletionDto {
-  @Field(currentPassword) password!: string;
-}
 
 /** The app's confirmation. The route itself takes no body. */
 export class UnpairingDto {

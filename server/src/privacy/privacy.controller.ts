@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import {
-  AccountDeletionDto,
+  PasswordDto,
   exportFileName,
   isRecord,
   MINUTE,
@@ -56,7 +56,7 @@ export class PrivacyController {
   @HttpCode(HttpStatus.NO_CONTENT)
   deleteAccount(
     @SignedInAs() { userId }: Caller,
-    @Body() { password }: AccountDeletionDto,
+    @Body() { password }: PasswordDto,
   ): Promise<void> {
     return this.deletion.delete(userId, password);
   }

@@ -1,4 +1,4 @@
-import { AccountDeletionDto } from '@mitaine/contract';
+import { PasswordDto } from '@mitaine/contract';
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -13,7 +13,7 @@ export function DeletionForm({ endsFamily }: { endsFamily: boolean }) {
   const { dialogs } = useDevice();
   const deleteAccount = useDeleteAccount();
   const { form, failure, submit } = useDtoForm({
-    dto: AccountDeletionDto,
+    dto: PasswordDto,
     initialValues: { password: '' },
     async onSubmit(deletion) {
       const confirmed = await dialogs.confirm({

@@ -137,12 +137,12 @@ describe('deleting an account', () => {
     expect((await admin.get(watch.path)).status).toBe(200);
   });
 
-  it('signs out every phone, and frees the address', async () => {
-    const user = await signUp(server);
-    const phone = await connectPhone(server, user);
+  it('ends their call, signs out every phone, and frees the address', async () => {
+    const { relative: user, phone, link, callId } = await fullFamily(server);
 
     expect((await deleteAccount(user)).status).toBe(204);
 
+    expect((await link.next('call.end')).call.id).toBe(callId);
     await phone.closed;
     expect((await user.get('/me')).status).toBe(401);
     expect((await signUp(server, { email: user.email })).id).not.toBe(user.id);

@@ -24,7 +24,7 @@ export class AccountSections {
       signIns: () =>
         query
           .selectFrom('signIns')
-          .select(['id', 'createdAt', 'renewedAt'])
+          .select(['id', 'phoneName', 'createdAt', 'renewedAt'])
           .where('userId', '=', userId)
           .execute(),
       notifiedPhones: () =>
