@@ -13,6 +13,7 @@ import {
   HttpCode,
   HttpStatus,
   Res,
+  type OnModuleDestroy,
 } from '@nestjs/common';
 import type { Response } from 'express';
 import { SignedInAs, type Caller } from '../auth/caller';
@@ -32,13 +33,20 @@ function unlessReaderLeft(error: unknown): void {
 }
 
 @Controller()
-export class PrivacyController {
+export class PrivacyController implements OnModuleDestroy {
+  private readonly exporting = new Set<Response>();
+
   constructor(
     private readonly exports: ExportService,
     private readonly deletion: AccountDeletion,
     private readonly unpairing: Unpairing,
     private readonly clock: Clock,
   ) {}
+
+  /** A slow reader must not keep the server from stopping. */
+  onModuleDestroy(): void {
+    for (const response of this.exporting) response.destroy();
+  }
 
   @Get('me/export')
   async exportData(
@@ -49,7 +57,10 @@ export class PrivacyController {
     response
       .attachment(exportFileName(this.clock.now()))
       .setTimeout(STALLED_READER_MS);
-    await pipeline(text, response).catch(unlessReaderLeft);
+    this.exporting.add(response);
+    await pipeline(text, response)
+      .catch(unlessReaderLeft)
+      .finally(() => this.exporting.delete(response));
   }
 
   @Delete('me')

@@ -21,7 +21,8 @@ const server = useServer();
 
 const deleteAccount = (user, password = PASSWORD) =>
   user.delete('/me', { password });
-const lastPushTo = async user => (await server.pushesTo(user)).at(-1);
+const pushTo = async (user, type) =>
+  (await server.pushesTo(user)).find(({ data }) => data.type === type);
 const lastMailTo = async ({ email }) => (await server.mailsTo(email)).at(-1);
 
 describe('unpairing', () => {
@@ -50,7 +51,9 @@ describe('unpairing', () => {
         `Le SOS de la montre de ${watch.childName} ne fonctionne plus.`,
       ],
     ]) {
-      expect((await lastPushTo(member)).message).toContain(warning);
+      expect((await pushTo(member, 'watch_unpaired')).message).toContain(
+        warning,
+      );
       expect((await lastMailTo(member)).text).toContain(warning);
     }
   });
@@ -165,7 +168,7 @@ describe('deleting an account', () => {
     await link.closed;
     expect((await connectWatch(server, watch)).hello.pairingId).toBeNull();
     const warning = `Le SOS des montres de ${watch.childName} et d’Émile ne fonctionne plus.`;
-    expect((await lastPushTo(relative)).message).toContain(warning);
+    expect((await pushTo(relative, 'family_ended')).message).toContain(warning);
     expect((await lastMailTo(relative)).text).toContain(warning);
   });
 
@@ -180,7 +183,7 @@ describe('deleting an account', () => {
       'the admins now receive SOS',
     );
     await link.pressSos();
-    expect(await lastPushTo(heir)).toMatchObject({ tone: 'sos' });
+    expect(await pushTo(heir, 'sos')).toMatchObject({ tone: 'sos' });
   });
 
   it('takes off the watch a member whose access ended a moment before', async () => {

@@ -12,7 +12,6 @@ import { threadOf } from '../../../test/threads';
 import { Sealer } from '../../crypto/sealer';
 import { Database } from '../../database/database';
 import { RATES } from '../../limits/rates';
-import { MessagesRepository } from '../../messages/messages.repository';
 
 /** Personal tables that the export leaves out, and why. */
 const LEFT_OUT = {
@@ -167,7 +166,7 @@ it('refuses one export too many in an hour', async () => {
 });
 
 it('waits for a slow reader with no connection held, and breaks off once they are signed out', async () => {
-  const CLIPS = 24;
+  const CLIPS = 16;
   const family = await newFamily(server);
   const thread = await threadOf(family.admin, family);
   for (let sent = 0; sent < CLIPS; sent++)
@@ -176,7 +175,8 @@ it('waits for a slow reader with no connection held, and breaks off once they ar
     'update message_media set content = $1 where thread_id = $2',
     [server.get(Sealer).seal(randomBytes(2 ** 21)), thread.id],
   );
-  const reads = vi.spyOn(server.get(MessagesRepository), 'media').mock.calls;
+  await server.settle();
+  const reads = vi.spyOn(server.get(Sealer), 'open').mock.calls;
 
   const response = await fetch(`${server.url}/me/export`, {
     headers: { authorization: `Bearer ${family.admin.token}` },

@@ -2,7 +2,8 @@ import { pairWatch } from '../../fixtures';
 import { ADMIN, SIGNED_IN } from '../people';
 
 export const routes = {
-  'GET /me/export': { allow: SIGNED_IN },
+  // The stranger has a child of their own.
+  'GET /me/export': { allow: SIGNED_IN, alsoLocates: ['stranger'] },
   'DELETE /me': {
     allow: SIGNED_IN,
     body: () => ({ password: 'not theirs' }),
