@@ -6,9 +6,11 @@ import { createPortal } from 'react-dom';
 interface Props {
   map: MapLibreMap;
   marker: MapMarker;
+  /** As on Google's map, a later marker covers an earlier one. */
+  rank: number;
 }
 
-export function MarkerPortal({ map, marker }: Props) {
+export function MarkerPortal({ map, marker, rank }: Props) {
   const { id, lat, lng, anchor, view, onPress } = marker;
   const pin = useMemo(
     () => new Marker({ element: document.createElement('div'), anchor }),
@@ -18,6 +20,10 @@ export function MarkerPortal({ map, marker }: Props) {
   useEffect(() => {
     pin.setLngLat({ lat, lng });
   }, [pin, lat, lng]);
+
+  useEffect(() => {
+    pin.getElement().style.setProperty('z-index', String(rank));
+  }, [pin, rank]);
 
   useEffect(() => {
     pin.addTo(map);

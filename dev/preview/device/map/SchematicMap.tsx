@@ -64,8 +64,8 @@ export function SchematicMap(props: MapViewProps) {
         Schéma · Schematic
       </span>
       {map &&
-        markers?.map(marker => (
-          <MarkerPortal key={marker.id} map={map} marker={marker} />
+        markers?.map((marker, rank) => (
+          <MarkerPortal key={marker.id} map={map} marker={marker} rank={rank} />
         ))}
     </div>
   );
