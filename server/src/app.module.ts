@@ -20,8 +20,10 @@ import { DtoPipe } from './http/dto.pipe';
 import { ErrorFilter } from './http/error.filter';
 import { IdempotencyInterceptor } from './http/idempotency.interceptor';
 import { InvitesModule } from './invites/invites.module';
+import { Stragglers } from './http/stragglers';
 import { logOptions } from './logging/log-options';
 import { MessagesModule } from './messages/messages.module';
+import { MetricsModule } from './metrics/metrics.module';
 import { PairingModule } from './pairing/pairing.module';
 import { PrivacyModule } from './privacy/privacy.module';
 import { PurgeModule } from './purge/purge.module';
@@ -51,6 +53,7 @@ import { ZonesModule } from './zones/zones.module';
     HealthModule,
     HistoryModule,
     MessagesModule,
+    MetricsModule,
     PairingModule,
     PrivacyModule,
     PurgeModule,
@@ -64,6 +67,7 @@ import { ZonesModule } from './zones/zones.module';
     ZonesModule,
   ],
   providers: [
+    Stragglers,
     { provide: APP_GUARD, useClass: SignedInGuard },
     { provide: APP_GUARD, useClass: FamilyGuard },
     { provide: APP_INTERCEPTOR, useClass: IdempotencyInterceptor },

@@ -15,8 +15,9 @@ export async function startKillableServer(server, settings = {}) {
   let diedAt;
 
   async function kill(signal = 'SIGKILL') {
-    await close(signal);
+    const exitCode = await close(signal);
     diedAt ??= new Date();
+    return exitCode;
   }
 
   /** Skips the time-out of the jobs that it died holding, and has `server` run them. */

@@ -12,6 +12,11 @@ import {
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
+const host = matching(
+  'an IP address or a host name',
+  text => isIP(text) || isFQDN(text, { require_tld: false }),
+);
+
 const READERS = {
   DATABASE_URL: matching('a postgres:// address', text =>
     /^postgres(ql)?:\/\/\S+$/.test(text),
@@ -40,11 +45,10 @@ const READERS = {
     /^\+[1-9]\d{6,14}$/.test(text),
   ),
   PRIVACY_OFFICER_EMAIL: mailAddress,
-  HOST: matching(
-    'an IP address or a host name',
-    text => isIP(text) || isFQDN(text, { require_tld: false }),
-  ),
+  HOST: host,
   PORT: wholeNumber(65_535),
+  METRICS_HOST: host,
+  METRICS_PORT: wholeNumber(65_535),
   TRUST_PROXY: wholeNumber(10),
   IOS_BUNDLE_ID: matching('a bundle id, such as ca.mitaine.app', text =>
     /^[\w-]+(\.[\w-]+)+$/.test(text),
@@ -63,6 +67,8 @@ export type Settings = {
 const DEFAULTS: Partial<Record<keyof Settings, string>> = {
   HOST: '127.0.0.1',
   PORT: '3000',
+  METRICS_HOST: '127.0.0.1',
+  METRICS_PORT: '0',
   TRUST_PROXY: '0',
   IOS_BUNDLE_ID: 'ca.mitaine.app',
   LOG_LEVEL: 'info',

@@ -82,6 +82,9 @@ export class Database {
   exclusively<T>(name: string, work: () => Promise<T>): Promise<T> {
     return this.atomically(async () => {
       await this.lock(name);
+      await sql`set local idle_in_transaction_session_timeout = 0`.execute(
+        this.query,
+      );
       return this.apart(work);
     });
   }

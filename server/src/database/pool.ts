@@ -8,6 +8,9 @@ export function openPool(config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    // A server that freezes or is cut off mid-transaction must not hold its watches' rows.
+    idle_in_transaction_session_timeout: 30 * SECOND,
     ...config,
   });
   // A cut connection emits on its client, and on the pool if idle. Unheard, either ends the process.

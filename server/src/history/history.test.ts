@@ -86,14 +86,12 @@ it('gives the same stops and route whatever order the fixes come in', async () =
     const read = () => ok(admin.get(`${watch.path}/history?day=2040-01-11`));
     for (let from = 0; from < fixes.length; from += 15) {
       await Promise.all(
-        fixes
-          .slice(from, from + 15)
-          .map(({ atMs, ...fix }) =>
-            link.sendFix({
-              ...fix,
-              recordedAt: new Date(Date.parse(on(11, '08:00')) + atMs),
-            }),
-          ),
+        fixes.slice(from, from + 15).map(({ atMs, ...fix }) =>
+          link.sendFix({
+            ...fix,
+            recordedAt: new Date(Date.parse(on(11, '08:00')) + atMs),
+          }),
+        ),
       );
       await read();
     }

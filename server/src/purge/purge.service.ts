@@ -1,4 +1,4 @@
-import { HOUR } from '@mitaine/contract';
+import { HOUR, MINUTE } from '@mitaine/contract';
 import {
   Injectable,
   type OnApplicationBootstrap,
@@ -23,7 +23,7 @@ const WATCHES_PER_PAGE = 20;
 @Injectable()
 export class PurgeService implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly purges: Queue<object>;
-  private readonly stopping = new AbortController();
+  private stopping = false;
 
   constructor(
     jobs: Jobs,
@@ -49,9 +49,7 @@ export class PurgeService implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   onModuleDestroy(): void {
-    this.stopping.abort(
-      new Error('The server is stopping; another will finish the purge'),
-    );
+    this.stopping = true;
   }
 
   /** True for the one server that queues the latest night's purge. */
@@ -82,6 +80,9 @@ export class PurgeService implements OnApplicationBootstrap, OnModuleDestroy {
         }
       }
     }
+    // Cut short, so another server finishes it.
+    if (this.stopping)
+      await this.purges.enqueue([{}], later(this.clock.now(), MINUTE));
   }
 
   private async drain({ table, blank }: Sweep, isOld: RawBuilder<unknown>) {
@@ -93,8 +94,7 @@ export class PurgeService implements OnApplicationBootstrap, OnModuleDestroy {
     const statement = sql`${change} where ctid = any(array(
       select ctid from ${from} where ${isOld} limit ${ROWS_PER_STATEMENT} for no key update skip locked
     ))`;
-    for (let isFull = true; isFull;) {
-      this.stopping.signal.throwIfAborted();
+    for (let isFull = true; isFull && !this.stopping;) {
       const { numAffectedRows } = await statement.execute(this.db.query);
       isFull = Number(numAffectedRows) === ROWS_PER_STATEMENT;
     }

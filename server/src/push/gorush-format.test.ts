@@ -5,12 +5,23 @@ import { gorushNotification } from './gorush-format';
 
 const now = new Date('2027-01-07T12:00:00Z');
 const data = { type: 'sos', familyId: 'family' };
-const common = { notif_id: 'id', tokens: ['token'], title: 'SOS', message: 'Léa', priority: 'high' };
+const common = {
+  notif_id: 'id',
+  tokens: ['token'],
+  title: 'SOS',
+  message: 'Léa',
+  priority: 'high',
+};
 
 const format = (phone, fields = {}) =>
   gorushNotification(
     {
-      id: 'id', title: 'SOS', message: 'Léa', data, tone: 'sos', collapseKey: 'key',
+      id: 'id',
+      title: 'SOS',
+      message: 'Léa',
+      data,
+      tone: 'sos',
+      collapseKey: 'key',
       expiresAt: now.getTime() + 30_000,
       phone: { token: 'token', ...phone },
       ...fields,
@@ -48,15 +59,26 @@ test('an SOS to Android names its channel, and no topic', () => {
 
 test('only an SOS is critical on an iPhone that allows it', () => {
   const phone = { platform: 'ios', ringsWhenSilenced: true };
-  const isCritical = tone => format(phone, { tone }).interruption_level === 'critical';
+  const isCritical = tone =>
+    format(phone, { tone }).interruption_level === 'critical';
   expect(PUSH_TONES.filter(isCritical)).toEqual(['sos']);
-  expect(format(phone).sound).toEqual({ critical: 1, name: 'sos.wav', volume: 1 });
+  expect(format(phone).sound).toEqual({
+    critical: 1,
+    name: 'sos.wav',
+    volume: 1,
+  });
   expect(format(phone, { tone: 'silent' }).sound).toBeUndefined();
 });
 
 test('a collapse id fits in 64 bytes, and keeps keys apart', () => {
-  const idOf = collapseKey => format({ platform: 'ios' }, { collapseKey }).collapse_id;
-  const keys = fc.string({ unit: 'grapheme', minLength: 1, maxLength: 80, size: 'max' });
+  const idOf = collapseKey =>
+    format({ platform: 'ios' }, { collapseKey }).collapse_id;
+  const keys = fc.string({
+    unit: 'grapheme',
+    minLength: 1,
+    maxLength: 80,
+    size: 'max',
+  });
   fc.assert(
     fc.property(keys, key => {
       expect(Buffer.byteLength(idOf(key))).toBeLessThanOrEqual(64);

@@ -5,6 +5,7 @@ import { Batcher } from '../database/batcher';
 import { Jobs } from '../jobs/jobs';
 import type { Queue } from '../jobs/queue';
 import { logFailure } from '../logging/unattended';
+import { Metrics } from '../metrics/metrics';
 import { RELAY_TIMEOUT_MS } from './gorush-gateway';
 import { PushGateway, type Phone, type PushContent } from './push-gateway';
 import { PushTokensRepository } from './push-tokens.repository';
@@ -46,6 +47,7 @@ export class PushQueues {
     private readonly gateway: PushGateway,
     private readonly tokens: PushTokensRepository,
     private readonly clock: Clock,
+    private readonly metrics: Metrics,
   ) {
     this.urgent = jobs.define({
       ...PACE,
@@ -91,11 +93,21 @@ export class PushQueues {
   private async deliver(job: PushJob, phone?: Phone): Promise<void> {
     const { userId, token, content } = job;
     if (!phone || content.expiresAt <= this.clock.now().getTime()) return;
-    const outcome = await this.gateway.send(
-      userId,
-      { ...content, phone },
-      content.tone === 'notice' ? 'normal' : 'high',
-    );
+    const outcome = await this.gateway
+      .send(
+        userId,
+        { ...content, phone },
+        content.tone === 'notice' ? 'normal' : 'high',
+      )
+      .catch((error: unknown) => {
+        this.metrics.pushes.inc({ outcome: 'failed' });
+        throw error;
+      });
+    this.metrics.pushes.inc({ outcome });
+    if (outcome === 'sent' && content.tone === 'sos') {
+      const delayMs = this.clock.now().getTime() - job.queuedAt;
+      this.metrics.sosDelay.observe(delayMs / SECOND);
+    }
     if (outcome === 'dead_token') await this.tokens.remove(token);
   }
 

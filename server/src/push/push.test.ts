@@ -36,15 +36,29 @@ const tokensOf = user =>
 describe('who is pushed', () => {
   test('those with the right, each in their language', async () => {
     const family = await newFamily(server);
-    const mamie = await addMember(server, family, { canSeeLocation: true }, { language: 'fr' });
+    const mamie = await addMember(
+      server,
+      family,
+      { canSeeLocation: true },
+      { language: 'fr' },
+    );
     const sitter = await addMember(server, family);
     const stranger = (await newFamily(server)).admin;
 
     await push(family, { to: { right: 'seeLocation' } });
-    await push(family, { to: { right: 'belong', except: mamie.id }, ...saying('except') });
-    await push(family, { to: { right: 'belong', only: [mamie.id, stranger.id] }, ...saying('only') });
+    await push(family, {
+      to: { right: 'belong', except: mamie.id },
+      ...saying('except'),
+    });
+    await push(family, {
+      to: { right: 'belong', only: [mamie.id, stranger.id] },
+      ...saying('only'),
+    });
 
-    expect((await messagesTo(family.admin)).sort()).toEqual(['except', 'in en']);
+    expect((await messagesTo(family.admin)).sort()).toEqual([
+      'except',
+      'in en',
+    ]);
     expect((await messagesTo(mamie)).sort()).toEqual(['in fr', 'only']);
     expect(await messagesTo(sitter)).toEqual(['except']);
     expect(await messagesTo(stranger)).toEqual([]);
@@ -52,19 +66,30 @@ describe('who is pushed', () => {
 
   test('a preference stops its own category, and never an SOS', async () => {
     const family = await newFamily(server);
-    const choose = notifications => family.admin.patch('/me', { notifications });
+    const choose = notifications =>
+      family.admin.patch('/me', { notifications });
     await choose({ zoneExit: false });
-    expect((await ok(choose({ messages: false }))).notifications).toMatchObject({
-      zoneEnter: true, zoneExit: false, lowBattery: true, messages: false,
-    });
+    expect((await ok(choose({ messages: false }))).notifications).toMatchObject(
+      {
+        zoneEnter: true,
+        zoneExit: false,
+        lowBattery: true,
+        messages: false,
+      },
+    );
     for (const bad of [{ sos: false }, { zoneExit: 'no' }, [], 'off']) {
-      expect((await choose(bad)).body.fields).toEqual({ notifications: 'invalid' });
+      expect((await choose(bad)).body.fields).toEqual({
+        notifications: 'invalid',
+      });
     }
 
     await push(family, { category: 'zoneExit', ...saying('left') });
     await push(family, { category: 'zoneEnter', ...saying('arrived') });
     await push(family, { ...SOS, ...saying('help') });
-    expect((await messagesTo(family.admin)).sort()).toEqual(['arrived', 'help']);
+    expect((await messagesTo(family.admin)).sort()).toEqual([
+      'arrived',
+      'help',
+    ]);
   });
 
   test('nobody, if the transaction rolls back', async () => {
@@ -86,7 +111,9 @@ describe('who is pushed', () => {
     await server.settle();
 
     const members = `${family.path}/members`;
-    await ok(family.admin.patch(`${members}/${blinded.id}`, { canSeeLocation: false }));
+    await ok(
+      family.admin.patch(`${members}/${blinded.id}`, { canSeeLocation: false }),
+    );
     await ok(family.admin.delete(`${members}/${removed.id}`));
     await ok(register(await signUp(server), seller.pushToken));
     server.relay.behave('ok');
@@ -136,15 +163,24 @@ describe('a token', () => {
     server.relay.behave('dead', 'old-android');
     await push(family);
     expect(await messagesTo(family.admin)).toHaveLength(1);
-    expect(await tokensOf(family.admin)).toMatchObject([{ token: family.admin.pushToken }]);
+    expect(await tokensOf(family.admin)).toMatchObject([
+      { token: family.admin.pushToken },
+    ]);
   });
 
   test('is refused if malformed, and a sign-in keeps only its newest', async () => {
     const user = await signUp(server);
-    for (const [token, code] of [['', 'required'], ['a b', 'invalid'], ['x'.repeat(2000), 'too_long']]) {
-      expect((await register(user, token)).body.fields).toEqual({ token: code });
+    for (const [token, code] of [
+      ['', 'required'],
+      ['a b', 'invalid'],
+      ['x'.repeat(2000), 'too_long'],
+    ]) {
+      expect((await register(user, token)).body.fields).toEqual({
+        token: code,
+      });
     }
-    for (let n = 0; n < LIMITS.pushTokensPerSignIn; n++) await register(user, `spare-${n}`);
+    for (let n = 0; n < LIMITS.pushTokensPerSignIn; n++)
+      await register(user, `spare-${n}`);
     const kept = (await tokensOf(user)).map(({ token }) => token);
     expect(kept).toHaveLength(LIMITS.pushTokensPerSignIn);
     expect(kept).not.toContain(user.pushToken);
@@ -177,7 +213,13 @@ describe('faults', () => {
     await push(family, SOS);
 
     await expect
-      .poll(() => [server.relay.hanging.size, server.relay.delivered.at(-1)?.tokens], { timeout: 4 * SECOND })
+      .poll(
+        () => [
+          server.relay.hanging.size,
+          server.relay.delivered.at(-1)?.tokens,
+        ],
+        { timeout: 4 * SECOND },
+      )
       .toEqual([1, [mamie.pushToken]]);
 
     server.relay.behave('ok');

@@ -16,6 +16,7 @@ import { asRefusal } from '../http/error.filter';
 import { Refusal } from '../http/refusal';
 import { logFailure } from '../logging/unattended';
 import { PhoneRequests } from './phone-requests';
+import { closeWhenUnread } from './unread-packets';
 import { familyRoom, roomsOf, signInRoom, userRoom } from './rooms';
 
 interface RightsChange {
@@ -87,6 +88,7 @@ export class PhoneSockets implements OnApplicationBootstrap, OnModuleDestroy {
       signInRoom(caller.signInId),
       ...members.flatMap(roomsOf),
     ]);
+    closeWhenUnread(socket);
     this.requests.serve(socket, caller);
   }
 

@@ -4,6 +4,7 @@ import { BatteryModule } from '../battery/battery.module';
 import { BatteryStep } from '../battery/battery.step';
 import { HistoryModule } from '../history/history.module';
 import { StopStep } from '../history/stop.step';
+import { IngestMetricsStep } from '../metrics/ingest.step';
 import { CrossingStep } from '../zones/crossing.step';
 import { ZonesModule } from '../zones/zones.module';
 import { AnnounceStep } from './announce.step';
@@ -19,6 +20,7 @@ const STEPS: Type<TrackStep>[] = [
   StopStep,
   BatteryStep,
   SosTrail,
+  IngestMetricsStep,
 ];
 
 @Module({
