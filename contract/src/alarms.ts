@@ -31,18 +31,21 @@ export type Alarm = WatchItem & Required<AlarmDto>;
 /** An alarm as the watch keeps it. */
 export type AlarmEntry = Required<AlarmDto> & { id: string };
 
-export interface Ringing {
-  alarm: AlarmEntry;
+/** What comes back at a local time on some days of the week. */
+export type Weekly = Pick<AlarmEntry, 'time' | 'weekdays' | 'enabled'>;
+
+export interface Ringing<Entry = AlarmEntry> {
+  alarm: Entry;
   day: LocalDay;
   at: number;
 }
 
 /** The first alarm to ring after an instant. */
-export function nextAlarm(
-  alarms: AlarmEntry[],
+export function nextAlarm<Entry extends Weekly>(
+  alarms: Entry[],
   clock: WatchClock,
   after: number,
-): Ringing | undefined {
+): Ringing<Entry> | undefined {
   const byTime = alarms
     .filter(alarm => alarm.enabled)
     .sort((a, b) => a.time.localeCompare(b.time));

@@ -8,6 +8,8 @@ export const ALERT_TYPES = [
   'zone_enter',
   'zone_exit',
   'low_battery',
+  'not_arrived',
+  'watch_silent',
 ] as const;
 export type AlertType = (typeof ALERT_TYPES)[number];
 
@@ -15,6 +17,8 @@ export type AlertType = (typeof ALERT_TYPES)[number];
 export interface AlertDetails {
   zoneName?: string;
   battery?: number;
+  /** Nothing says where the child was at that time. */
+  noRecentPosition?: boolean;
   /** The SOS came with no good position, so it has the last known one. */
   lastKnown?: boolean;
   /** How many emergency contacts the SOS went to. */
@@ -33,9 +37,11 @@ export interface Alert extends AlertDetails {
   lng: number | null;
   accuracyM: number | null;
   positionAt: IsoTime | null;
-  /** The deciding fix's time, or the press. */
+  /** The deciding fix's time, the press, the time expected or the last sign of life. */
   occurredAt: IsoTime;
   createdAt: IsoTime;
+  /** When the child did arrive, or the silent watch came back. */
+  resolvedAt?: IsoTime;
   acknowledgedAt: IsoTime | null;
   /** These two are null again once that account is deleted. */
   acknowledgedBy: string | null;

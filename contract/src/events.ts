@@ -19,6 +19,7 @@ export const FAMILY_SUBJECTS = [
   'class-schedules',
   'days-off',
   'alarms',
+  'arrivals',
   'sync',
 ] as const;
 export type FamilySubject = (typeof FAMILY_SUBJECTS)[number];
@@ -29,7 +30,7 @@ export interface ServerEvents extends CallEvents {
   /** A fix of the 30 minutes after an SOS, for SOS detail alone. */
   'sos.position': Position;
   'alert.new': Alert;
-  /** An SOS was acknowledged. */
+  /** An SOS was acknowledged, or another alert resolved. */
   'alert.changed': Alert;
   /** This user read the family's alerts, perhaps on another phone. */
   'alerts.read': { familyId: string };

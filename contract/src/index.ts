@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './activity';
 export * from './alerts';
+export * from './arrivals';
 export * from './alarms';
 export * from './calls';
 export * from './class-mode';

@@ -58,6 +58,9 @@ export const LIMITS = {
   zonesPerFamily: 10,
   zoneMinRadiusM: 100,
   zoneMaxRadiusM: 1000,
+  arrivalsPerWatch: 10,
+  arrivalLookBackMs: 60 * MINUTE,
+  silentWatchMs: 30 * MINUTE,
   lowBatteryPercent: 15,
   rechargedAbovePercent: 30,
 

@@ -31,6 +31,8 @@ export interface PushText {
 export const NOTIFICATION_CATEGORIES = [
   'zoneEnter',
   'zoneExit',
+  'notArrived',
+  'watchSilent',
   'lowBattery',
   'messages',
 ] as const;

@@ -4,6 +4,7 @@ import { LoggerModule } from 'nestjs-pino';
 import { ActivityModule } from './activity/activity.module';
 import { AlertsModule } from './alerts/alerts.module';
 import { AlarmsModule } from './alarms/alarms.module';
+import { ArrivalsModule } from './arrivals/arrivals.module';
 import { AuthModule } from './auth/auth.module';
 import { SignedInGuard } from './auth/signed-in.guard';
 import { CallsModule } from './calls/calls.module';
@@ -31,6 +32,7 @@ import { PushModule } from './push/push.module';
 import { RealtimeModule } from './realtime/realtime.module';
 import { SosModule } from './sos/sos.module';
 import { SchedulesModule } from './schedules/schedules.module';
+import { SilenceModule } from './silence/silence.module';
 import { TrackingModule } from './tracking/tracking.module';
 import { UsersModule } from './users/users.module';
 import { WatchLinkModule } from './watch-link/watch-link.module';
@@ -40,6 +42,7 @@ import { ZonesModule } from './zones/zones.module';
 @Module({
   imports: [
     AlertsModule,
+    ArrivalsModule,
     AuthModule,
     CallsModule,
     CommandsModule,
@@ -60,6 +63,7 @@ import { ZonesModule } from './zones/zones.module';
     PushModule,
     RealtimeModule,
     SosModule,
+    SilenceModule,
     TrackingModule,
     UsersModule,
     WatchLinkModule,

@@ -26,6 +26,8 @@ const ROUTES: Record<string, Route> = {
   sos_acknowledged: toSos,
   zone_enter: toAlerts,
   zone_exit: toAlerts,
+  not_arrived: toAlerts,
+  watch_silent: toAlerts,
   low_battery: toAlerts,
   message: toThread,
   // A call that still rings shows itself over the thread.

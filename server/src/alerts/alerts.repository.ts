@@ -9,7 +9,7 @@ import { Injectable } from '@nestjs/common';
 import { sql, type ExpressionBuilder } from 'kysely';
 import { Clock, later } from '../config/clock';
 import { Database } from '../database/database';
-import { json } from '../database/sql';
+import { anyId, json } from '../database/sql';
 import type { Tables } from '../database/tables';
 import type { Member } from '../families/member';
 import type { AlertRow } from './alerts.tables';
@@ -25,6 +25,12 @@ export interface NewAlert {
   details?: AlertDetails;
   /** A second alert with the same watch, type and key is not raised. */
   onceKey?: string;
+}
+
+/** What an alert told of came to an end at that time. */
+export interface Resolution {
+  id: string;
+  at: Date | string;
 }
 
 /** What an `AlertRow` has beside the table's own columns. */
@@ -69,6 +75,19 @@ export class AlertsRepository {
         })),
       )
       .onConflict(conflict => conflict.doNothing())
+      .returningAll()
+      .returning(alertNames)
+      .execute();
+  }
+
+  /** Answers those that were still open. */
+  resolve(resolutions: Resolution[]): Promise<AlertRow[]> {
+    const times = Object.fromEntries(resolutions.map(({ id, at }) => [id, at]));
+    return this.db.query
+      .updateTable('alerts')
+      .set({ resolvedAt: sql`(${json(times)} ->> id::text)::timestamptz` })
+      .where('id', '=', anyId(Object.keys(times)))
+      .where('resolvedAt', 'is', null)
       .returningAll()
       .returning(alertNames)
       .execute();

@@ -8,7 +8,11 @@ import type { Member } from '../families/member';
 import type { Push } from '../push/push';
 import { PushService } from '../push/push.service';
 import { LiveEvents } from '../realtime/live-events';
-import { AlertsRepository, type NewAlert } from './alerts.repository';
+import {
+  AlertsRepository,
+  type NewAlert,
+  type Resolution,
+} from './alerts.repository';
 import type { AlertRow } from './alerts.tables';
 import { ALERT_KINDS } from './kinds';
 import { asAlert, seesPosition } from './visibility';
@@ -25,7 +29,9 @@ const hasTwoViews = ({ type }: AlertRow) =>
 
 function pushOf(row: AlertRow, now: Date): Push {
   const { type, familyId, watchId, id: alertId } = row;
-  const { pushedTo, category, manner, texts } = ALERT_KINDS[type];
+  const kind = ALERT_KINDS[type];
+  const { pushedTo, category } = kind;
+  const { manner, texts } = (row.resolvedAt && kind.followUp) ?? kind;
   return {
     to: { right: pushedTo },
     data: { type, familyId, watchId, alertId },
@@ -55,6 +61,16 @@ export class AlertsService {
       await this.push(rows);
       await this.announce('alert.new', rows, members);
       return rows;
+    });
+  }
+
+  /** Closes these alerts and sends each one's follow-up, once. */
+  async resolve(resolutions: Resolution[]): Promise<void> {
+    if (resolutions.length === 0) return;
+    await this.db.atomically(async () => {
+      const rows = await this.alerts.resolve(resolutions);
+      await this.push(rows);
+      await this.announce('alert.changed', rows);
     });
   }
 

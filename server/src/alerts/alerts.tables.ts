@@ -18,6 +18,7 @@ export interface AlertTables {
     occurredAt: Date;
     createdAt: Date;
     onceKey: string | null;
+    resolvedAt: Date | null;
     /** These two make an SOS's jobs harmless to repeat. */
     mailed: Generated<boolean>;
     repeats: Generated<number>;

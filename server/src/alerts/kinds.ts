@@ -5,6 +5,9 @@ import {
   type PushTone,
   type Right,
 } from '@mitaine/contract';
+import { arrivedTexts, notArrivedTexts } from '../arrivals/arrivals.texts';
+import { isNight } from '../silence/silence-rule';
+import { backTexts, silentTexts } from '../silence/silence.texts';
 import type { AlertRow } from './alerts.tables';
 import {
   lowBatteryTexts,
@@ -23,6 +26,8 @@ interface AlertKind {
   category?: NotificationCategory;
   manner: (alert: AlertRow) => { tone: PushTone; collapseKey?: string };
   texts: AlertTexts;
+  /** The push that says that it is over. With the same collapse key, it takes the first one's place. */
+  followUp?: Pick<AlertKind, 'manner' | 'texts'>;
 }
 
 const CROSSING: Omit<AlertKind, 'texts'> = {
@@ -46,6 +51,31 @@ export const ALERT_KINDS: Record<AlertType, AlertKind> = {
   },
   zone_enter: { ...CROSSING, category: 'zoneEnter', texts: zoneEnterTexts },
   zone_exit: { ...CROSSING, category: 'zoneExit', texts: zoneExitTexts },
+  not_arrived: {
+    seenBy: 'seeLocation',
+    pushedTo: 'seeLocation',
+    category: 'notArrived',
+    manner: ({ id }) => ({ tone: 'alert', collapseKey: id }),
+    texts: notArrivedTexts,
+    followUp: {
+      manner: ({ id }) => ({ tone: 'alert', collapseKey: id }),
+      texts: arrivedTexts,
+    },
+  },
+  watch_silent: {
+    seenBy: 'seeLocation',
+    pushedTo: 'seeLocation',
+    category: 'watchSilent',
+    manner: ({ id, zoneId, createdAt, timeZone }) => ({
+      tone: zoneId && isNight(createdAt, timeZone) ? 'silent' : 'alert',
+      collapseKey: id,
+    }),
+    texts: silentTexts,
+    followUp: {
+      manner: ({ id }) => ({ tone: 'silent', collapseKey: id }),
+      texts: backTexts,
+    },
+  },
   low_battery: {
     seenBy: 'belong',
     pushedTo: 'seeLocation',

@@ -35,6 +35,7 @@ export function asAlert(row: AlertRow, located: boolean, now: Date): Alert {
     positionAt: place?.positionAt?.toISOString() ?? null,
     occurredAt: row.occurredAt.toISOString(),
     createdAt: row.createdAt.toISOString(),
+    resolvedAt: row.resolvedAt?.toISOString(),
     acknowledgedAt: row.acknowledgedAt?.toISOString() ?? null,
     acknowledgedBy: row.acknowledgedBy,
     acknowledgedByName: row.acknowledgedByName,

@@ -17,12 +17,12 @@ const CONVENTIONS = {
 
 /** The time is always the real one, since a push can be read long after. */
 export function wordsOf(
-  { childName, details, occurredAt, timeZone }: AlertRow,
+  { childName, details, occurredAt, resolvedAt, timeZone }: AlertRow,
   language: Language,
   now: Date,
 ): AlertWords {
   const { at, on, day } = CONVENTIONS[language];
-  const local = localTime(occurredAt, timeZone);
+  const local = localTime(resolvedAt ?? occurredAt, timeZone);
   const time = `${at} ${local.format('HH:mm')}`;
   const when = local.isSame(now, 'day')
     ? time

@@ -1,6 +1,7 @@
 import type { ActivityTables } from '../activity/activity.tables';
 import type { AlertTables } from '../alerts/alerts.tables';
 import type { AlarmTables } from '../alarms/alarms.tables';
+import type { ArrivalTables } from '../arrivals/arrivals.tables';
 import type { AuthTables } from '../auth/auth.tables';
 import type { CallTables } from '../calls/calls.tables';
 import type { ClusterTables } from '../cluster/cluster.tables';
@@ -16,6 +17,7 @@ import type { PairingTables } from '../pairing/pairing.tables';
 import type { ScheduleTables } from '../schedules/schedules.tables';
 import type { PurgeTables } from '../purge/purge.tables';
 import type { PushTables } from '../push/push.tables';
+import type { SilenceTables } from '../silence/silence.tables';
 import type { TrackingTables } from '../tracking/tracking.tables';
 import type { UserTables } from '../users/users.tables';
 import type { WatchLinkTables } from '../watch-link/watch-link.tables';
@@ -24,6 +26,7 @@ import type { ZoneTables } from '../zones/zones.tables';
 
 /** Every table. Each module describes its own, in camelCase. */
 export type Tables = AlertTables &
+  ArrivalTables &
   AuthTables &
   CallTables &
   ClusterTables &
@@ -41,6 +44,7 @@ export type Tables = AlertTables &
   PairingTables &
   PurgeTables &
   PushTables &
+  SilenceTables &
   TrackingTables &
   UserTables &
   WatchLinkTables &

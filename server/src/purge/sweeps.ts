@@ -37,7 +37,7 @@ export const SWEEPS: Sweep[] = [
     keptMs: historyMs,
     isOlderThan: limit =>
       sql`(last_position->>'recordedAt')::timestamptz < ${limit}`,
-    blank: sql`last_position = null, rule_memory = rule_memory::jsonb - 'stops' - 'zones'`,
+    blank: sql`last_position = null, rule_memory = rule_memory::jsonb - 'stops' - 'zones' - 'awaited'`,
   },
   {
     table: 'alerts',
@@ -65,6 +65,7 @@ export const SWEEPS: Sweep[] = [
     isOlderThan: by('created_at'),
   },
   { table: 'reset_codes', keptMs: 0, isOlderThan: by('expires_at') },
+  { table: 'listening_spans', keptMs: historyMs, isOlderThan: by('until') },
   { table: 'purges', keptMs: historyMs, isOlderThan: by('night') },
   {
     table: 'rate_limits',

@@ -1,3 +1,4 @@
+import type { AwaitedArrival } from '../arrivals/attendance';
 import type { StopMemory } from '../history/stop-memory';
 import type { ZoneMemory } from '../zones/zone-memory';
 import type { Quota } from './quota';
@@ -9,6 +10,7 @@ import type { Quota } from './quota';
 export interface RuleMemory {
   zones?: ZoneMemory;
   stops?: StopMemory;
+  awaited?: AwaitedArrival[];
   /** Low battery has been reported, and the watch not charged since. */
   batteryLow?: boolean;
   quota?: Quota;

@@ -1,5 +1,7 @@
 import { Module, type Type } from '@nestjs/common';
 import { SosTrail } from '../sos/sos-trail';
+import { ArrivalStep } from '../arrivals/arrival.step';
+import { ArrivalsModule } from '../arrivals/arrivals.module';
 import { BatteryModule } from '../battery/battery.module';
 import { BatteryStep } from '../battery/battery.step';
 import { HistoryModule } from '../history/history.module';
@@ -17,6 +19,7 @@ const STEPS: Type<TrackStep>[] = [
   // What follows from a fix, in order.
   AnnounceStep,
   CrossingStep,
+  ArrivalStep,
   StopStep,
   BatteryStep,
   SosTrail,
@@ -26,6 +29,7 @@ const STEPS: Type<TrackStep>[] = [
 @Module({
   imports: [
     // The modules that the steps come from.
+    ArrivalsModule,
     BatteryModule,
     HistoryModule,
     ZonesModule,

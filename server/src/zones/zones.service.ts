@@ -72,6 +72,7 @@ export class ZonesService {
     await this.edit(member, async watches => {
       const zone = await this.describe(member, zoneId);
       await this.zones.remove(zoneId);
+      this.events.listChanged(member.familyId, 'arrivals');
       for (const { ruleMemory } of watches) {
         if (ruleMemory.zones) forget(ruleMemory.zones, zoneId);
       }

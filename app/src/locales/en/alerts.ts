@@ -12,6 +12,8 @@ export const alerts: typeof fr.alerts = {
     sos: 'SOS from {{name}}',
     zone_enter: '{{name}} arrived at {{zone}}',
     zone_exit: '{{name}} left {{zone}}',
+    not_arrived: '{{name}} was not at {{zone}} on time',
+    watch_silent: 'No signal from {{name}}’s watch',
     low_battery: '{{name}}’s battery is at {{percent}}',
   },
 };

@@ -10,6 +10,8 @@ export const alerts = {
     sos: 'SOS {{name, de}}',
     zone_enter: '{{name}}\u00A0: arrivée à {{zone}}',
     zone_exit: '{{name}} a quitté {{zone}}',
+    not_arrived: '{{name}} n’était pas à {{zone}} à l’heure',
+    watch_silent: 'Aucun signal de la montre {{name, de}}',
     low_battery: 'Montre {{name, de}}\u00A0: pile à {{percent}}',
   },
 };

@@ -38,6 +38,7 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   contact_limit: `La montre contient au plus ${LIMITS.contactsPerWatch} contacts. Supprimez-en un pour en ajouter un autre.`,
   schedule_limit: `La montre contient au plus ${LIMITS.schedulesPerWatch} horaires. Supprimez-en un pour en ajouter un autre.`,
   days_off_limit: `La montre contient au plus ${LIMITS.daysOffPerWatch} congés. Supprimez-en un pour en ajouter un autre.`,
+  arrival_limit: `Une montre a au plus ${LIMITS.arrivalsPerWatch} arrivées prévues. Supprimez-en une pour en ajouter une autre.`,
   alarm_limit: `La montre contient au plus ${LIMITS.alarmsPerWatch} alarmes. Supprimez-en une pour en ajouter une autre.`,
   watch_busy:
     'Un autre appel est en cours sur la montre. Réessayez dans un instant.',
@@ -86,6 +87,7 @@ export const fields: Record<FieldCode, string> = {
   label_too_long: `Utilisez au plus ${LIMITS.alarmLabelLength} caractères.`,
   invalid_time: 'Choisissez une heure de 00:00 à 23:59.',
   invalid_date: 'Choisissez une date du calendrier.',
+  unknown_zone: 'Cette zone n’existe plus. Choisissez-en une autre.',
   invalid_weekdays: 'Choisissez au moins un jour de la semaine.',
   end_not_after_start: 'L’heure de fin doit suivre l’heure de début.',
   last_day_before_first: 'Le dernier jour ne peut pas précéder le premier.',

@@ -10,6 +10,8 @@ const LOOKS: Record<AlertType, Pick<RowProps, 'icon' | 'tint'>> = {
   sos: { icon: 'alert-triangle', tint: 'red' },
   zone_enter: { icon: 'log-in', tint: 'green' },
   zone_exit: { icon: 'log-out', tint: 'amber' },
+  not_arrived: { icon: 'flag', tint: 'amber' },
+  watch_silent: { icon: 'wifi-off', tint: 'slate' },
   low_battery: { icon: 'battery', tint: 'amber' },
 };
 

@@ -9,6 +9,7 @@ import { history } from './100-history';
 import { calls } from './090-calls';
 import { privacy } from './120-privacy';
 import { geo } from './110-geo';
+import { watchfulness } from './140-watchfulness';
 import { messages } from './080-messages';
 import { phoneNames } from './130-phone-names';
 
@@ -26,5 +27,6 @@ export const MIGRATIONS: Record<string, string> = {
   '090-calls': calls,
   '120-privacy': privacy,
   '110-geo': geo,
+  '140-watchfulness': watchfulness,
   '080-messages': messages,
 };

@@ -1,0 +1,5 @@
+import type { Span } from './silence-rule';
+
+export interface SilenceTables {
+  listeningSpans: Span;
+}
