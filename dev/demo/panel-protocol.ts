@@ -52,6 +52,9 @@ export interface PanelState {
 export type PanelMessage =
   { type: 'state'; state: PanelState } | { type: 'refused'; reason: string };
 
+/** Spares a wait. */
+export type Skip =
+  { skipTo: 'sosRepeat' } | { skipTo: 'arrivals' | 'silence'; imei: string };
+
 /** From the page: `{imei, action: {feature: 'battery', type: 'set', percent: 14}}`. */
-export type PanelRequest =
-  { imei: string; action: WatchAction } | { skipTo: 'sosRepeat' };
+export type PanelRequest = { imei: string; action: WatchAction } | Skip;

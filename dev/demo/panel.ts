@@ -1,7 +1,12 @@
 import type { WebSocket } from 'ws';
 import { messageOf } from '../command-line';
 import type { SimulatedWatch } from '../watch/simulated-watch';
-import type { PanelMessage, PanelRequest, PanelState } from './panel-protocol';
+import type {
+  PanelMessage,
+  PanelRequest,
+  PanelState,
+  Skip,
+} from './panel-protocol';
 
 const encode = (message: PanelMessage) => JSON.stringify(message);
 
@@ -17,7 +22,7 @@ export class Panel {
 
   constructor(
     private readonly readRest: () => Omit<PanelState, 'watches'>,
-    private readonly skipToSosRepeat: () => void,
+    private readonly skipAhead: (skip: Skip) => void,
   ) {}
 
   show(watch: SimulatedWatch, wearer: string | null): void {
@@ -53,7 +58,7 @@ export class Panel {
   }
 
   private perform(request: PanelRequest): void {
-    if ('skipTo' in request) return this.skipToSosRepeat();
+    if ('skipTo' in request) return this.skipAhead(request);
     const { imei, action } = request;
     const shown = this.shown.get(imei);
     if (!shown) throw new Error(`No watch has the IMEI ${imei}.`);

@@ -7,7 +7,6 @@ import { Cleanup } from '../cleanup';
 import { startMailbox, type Mailbox } from '../mailbox';
 import { buildPreview } from '../preview-build';
 import { FakePushGateway } from '../push/fake-gateway';
-import { hurrySosRepeats } from '../push/hurry-repeats';
 import { localEnvironment } from '../settings';
 import { holdTurnPort } from '../turn/held-port';
 import type { WatchOptions } from '../watch/features';
@@ -20,6 +19,7 @@ import { Panel } from './panel';
 import type { PanelLogin, PanelPath } from './panel-protocol';
 import { acceptReplay, REPLAY_PATH } from './replay';
 import { seedDemo } from './seed';
+import { skipAhead } from './skip-ahead';
 import { createDemoWatches, type DemoWatches } from './watches';
 
 const PANEL_PATH: PanelPath = '/demo/panel';
@@ -94,7 +94,7 @@ async function assemble(options: DemoOptions, cleanup: Cleanup): Promise<Demo> {
       pushes: pushGateway.sent.slice(-PUSHES_SHOWN).reverse(),
       logins: LOGINS,
     }),
-    () => void unattended('Skipping ahead', hurrySosRepeats(server)),
+    skip => void unattended('Skipping ahead', skipAhead(server, skip)),
   );
   pushGateway.onMessage(() => panel.refresh());
   mailbox.onMail(() => panel.refresh());

@@ -23,11 +23,6 @@ const useWatchList = <Dto extends object>(
     watchCollection(watch, subject),
   );
 
-/** One of the lists that a watch keeps, with the ways to edit it. */
-export type WatchList<Dto extends object> = ReturnType<
-  typeof useWatchList<Dto>
->;
-
 export function useContacts(watch: WatchRef) {
   const list = useWatchList<ContactDto>(watch, 'contacts');
   return { ...list, kept: list.records.filter(contact => !contact.removing) };

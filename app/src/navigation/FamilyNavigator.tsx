@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AlarmsScreen } from '../screens/Alarms';
 import { AlarmEditorScreen } from '../screens/Alarms/AlarmEditor';
 import { AlertsScreen } from '../screens/Alerts';
+import { ArrivalsScreen } from '../screens/Arrivals';
+import { ArrivalEditorScreen } from '../screens/Arrivals/ArrivalEditor';
 import { ChildScreen } from '../screens/Child';
 import { InvitationScreen } from '../screens/Invitation';
 import { InviteScreen } from '../screens/Invite';
@@ -46,6 +48,8 @@ export function FamilyNavigator() {
       <Stack.Screen name="DaysOffEditor" component={DaysOffEditorScreen} />
       <Stack.Screen name="Alarms" component={AlarmsScreen} />
       <Stack.Screen name="AlarmEditor" component={AlarmEditorScreen} />
+      <Stack.Screen name="Arrivals" component={ArrivalsScreen} />
+      <Stack.Screen name="ArrivalEditor" component={ArrivalEditorScreen} />
       <Stack.Screen name="Zones" component={ZonesScreen} />
       <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} />
     </Stack.Navigator>

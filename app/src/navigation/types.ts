@@ -65,6 +65,8 @@ export type FamilyStackParams = AccountStackParams & {
   DaysOffEditor: WatchItemParams;
   Alarms: { watchId: string };
   AlarmEditor: WatchItemParams;
+  Arrivals: { watchId: string };
+  ArrivalEditor: WatchItemParams;
   Zones: { familyId: string };
   ZoneEditor: {
     familyId: string;

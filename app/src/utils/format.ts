@@ -32,6 +32,11 @@ export function createFormat(language: Language) {
   });
   const percents = new Intl.NumberFormat(locale.code, { style: 'percent' });
   const time = (at: Instant) => format(at, 'HH:mm');
+  const dated = (at: Instant) =>
+    t('common.dayAt', {
+      day: format(at, shortDay, { locale }),
+      time: time(at),
+    });
 
   return {
     time,
@@ -41,11 +46,12 @@ export function createFormat(language: Language) {
       if (isSameDay(at, now)) return time(at);
       return isSameDay(at, subDays(now, 1))
         ? t('common.yesterdayAt', { time: time(at) })
-        : t('common.dayAt', {
-            day: format(at, shortDay, { locale }),
-            time: time(at),
-          });
+        : dated(at);
     },
+
+    /** "at 14:05" on the same day as the other instant, or else "Jan 5 at 14:05". */
+    beside: (at: Instant, other: Instant) =>
+      isSameDay(at, other) ? t('common.at', { time: time(at) }) : dated(at),
 
     /** "20 seconds ago". A clock that is ahead never puts it in the future. */
     ago: (at: IsoTime, nowMs: number) =>

@@ -1,5 +1,6 @@
 import {
   AlarmDto,
+  ArrivalDto,
   ClassScheduleDto,
   ContactDto,
   DaysOffDto,
@@ -20,6 +21,9 @@ export const watchSettings: Routes = {
   ...collectionRoutes(`${WATCH}/class-schedules`, ClassScheduleDto, pending),
   ...collectionRoutes(`${WATCH}/days-off`, DaysOffDto, pending),
   ...collectionRoutes(`${WATCH}/alarms`, AlarmDto, pending),
+  ...collectionRoutes(`${WATCH}/arrivals`, ArrivalDto, ({ param }) => ({
+    watchId: param('watchId'),
+  })),
   [`GET ${WATCH}/sync`]: ({ world, path }) => world.list(path),
   [`POST ${WATCH}/sync`]: ({ world, path }) => world.list(path),
 };

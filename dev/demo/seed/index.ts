@@ -1,6 +1,7 @@
 import type { SeedStep, Stage } from './context';
 import { converse } from './converse';
 import { drawZones } from './draw-zones';
+import { expectArrivals } from './expect-arrivals';
 import { foundFamily } from './found-family';
 import { inviteRelatives } from './invite-relatives';
 import { loadAddresses } from './load-addresses';
@@ -14,6 +15,7 @@ const STEPS: SeedStep[] = [
   // Whatever the week's fixes are judged against goes before them.
   drawZones,
   sendWeek,
+  expectArrivals,
 ];
 
 /** Makes the demo family, through the server's own routes and watch link. */

@@ -6,6 +6,7 @@ import type {
 } from '../../demo/panel-protocol';
 import { Card } from '../kit/Card';
 import { CONTROLS } from './controls';
+import { SkipAhead } from './SkipAhead';
 import styles from './WatchCard.module.css';
 import { WatchFace } from './WatchFace';
 
@@ -42,6 +43,7 @@ export function WatchCard({ watch, send }: Props) {
           ))}
         </div>
       </div>
+      {watch.pairing.paired && <SkipAhead watch={watch} send={send} />}
     </Card>
   );
 }

@@ -1,12 +1,13 @@
-import type { DtoClass, FieldErrors, WatchItem } from '@mitaine/contract';
+import type { DtoClass, FieldErrors } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/DeviceContext';
-import type { WatchList } from '../../hooks/useWatchLists';
+import type { useCollection } from '../../hooks/useCollection';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { Failure } from '../../services/api/failure';
+import type { Identified } from '../../services/outbox/effects';
 import { Button } from '../Button';
 import { changesFrom } from '../form/changesFrom';
 import { FormError } from '../form/FormError';
@@ -19,8 +20,8 @@ import { useManagedWatch } from './forWatch';
 
 interface Props<Dto extends object> {
   /** Where the editor's own texts are. */
-  subject: 'contacts' | 'classMode' | 'daysOff' | 'alarms';
-  list: WatchList<Dto>;
+  subject: 'contacts' | 'classMode' | 'daysOff' | 'alarms' | 'arrivals';
+  list: ReturnType<typeof useCollection<Identified, Dto>>;
   /** Without it, the editor makes a new item. */
   itemId?: string;
   dto: DtoClass<Dto>;
@@ -45,7 +46,7 @@ function ItemForm<Dto extends object>({
   faultsOf,
   nameOf,
   children,
-}: Props<Dto> & { title: string; item?: WatchItem & Dto }) {
+}: Props<Dto> & { title: string; item?: Identified & Dto }) {
   const { t } = useTranslation();
   const { dialogs } = useDevice();
   const navigation = useNavigation();
@@ -121,7 +122,7 @@ export function ItemEditor<Dto extends object>(props: Props<Dto>) {
   const title = t(itemId ? `${subject}.edit` : `${subject}.new`);
   // The item as it was when opened: what is being typed outlives any change to the list.
   const [item] = useState(() =>
-    itemId ? (list.find(itemId) as (WatchItem & Dto) | undefined) : undefined,
+    itemId ? (list.find(itemId) as (Identified & Dto) | undefined) : undefined,
   );
 
   if (editable && (item || (!itemId && list.status === 'ready'))) {

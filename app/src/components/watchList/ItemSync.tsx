@@ -9,16 +9,20 @@ import { SyncMark } from '../SyncMark';
 import { WaitingMark } from '../WaitingMark';
 import { useManagedWatch } from './forWatch';
 
+/** An item that only the server keeps has no sync state. */
+export type ListedItem = Partial<WatchItem> & { id: string };
+
 /** Under an item: whether its last edit is still on the phone, on its way, or on the watch. */
-export function ItemSync({ item }: { item: Shown<WatchItem> }) {
+export function ItemSync({ item }: { item: Shown<ListedItem> }) {
   const { t } = useTranslation();
   const { child, editable } = useManagedWatch();
   const { retry, failure } = useRetrySync(child);
   const hasFailed = item.syncState === 'failed';
   const removal = t(hasFailed ? 'watchList.stillThere' : 'watchList.removing');
+  if (!item.waiting && !item.syncState) return null;
   return (
     <View style={styles.foot}>
-      {item.waiting ? (
+      {item.waiting || !item.syncState ? (
         <WaitingMark />
       ) : (
         <SyncMark

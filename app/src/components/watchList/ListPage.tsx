@@ -1,4 +1,4 @@
-import type { SettingName, WatchItem } from '@mitaine/contract';
+import type { SettingName } from '@mitaine/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LoadStatus } from '../../hooks/loadStatus';
@@ -8,12 +8,14 @@ import { Notice } from '../Notice';
 import { Page } from '../Page';
 import { UnreadyView } from '../states/UnreadyView';
 import { useManagedWatch } from './forWatch';
+import type { ListedItem } from './ItemSync';
 import { SyncNotice } from './SyncNotice';
 
 interface Props {
   title: string;
-  setting: SettingName;
-  lists: { records: WatchItem[]; status: LoadStatus; reload: () => void }[];
+  /** Left out for a list that is not sent to the watch. */
+  setting?: SettingName;
+  lists: { records: ListedItem[]; status: LoadStatus; reload: () => void }[];
   add: Action & { disabledReason?: string };
   children: ReactNode;
 }
@@ -43,7 +45,7 @@ export function ListPage({ title, setting, lists, add, children }: Props) {
       title={title}
       footer={
         <>
-          {!isOnAnItem && <SyncNotice {...watch} state={state} />}
+          {setting && !isOnAnItem && <SyncNotice {...watch} state={state} />}
           {watch.editable ? (
             <Button icon="plus" {...add} />
           ) : (

@@ -1,4 +1,3 @@
-import type { WatchItem } from '@mitaine/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +9,7 @@ import { Tappable } from '../Tappable';
 import { Toggle } from '../Toggle';
 import { WeekdayPicker } from '../WeekdayPicker';
 import { useManagedWatch } from './forWatch';
-import { ItemSync } from './ItemSync';
+import { ItemSync, type ListedItem } from './ItemSync';
 
 interface Weekly {
   weekdays: number[];
@@ -18,7 +17,7 @@ interface Weekly {
 }
 
 interface Props {
-  item: Shown<WatchItem & Weekly>;
+  item: Shown<ListedItem & Weekly>;
   time: string;
   detail?: string;
   leading?: ReactNode;
@@ -28,7 +27,7 @@ interface Props {
   onChange: (changes: Partial<Weekly>) => unknown;
 }
 
-/** A schedule or an alarm: its time, its days, its switch, and whether it is on the watch. */
+/** A schedule, alarm or arrival: its time, its days, its switch, and whether it is on the watch. */
 export function TimedCard({
   item,
   time,

@@ -36,5 +36,6 @@ export const daysOff: typeof fr.daysOff = {
   labelExample: 'March break',
   firstDay: 'First day',
   lastDay: 'Last day',
-  effect: 'Class mode is suspended on these days. Alarms still ring.',
+  effect:
+    'Class mode and expected arrivals are suspended on these days. Alarms still ring.',
 };

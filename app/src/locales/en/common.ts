@@ -13,6 +13,7 @@ export const common: typeof fr = {
   today: 'Today',
   yesterday: 'Yesterday',
   yesterdayAt: 'yesterday at {{time}}',
+  at: 'at {{time}}',
   dayAt: '{{day}} at {{time}}',
   showPassword: 'Show password',
   hidePassword: 'Hide password',

@@ -46,7 +46,7 @@ export const calendar: typeof fr.calendar = {
 
 export const timeZones: typeof fr.timeZones = {
   effect:
-    'The watch’s clock, class mode, alarms and the days of its history follow this zone.',
+    'The watch’s clock, class mode, alarms, expected arrivals and the days of its history follow this zone.',
   names: {
     St_Johns: 'Newfoundland (St. John’s)',
     Halifax: 'Atlantic (Halifax)',

@@ -35,5 +35,5 @@ export const daysOff = {
   firstDay: 'Premier jour',
   lastDay: 'Dernier jour',
   effect:
-    'Le mode classe est suspendu ces jours-là. Les alarmes sonnent quand même.',
+    'Le mode classe et les arrivées prévues sont suspendus ces jours-là. Les alarmes sonnent quand même.',
 };

@@ -2,6 +2,7 @@ export { alarms } from './alarms';
 export { about, privacyInfo } from './about';
 export { account, childProfile } from './account';
 export { alerts, sos } from './alerts';
+export { absence, arrivals } from './arrivals';
 export { auth } from './auth';
 export { classMode, daysOff } from './classMode';
 export { calls } from './calls';

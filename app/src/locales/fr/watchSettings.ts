@@ -45,7 +45,7 @@ export const calendar = {
 
 export const timeZones = {
   effect:
-    'L’heure de la montre, le mode classe, les alarmes et les journées de l’historique suivent ce fuseau.',
+    'L’heure de la montre, le mode classe, les alarmes, les arrivées prévues et les journées de l’historique suivent ce fuseau.',
   names: {
     St_Johns: 'Terre-Neuve (St. John’s)',
     Halifax: 'Atlantique (Halifax)',

@@ -5,6 +5,7 @@ import { ListRow, type RowProps } from '../../components/ListRow';
 import type { KnownAlert } from '../../services/api/alerts';
 import { useFormat } from '../../utils/useFormat';
 import { answerOf } from '../SosDetail/answer';
+import { AbsenceRow } from './AbsenceRow';
 
 const LOOKS: Record<AlertType, Pick<RowProps, 'icon' | 'tint'>> = {
   sos: { icon: 'alert-triangle', tint: 'red' },
@@ -26,6 +27,9 @@ export function AlertRow({ alert }: { alert: KnownAlert }) {
     zone: alert.zoneName,
     percent: format.percent(alert.battery ?? 0),
   });
+  if (type === 'not_arrived' || type === 'watch_silent') {
+    return <AbsenceRow {...LOOKS[type]} title={title} alert={alert} />;
+  }
   if (type !== 'sos') {
     return <ListRow {...LOOKS[type]} title={title} detail={time} />;
   }

@@ -8,6 +8,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
+import { ArrivalsRow } from '../Arrivals/ArrivalsRow';
 import { ZonesTile } from '../Zones/ZonesTile';
 import { MembersRow } from '../Members/MembersRow';
 import { RingRow } from './RingRow';
@@ -31,6 +32,7 @@ export function WatchScreen() {
       </TileGrid>
       <ListGroup>
         <MembersRow familyId={child.familyId} />
+        <ArrivalsRow child={child} />
         {may(membership, 'seeLocation') && (
           <RingRow key={child.id} child={child} />
         )}

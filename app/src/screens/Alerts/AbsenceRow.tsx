@@ -1,0 +1,69 @@
+import { isUsable } from '@mitaine/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { ListRow, type RowProps } from '../../components/ListRow';
+import { useChosenChild } from '../../contexts/ChosenChildContext';
+import { useSurroundings } from '../../hooks/useGeo';
+import type { KnownAlert, Sighting } from '../../services/api/alerts';
+import { useFormat } from '../../utils/useFormat';
+
+function LastPlace({ alert, fix }: { alert: KnownAlert; fix: Sighting }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  // A missed arrival's zone is where the child was not.
+  const zone = alert.type === 'watch_silent' ? alert.zoneName : undefined;
+  const around = useSurroundings(zone ? undefined : fix);
+  const spot =
+    isUsable(fix) && around?.address
+      ? t('geo.near', { address: around.address })
+      : `${format.coordinates(fix)} ±\u00A0${format.distance(fix.accuracyM)}`;
+  return (
+    <AppText variant="detail" color="textSecondary">
+      {t('absence.lastPlace', {
+        place: zone ?? spot,
+        when: format.beside(fix.recordedAt, alert.occurredAt),
+      })}
+    </AppText>
+  );
+}
+
+/** A missed arrival or a silent watch. Until it is over, it says what is known and opens the map. */
+export function AbsenceRow({
+  alert,
+  ...row
+}: RowProps & { alert: KnownAlert }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { choose } = useChosenChild();
+  const { occurredAt, resolvedAt, battery, position } = alert;
+  const isSilence = alert.type === 'watch_silent';
+  const isUnconfirmed = !isSilence && alert.noRecentPosition;
+  const title = isUnconfirmed
+    ? t('absence.unconfirmed', { name: alert.childName, zone: alert.zoneName })
+    : row.title;
+  const timeAnd = (fact: string | false | undefined) =>
+    [format.time(occurredAt), fact].filter(Boolean).join(' · ');
+
+  if (resolvedAt) {
+    const ending = t(isSilence ? 'absence.back' : 'absence.arrived', {
+      when: format.beside(resolvedAt, occurredAt),
+    });
+    return <ListRow {...row} title={title} detail={timeAnd(ending)} />;
+  }
+
+  const fact = isSilence
+    ? battery !== undefined &&
+      t('sos.battery', { percent: format.percent(battery) })
+    : isUnconfirmed && t('absence.noRecentPosition');
+  function openMap() {
+    choose(alert.watchId);
+    navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
+  }
+  return (
+    <ListRow {...row} title={title} detail={timeAnd(fact)} onPress={openMap}>
+      {position && <LastPlace alert={alert} fix={position} />}
+    </ListRow>
+  );
+}
