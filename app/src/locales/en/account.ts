@@ -51,10 +51,12 @@ export const account: typeof fr.account = {
       'You receive a child’s SOS only if their family’s admin makes you an emergency contact.',
     zoneEnter: 'Arriving in a zone',
     zoneExit: 'Leaving a zone',
+    notArrived: 'Missed arrival',
+    watchSilent: 'Watch without signal',
     lowBattery: 'Low battery',
     messages: 'Messages',
     needsLocation:
-      'Zone and battery notifications come only for a child whose location you may see.',
+      'Zone, arrival, signal and battery notifications come only for a child whose location you may see.',
     footnote:
       'These choices apply to all your phones. What you turn off still shows in the app.',
   },

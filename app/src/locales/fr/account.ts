@@ -51,10 +51,12 @@ export const account = {
       'Vous ne recevez le SOS d’un enfant que si l’admin de sa famille vous nomme contact d’urgence.',
     zoneEnter: 'Arrivée dans une zone',
     zoneExit: 'Sortie d’une zone',
+    notArrived: 'Arrivée manquée',
+    watchSilent: 'Montre sans signal',
     lowBattery: 'Pile faible',
     messages: 'Messages',
     needsLocation:
-      'Les notifications de zone et de pile n’arrivent que pour un enfant dont vous pouvez voir la position.',
+      'Les notifications de zone, d’arrivée, de signal et de pile n’arrivent que pour un enfant dont vous pouvez voir la position.',
     footnote:
       'Ces choix valent pour tous vos téléphones. Ce que vous désactivez reste visible dans l’application.',
   },

@@ -39,6 +39,8 @@ test('two notifications turned off offline both stay off', async () => {
     expect(world.me.notifications).toEqual({
       zoneEnter: true,
       zoneExit: true,
+      notArrived: true,
+      watchSilent: true,
       lowBattery: false,
       messages: false,
     }),

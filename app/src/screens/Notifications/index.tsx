@@ -19,6 +19,8 @@ import { failureCode } from '../../services/api/failure';
 const LOOKS = {
   zoneEnter: { icon: 'log-in', tint: 'green' },
   zoneExit: { icon: 'log-out', tint: 'amber' },
+  notArrived: { icon: 'flag', tint: 'amber' },
+  watchSilent: { icon: 'wifi-off', tint: 'slate' },
   lowBattery: { icon: 'battery', tint: 'amber' },
   messages: { icon: 'message-square', tint: 'blue' },
 } as const;
