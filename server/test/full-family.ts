@@ -6,6 +6,7 @@ import { pairWatch, signUp } from './fixtures';
 import { ok } from './http-client';
 import { invite } from './invitations';
 import { connectPhone } from './phone-client';
+import { anArrival } from './rounds';
 import { threadOf, watchRoutes } from './threads';
 import { connectWatch } from './watch-client';
 import { aContact, anAlarm, aSchedule } from './watch-settings';
@@ -48,7 +49,7 @@ async function setUp(server, { admin, relative, watch, path, place }) {
   const photo = new FormData();
   photo.append('photo', new Blob([await snapshot()]));
   await ok(admin.put(`${watch.path}/photo`, photo));
-  await write(admin, 'POST', `${path}/zones`, {
+  const zone = await write(admin, 'POST', `${path}/zones`, {
     name: 'Maison',
     ...place,
     radiusM: 150,
@@ -66,6 +67,7 @@ async function setUp(server, { admin, relative, watch, path, place }) {
     }),
   );
   await add('alarms', anAlarm());
+  await add('arrivals', anArrival(zone, { enabled: false }));
   await add('class-schedules', aSchedule({ enabled: false }));
   const day = new Date(+server.clock.now() + 9 * DAY)
     .toISOString()

@@ -8,6 +8,7 @@ export const IMPERSONAL_TABLES = {
   postal_areas: 'public postal areas',
   kysely_migration: 'the schema’s version',
   kysely_migration_lock: 'the schema’s version',
+  listening_spans: 'when the servers could be reached',
   purges: 'which nights were purged',
   rate_limits: 'counts under keyed digests, purged each night',
   servers: 'which servers run',

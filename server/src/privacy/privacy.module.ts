@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AlarmsModule } from '../alarms/alarms.module';
 import { AlertsModule } from '../alerts/alerts.module';
+import { ArrivalsModule } from '../arrivals/arrivals.module';
 import { AuthModule } from '../auth/auth.module';
 import { CallsModule } from '../calls/calls.module';
 import { ContactsModule } from '../contacts/contacts.module';
@@ -25,6 +26,7 @@ import { PrivacyController } from './privacy.controller';
   imports: [
     AlarmsModule,
     AlertsModule,
+    ArrivalsModule,
     AuthModule,
     CallsModule,
     ContactsModule,

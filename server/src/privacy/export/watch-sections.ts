@@ -1,6 +1,7 @@
 import { HOUR, may, type Watch } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { AlarmsService } from '../../alarms/alarms.service';
+import { ArrivalsService } from '../../arrivals/arrivals.service';
 import { Clock, later } from '../../config/clock';
 import { ContactsService } from '../../contacts/contacts.service';
 import type { Member } from '../../families/member';
@@ -26,6 +27,7 @@ export class WatchSections {
     private readonly schedules: SchedulesService,
     private readonly daysOff: DaysOffService,
     private readonly alarms: AlarmsService,
+    private readonly arrivals: ArrivalsService,
     private readonly history: HistoryService,
     private readonly positions: PositionsRepository,
   ) {}
@@ -39,6 +41,7 @@ export class WatchSections {
       classSchedules: () => this.schedules.list(id),
       daysOff: () => this.daysOff.list(id),
       alarms: () => this.alarms.list(id),
+      arrivals: () => this.arrivals.list(id),
       stops: () => (locates ? this.stopsOf(member, id) : []),
       positions: () => (locates ? this.positionsOf(id) : []),
     };
