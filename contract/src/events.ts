@@ -46,7 +46,7 @@ export interface ServerEvents extends CallEvents {
   /** This user's profile changed, or their address was confirmed. */
   'account.changed': { userId: string };
   'family.changed': { familyId: string; subject: FamilySubject };
-  /** This user's place in the family changed: drop what is cached of it, and refetch. */
+  /** This user's place in the family changed, or an account in it was deleted: drop what is cached of it, and refetch. */
   'rights.changed': { familyId: string };
 }
 

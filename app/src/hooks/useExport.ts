@@ -41,7 +41,8 @@ export function useExport() {
 
   const share = useMutation({ mutationFn: sharing.file });
   const download = useMutation({ mutationFn: fetchFile });
-  const file = download.data;
+  // The system may have emptied its cache since.
+  const file = share.isError ? undefined : download.data;
   const error = download.error ?? share.error;
   return {
     megabytes,
@@ -49,6 +50,7 @@ export function useExport() {
     isReady: !!file,
     failure: error ? failureCode(error) : undefined,
     start() {
+      share.reset();
       if (file) share.mutate(file);
       else
         download.mutate(undefined, { onSuccess: ready => share.mutate(ready) });

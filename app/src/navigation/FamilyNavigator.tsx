@@ -34,7 +34,7 @@ export function FamilyNavigator() {
       <Stack.Screen name="SosDetail" component={SosDetailScreen} />
       <Stack.Screen name="Child" component={ChildScreen} />
       <Stack.Screen name="Unpair" component={UnpairScreen} />
-<Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="Member" component={MemberScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="Invitation" component={InvitationScreen} />

@@ -31,7 +31,7 @@ export const accountScreens = (
     <Screen name="Phones" component={PhonesScreen} />
     <Screen name="Notifications" component={NotificationChoicesScreen} />
     <Screen name="Export" component={ExportScreen} />
-<Screen name="DeleteAccount" component={DeleteAccountScreen} />
-<Screen name="Credits" component={CreditsScreen} />
+    <Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Screen name="Credits" component={CreditsScreen} />
   </>
 );

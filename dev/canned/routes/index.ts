@@ -7,3 +7,4 @@ export { threads } from './threads';
 export { watches } from './watches';
 export { zones } from './zones';
 export { geo } from './geo';
+export { privacy } from './privacy';

@@ -45,7 +45,7 @@ export const deleteAccount: typeof fr.deleteAccount = {
   membersTold: 'The other members will lose their access, and will be told.',
   leaves:
     'You will leave this family, which goes on without you. You will no longer be a contact on its watches.',
-  yours: 'Your data that goes',
+  yours: 'Deleted with your account',
   account: 'Your name, e-mail address, password and preferences',
   messages: 'Your messages, photos, voice messages and calls, for every member',
   phones: 'Your activity and your sign-ins, on all your phones',

@@ -44,7 +44,7 @@ export const deleteAccount = {
   membersTold: 'Les autres membres perdront leur accès et en seront avisés.',
   leaves:
     'Vous quitterez cette famille, qui continuera sans vous. Vous ne serez plus dans les contacts de ses montres.',
-  yours: 'Vos données supprimées',
+  yours: 'Supprimé avec votre compte',
   account: 'Votre nom, votre courriel, votre mot de passe et vos préférences',
   messages:
     'Vos messages, photos, messages vocaux et appels, chez tous les membres',

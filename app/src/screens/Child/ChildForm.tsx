@@ -47,7 +47,9 @@ export function ChildForm({ child }: { child: Child }) {
           {error && <FormError code={failureCode(error)} />}
           <ChildFields onDone={submit} />
           <TimeZoneField />
-<ListGroup><UnpairRow child={child} /></ListGroup>
+          <ListGroup>
+            <UnpairRow child={child} />
+          </ListGroup>
         </>
       )}
     </FormPage>

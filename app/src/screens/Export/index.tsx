@@ -52,6 +52,7 @@ export function ExportScreen() {
       }
     >
       <AppText color="textSoft">{t('dataExport.intro')}</AppText>
+      <Notice tone="warning" message={t('dataExport.warning')} />
       <PointList
         title={t('dataExport.holds')}
         points={[
@@ -69,7 +70,6 @@ export function ExportScreen() {
           ['eye-off', t('dataExport.others')],
         ]}
       />
-      <Notice tone="warning" message={t('dataExport.warning')} />
     </Page>
   );
 }

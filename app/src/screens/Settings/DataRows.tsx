@@ -8,7 +8,7 @@ export function ExportRow() {
   return (
     <ListRow
       icon="download"
-      tint="green"
+      tint="blue"
       title={t('dataExport.title')}
       onPress={() => navigation.navigate('Export')}
     />

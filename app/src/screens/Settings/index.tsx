@@ -38,9 +38,9 @@ export function SettingsScreen() {
           title={t('privacyInfo.title')}
           detail={t('privacyInfo.detail')}
           onPress={() => navigation.navigate('Privacy')}
-/>
-<ExportRow />
-<DeleteAccountRow />
+        />
+        <ExportRow />
+        <DeleteAccountRow />
       </ListGroup>
       <ListGroup title={t('about.group')}>
         <ListRow

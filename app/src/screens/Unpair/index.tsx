@@ -8,9 +8,9 @@ import { ExportFirst } from '../Export/ExportFirst';
 import { UnpairForm } from './UnpairForm';
 
 function Unpairing() {
-const { t } = useTranslation();
-const navigation = useNavigation();
-const { child } = useManagedWatch();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { child } = useManagedWatch();
   const name = child.childName;
   return (
     <Page title={t('unpair.title')}>
@@ -36,7 +36,10 @@ const { child } = useManagedWatch();
         ]}
       />
       <ExportFirst />
-      <UnpairForm child={child} onDone={() => navigation.dispatch(StackActions.popToTop())} />
+      <UnpairForm
+        child={child}
+        onDone={() => navigation.dispatch(StackActions.popToTop())}
+      />
     </Page>
   );
 }

@@ -34,6 +34,7 @@ export class AccountDeletion {
     await this.db.atomically(async () => {
       await this.freeze(userId);
       await this.auth.signOut(userId);
+      await this.traces.eraseFromPhones(userId);
       await this.traces.eraseMentions(user);
       await this.endFamilies(await this.leaveFamilies(userId));
       await this.db.query

@@ -13,6 +13,7 @@ import { fullFamily } from '../../../test/full-family';
 import { ok } from '../../../test/http-client';
 import { connectPhone } from '../../../test/phone-client';
 import { useServer } from '../../../test/test-server';
+import { threadOf } from '../../../test/threads';
 import { connectWatch } from '../../../test/watch-client';
 import { aContact, addTo } from '../../../test/watch-settings';
 import { Database } from '../../database/database';
@@ -184,6 +185,23 @@ describe('deleting an account', () => {
     );
     await link.pressSos();
     expect(await pushTo(heir, 'sos')).toMatchObject({ tone: 'sos' });
+  });
+
+  it('empties the open phones of a family in which they once wrote', async () => {
+    const family = await newFamily(server);
+    const sitter = await addMember(server, family);
+    await ok((await threadOf(sitter, family, 'group')).write('À demain'));
+    await ok(sitter.delete(`${family.path}/members/${sitter.id}`));
+    const phone = await connectPhone(server, family.admin);
+
+    await ok(deleteAccount(sitter));
+
+    expect(await phone.received('rights.changed')).toEqual([
+      { familyId: family.id },
+    ]);
+    const group = await threadOf(family.admin, family, 'group');
+    expect(await group.page()).toEqual([]);
+    expect(await group.summary()).toMatchObject({ lastMessage: null });
   });
 
   it('takes off the watch a member whose access ended a moment before', async () => {

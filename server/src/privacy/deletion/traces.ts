@@ -47,6 +47,26 @@ export class Traces {
       .execute();
   }
 
+  /** Empties the open phones of each family that could show the user's name or messages. */
+  async eraseFromPhones(userId: string): Promise<void> {
+    const { query } = this.db;
+    const families = await query
+      .selectFrom('messages')
+      .innerJoin('threads', 'threads.id', 'threadId')
+      .select('familyId')
+      .where('messages.userId', '=', userId)
+      .union(
+        query
+          .selectFrom('memberships')
+          .select('familyId')
+          .where('userId', '=', userId),
+      )
+      .execute();
+    for (const { familyId } of families) {
+      this.events.toFamily(familyId, 'belong', 'rights.changed', { familyId });
+    }
+  }
+
   /** Others' records that name the user: answers kept for a repeated write, word of who took an SOS, invitations. */
   async eraseMentions({ id, email, displayName }: UserRow): Promise<void> {
     const { query } = this.db;
