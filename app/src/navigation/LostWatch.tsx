@@ -17,6 +17,7 @@ export function LostWatch() {
   if (!name) return null;
   return (
     <Banner
+      tone="warning"
       icon="watch"
       message={t('unpair.done', { name })}
       action={{
