@@ -1,6 +1,7 @@
 import type { AlarmEntry } from './alarms';
 import type { ClassPlan } from './class-mode';
 import type { PhonebookEntry } from './contacts';
+import type { FollowOrder } from './follow';
 import type { SettingName, SyncState } from './sync';
 import type { IsoTime } from './time';
 import type { WatchClock } from './watch-clock';
@@ -22,6 +23,7 @@ export interface CommandPayloads extends SettingPayloads {
   locate: Record<string, never>;
   sosAcknowledged: { byName: string; pressedAt: IsoTime };
   ring: Record<string, never>;
+  follow: FollowOrder;
 }
 export type CommandName = keyof CommandPayloads;
 

@@ -73,6 +73,7 @@ export const ERRORS = {
   arrival_limit: [409, 'This watch has as many expected arrivals as it may.'],
   alarm_limit: [409, 'This watch has as many alarms as it may.'],
   in_class: [409, 'The watch is in class mode.'],
+  sos_open: [409, 'A real SOS has not been acknowledged.'],
   watch_busy: [409, 'The watch is on another call.'],
   wrong_call_state: [409, 'The call is not in a state that allows this.'],
   watch_limit: [409, 'This family has as many watches as it may.'],

@@ -14,6 +14,8 @@ export const FAMILY_SUBJECTS = [
   'members',
   'watches',
   'threads',
+  'follow',
+  'sos-test',
   'zones',
   'contacts',
   'class-schedules',

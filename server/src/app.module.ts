@@ -1,6 +1,7 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { LoggerModule } from 'nestjs-pino';
+import { ActivityInterceptor } from './activity/activity.interceptor';
 import { ActivityModule } from './activity/activity.module';
 import { AlertsModule } from './alerts/alerts.module';
 import { AlarmsModule } from './alarms/alarms.module';
@@ -14,6 +15,7 @@ import { CoreModule, type ServerParts } from './core.module';
 import type { Database } from './database/database';
 import { FamiliesModule } from './families/families.module';
 import { FamilyGuard } from './families/family.guard';
+import { FollowModule } from './follow/follow.module';
 import { GeoModule } from './geo/geo.module';
 import { HealthModule } from './health/health.module';
 import { HistoryModule } from './history/history.module';
@@ -29,6 +31,7 @@ import { PairingModule } from './pairing/pairing.module';
 import { PrivacyModule } from './privacy/privacy.module';
 import { PurgeModule } from './purge/purge.module';
 import { PushModule } from './push/push.module';
+import { ReadinessModule } from './readiness/readiness.module';
 import { RealtimeModule } from './realtime/realtime.module';
 import { SosModule } from './sos/sos.module';
 import { SchedulesModule } from './schedules/schedules.module';
@@ -52,6 +55,7 @@ import { ZonesModule } from './zones/zones.module';
     FamiliesModule,
     ActivityModule,
     InvitesModule,
+    FollowModule,
     GeoModule,
     HealthModule,
     HistoryModule,
@@ -61,6 +65,7 @@ import { ZonesModule } from './zones/zones.module';
     PrivacyModule,
     PurgeModule,
     PushModule,
+    ReadinessModule,
     RealtimeModule,
     SosModule,
     SilenceModule,
@@ -75,6 +80,8 @@ import { ZonesModule } from './zones/zones.module';
     { provide: APP_GUARD, useClass: SignedInGuard },
     { provide: APP_GUARD, useClass: FamilyGuard },
     { provide: APP_INTERCEPTOR, useClass: IdempotencyInterceptor },
+    // After it, so that a repeated write is logged once.
+    { provide: APP_INTERCEPTOR, useClass: ActivityInterceptor },
     { provide: APP_PIPE, useClass: DtoPipe },
     { provide: APP_FILTER, useClass: ErrorFilter },
   ],

@@ -3,6 +3,7 @@ import { startMailbox } from '@mitaine/dev/mailbox';
 import { startRelay } from '@mitaine/dev/push/relay';
 import { localEnvironment } from '@mitaine/dev/settings';
 import { afterAll, beforeAll } from 'vitest';
+import { Looks } from '../src/activity/looks';
 import { readSettings } from '../src/config/settings';
 import { createServer } from '../src/create-server';
 import { Database } from '../src/database/database';
@@ -76,6 +77,7 @@ export class TestServer {
       for (const queue of queues) queue.wake();
       await Promise.all(queues.map(queue => queue.idle()));
     }
+    for (const one of this.cluster) await one.get(Looks).stored();
   }
 
   async mailsTo(address) {

@@ -1,4 +1,4 @@
-import { SECOND, type Fix } from '@mitaine/contract';
+import { SECOND, type Fix, type FollowOrder } from '@mitaine/contract';
 import type { CommandHandlers, Feature } from '../feature';
 import type { WatchLink } from '../link';
 import type { Outcome } from '../outbox';
@@ -10,10 +10,19 @@ import type { Movement } from './movement';
 const COLD_START_MS = 30 * SECOND;
 
 export class Tracking implements Feature<'tracking'> {
-  readonly commands: CommandHandlers = { locate: () => this.reportNow() };
+  readonly commands: CommandHandlers = {
+    locate: () => this.reportNow(),
+    follow: order => {
+      if (this.order && order.askedAt < this.order.askedAt) return;
+      const wasFollowing = this.following;
+      this.order = order;
+      if (this.following && !wasFollowing) this.reportNow();
+    },
+  };
 
   private lastFix: Fix | null = null;
   private dueInMs = 0;
+  private order?: FollowOrder;
   private replays = 0;
 
   constructor(
@@ -23,7 +32,11 @@ export class Tracking implements Feature<'tracking'> {
   ) {}
 
   state(): TrackingSlice['state'] {
-    return { lastFix: this.lastFix, replaying: this.replays > 0 };
+    return {
+      lastFix: this.lastFix,
+      replaying: this.replays > 0,
+      followedUntil: this.following?.until ?? null,
+    };
   }
 
   act(): void {
@@ -33,13 +46,13 @@ export class Tracking implements Feature<'tracking'> {
   tick(elapsedMs: number): void {
     if (!this.link.paired || this.replays > 0) return;
     // Setting off brings the next fix forward. Arriving does not put it back.
-    this.dueInMs =
-      Math.min(this.dueInMs, this.movement.reportEveryMs) - elapsedMs;
+    this.dueInMs = Math.min(this.dueInMs, this.reportEveryMs) - elapsedMs;
     if (this.dueInMs <= 0) this.reportNow();
   }
 
   wipe(): void {
     this.lastFix = null;
+    this.order = undefined;
     this.dueInMs = COLD_START_MS;
   }
 
@@ -54,11 +67,22 @@ export class Tracking implements Feature<'tracking'> {
   /** Sends a fix as the watch's present position. */
   report(fix: Fix): Promise<Outcome> {
     this.lastFix = fix;
-    this.dueInMs = this.movement.reportEveryMs;
+    this.dueInMs = this.reportEveryMs;
     return this.link.send('position', {
       ...fix,
       battery: this.battery.percent,
     });
+  }
+
+  /** The order in force. It runs out by the watch's own clock, link or no link. */
+  private get following(): FollowOrder | undefined {
+    const { order } = this;
+    return order && Date.now() < Date.parse(order.until) ? order : undefined;
+  }
+
+  private get reportEveryMs(): number {
+    const { following } = this;
+    return following ? following.everyS * SECOND : this.movement.reportEveryMs;
   }
 
   private reportNow(): void {

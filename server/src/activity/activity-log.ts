@@ -1,4 +1,4 @@
-import type { ActivityAction } from '@mitaine/contract';
+import type { ActivityAction, ActivityDetails } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../config/clock';
 import { Database } from '../database/database';
@@ -12,11 +12,10 @@ export interface ActivityEntry {
   /** The user to whom it was done. */
   memberId?: string;
   watchId?: string;
-  /** Never a person's name, an address or a place: those must go when their owner does. */
-  details?: object;
+  details?: ActivityDetails;
 }
 
-/** Who did what in a family. */
+/** Who did what in a family. `ActivityInterceptor` calls it for the routes under a family. */
 @Injectable()
 export class ActivityLog {
   constructor(

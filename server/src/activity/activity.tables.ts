@@ -1,4 +1,4 @@
-import type { ActivityAction } from '@mitaine/contract';
+import type { ActivityAction, ActivityDetails } from '@mitaine/contract';
 import type { Generated } from 'kysely';
 import type { Json } from '../database/sql';
 
@@ -12,7 +12,9 @@ export interface ActivityTables {
     action: ActivityAction;
     memberId: string | null;
     watchId: string | null;
-    details: Json<object>;
+    details: Json<ActivityDetails>;
+    /** Of a view: hours since 1970. */
+    viewedHour: number | null;
     createdAt: Date;
   };
 }

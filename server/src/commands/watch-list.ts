@@ -8,7 +8,6 @@ import {
 } from '@mitaine/contract';
 import { Inject } from '@nestjs/common';
 import type { Kysely, Selectable } from 'kysely';
-import { ActivityLog } from '../activity/activity-log';
 import { Database } from '../database/database';
 import { anyId } from '../database/sql';
 import { found, Refusal, validated } from '../http/refusal';
@@ -41,7 +40,6 @@ type Entry<Dto> = Required<Dto> & { id: string };
 export abstract class WatchList<Dto extends object> {
   @Inject() protected readonly db!: Database;
   @Inject() protected readonly sync!: SettingsSync;
-  @Inject() private readonly activity!: ActivityLog;
   protected abstract readonly kind: ListKind<Dto>;
   private fieldNames?: string[];
 
@@ -133,16 +131,7 @@ export abstract class WatchList<Dto extends object> {
   }
 
   private write<T>(editor: Editor, work: (revision: number) => Promise<T>) {
-    const { setting } = this.kind;
-    return this.sync.change(editor, setting, async revision => {
-      const result = await work(revision);
-      await this.activity.record({
-        ...editor,
-        action: 'setting_changed',
-        details: { setting },
-      });
-      return result;
-    });
+    return this.sync.change(editor, this.kind.setting, work);
   }
 
   private async find({ watchId }: Editor, id: string): Promise<Row> {

@@ -8,6 +8,7 @@ import type { ClusterTables } from '../cluster/cluster.tables';
 import type { CommandTables } from '../commands/commands.tables';
 import type { ContactTables } from '../contacts/contacts.tables';
 import type { FamilyTables } from '../families/families.tables';
+import type { FollowTables } from '../follow/follow.tables';
 import type { GeoTables } from '../geo/geo.tables';
 import type { HistoryTables } from '../history/history.tables';
 import type { IdempotencyTables } from '../http/idempotency.tables';
@@ -18,6 +19,7 @@ import type { ScheduleTables } from '../schedules/schedules.tables';
 import type { PurgeTables } from '../purge/purge.tables';
 import type { PushTables } from '../push/push.tables';
 import type { SilenceTables } from '../silence/silence.tables';
+import type { ReadinessTables } from '../readiness/readiness.tables';
 import type { TrackingTables } from '../tracking/tracking.tables';
 import type { UserTables } from '../users/users.tables';
 import type { WatchLinkTables } from '../watch-link/watch-link.tables';
@@ -37,6 +39,7 @@ export type Tables = AlertTables &
   FamilyTables &
   ActivityTables &
   InviteTables &
+  FollowTables &
   GeoTables &
   HistoryTables &
   IdempotencyTables &
@@ -45,6 +48,7 @@ export type Tables = AlertTables &
   PurgeTables &
   PushTables &
   SilenceTables &
+  ReadinessTables &
   TrackingTables &
   UserTables &
   WatchLinkTables &

@@ -10,6 +10,7 @@ export const RATES = {
   exportsPerAccount: { count: 10, perMs: HOUR },
   invitesPerFamily: { count: 20, perMs: DAY },
   resetCodesPerAccount: { count: 5, perMs: HOUR },
+  practicesPerFamily: { count: 5, perMs: HOUR },
   wrongResetCodes: { count: 5, perMs: LIMITS.resetCodeLifeMs },
   wrongPairingCodesPerAccount: { count: 10, perMs: HOUR },
   wrongPairingCodesPerImei: { count: 20, perMs: HOUR },

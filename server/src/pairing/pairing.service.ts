@@ -6,6 +6,7 @@ import {
   type WatchLabelDto,
 } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
+import { ActivityLog } from '../activity/activity-log';
 import { Clock, later } from '../config/clock';
 import { Database } from '../database/database';
 import { FamiliesRepository } from '../families/families.repository';
@@ -39,6 +40,7 @@ export class PairingService {
     private readonly links: WatchLinks,
     private readonly sockets: PhoneSockets,
     private readonly events: LiveEvents,
+    private readonly activity: ActivityLog,
   ) {
     frames.onFromAnyWatch('pairing.open', (imei, { id }) =>
       this.openWindow(imei, id),
@@ -116,6 +118,12 @@ export class PairingService {
       pairingOpenedAt: null,
     });
 
+    await this.activity.record({
+      familyId,
+      userId,
+      watchId,
+      action: 'watch_paired',
+    });
     this.links.changePairing(imei);
     this.events.listChanged(familyId, 'watches');
     return this.watches.describe(admin, watchId);

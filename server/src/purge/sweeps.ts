@@ -55,6 +55,12 @@ export const SWEEPS: Sweep[] = [
     keptMs: LIMITS.activityMs,
     isOlderThan: by('created_at'),
   },
+  { table: 'follows', keptMs: DAY, isOlderThan: by('until') },
+  {
+    table: 'sos_practices',
+    keptMs: LIMITS.alertLifeMs,
+    isOlderThan: by('started_at'),
+  },
   { table: 'calls', keptMs: 30 * DAY, isOlderThan: by('ended_at') },
   // For a month, so that an old link can still say that it has expired.
   { table: 'invites', keptMs: 30 * DAY, isOlderThan: by('expires_at') },

@@ -74,6 +74,10 @@ export class PushQueues {
     }
   }
 
+  discardUrgent(slots: string[]): Promise<void> {
+    return this.urgent.discard('slot', slots);
+  }
+
   private async deliverUrgent(job: PushJob): Promise<void> {
     const [phone] = await this.entitledPhones([job]);
     await this.deliver(job, phone);

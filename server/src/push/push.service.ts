@@ -6,6 +6,9 @@ import { isMeantFor, type MemberPhone, type Push } from './push';
 import { PushQueues, type PushJob } from './push-queues';
 import { PushTokensRepository } from './push-tokens.repository';
 
+const slotOf = ({ token }: MemberPhone, collapseKey: string) =>
+  `${token} ${collapseKey}`;
+
 function jobFor(push: Push, phone: MemberPhone, now: number): PushJob {
   const { data, tone, collapseKey } = push;
   const lifeMs = push.lifeMs ?? (tone === 'sos' ? 7 * DAY : DAY);
@@ -15,7 +18,7 @@ function jobFor(push: Push, phone: MemberPhone, now: number): PushJob {
     watchId: data.watchId,
     token: phone.token,
     right: push.to.right,
-    slot: collapseKey && `${phone.token} ${collapseKey}`,
+    slot: collapseKey && slotOf(phone, collapseKey),
     queuedAt: now,
     content: {
       id: randomUUID(),
@@ -49,6 +52,14 @@ export class PushService {
           .filter(phone => isMeantFor(push, phone))
           .map(phone => jobFor(push, phone, now)),
       ),
+    );
+  }
+
+  /** Takes back a family's pushes of tone `sos` that still wait under this key. */
+  async withdrawUrgent(familyId: string, collapseKey: string): Promise<void> {
+    const phones = (await this.tokens.phonesOf([familyId])).get(familyId) ?? [];
+    await this.queues.discardUrgent(
+      phones.map(phone => slotOf(phone, collapseKey)),
     );
   }
 }

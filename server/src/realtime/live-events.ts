@@ -1,9 +1,12 @@
 import type { FamilySubject, Right, ServerEvents } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
+import { Looks } from '../activity/looks';
+import { holdsSighting } from '../activity/sighting';
+import type { Caller } from '../auth/caller';
 import { Bus } from '../cluster/bus';
 import { Database } from '../database/database';
 import { Audiences } from './audiences';
-import { familyRoom, signInRoom, userRoom } from './rooms';
+import { familyOfRoom, familyRoom, signInRoom, userRoom } from './rooms';
 
 type LiveEvent = {
   [Name in keyof ServerEvents]: [name: Name, payload: ServerEvents[Name]];
@@ -23,6 +26,7 @@ export class LiveEvents {
     private readonly bus: Bus,
     private readonly db: Database,
     private readonly audiences: Audiences,
+    private readonly looks: Looks,
   ) {
     this.everywhere = bus.topic('live-event', (delivery: Delivery) =>
       this.deliverHere(delivery),
@@ -61,6 +65,21 @@ export class LiveEvents {
     const { io } = this.bus;
     if (rooms.some(room => io.sockets.adapter.rooms.has(room))) {
       io.local.to(rooms).emit(name, payload);
+      if (holdsSighting(payload)) this.noteLooks(rooms, payload);
+    }
+  }
+
+  /** A position that reaches a phone counts as viewed, like one that it asked for. */
+  private noteLooks(rooms: string[], payload: LiveEvent[1]): void {
+    const { adapter, sockets } = this.bus.io.sockets;
+    for (const room of rooms) {
+      const familyId =
+        'familyId' in payload ? payload.familyId : familyOfRoom(room);
+      for (const id of adapter.rooms.get(room) ?? []) {
+        const userId = (sockets.get(id)?.data as Caller | undefined)?.userId;
+        if (familyId && userId)
+          this.looks.note({ familyId, userId }, 'position');
+      }
     }
   }
 }

@@ -83,6 +83,7 @@ export class PhoneSockets implements OnApplicationBootstrap, OnModuleDestroy {
     const caller = this.tokens.read(socket.handshake.auth.token);
     const members = caller && (await this.current(() => this.placesOf(caller)));
     if (!caller || !members) throw new Refusal('unauthorized');
+    socket.data = caller;
     await socket.join([
       userRoom(caller.userId),
       signInRoom(caller.signInId),

@@ -16,3 +16,6 @@ export const roomsOf = (member: Member) =>
 /** The family whose members all sit in this room, if it is such a room. */
 export const familyGatheredIn = (room: string) =>
   /^family:(.+):belong$/.exec(room)?.[1];
+
+export const familyOfRoom = (room: string) =>
+  /^family:([^:]+):/.exec(room)?.[1];

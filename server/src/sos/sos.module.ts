@@ -13,6 +13,6 @@ import { SosService } from './sos.service';
   imports: [AlertsModule, CommandsModule],
   controllers: [SosController],
   providers: [SosAnswers, SosHooks, SosRepository, SosService, SosTrail],
-  exports: [SosHooks, SosTrail],
+  exports: [SosHooks, SosRepository, SosTrail],
 })
 export class SosModule {}

@@ -38,6 +38,7 @@ export const errors: typeof fr.errors = {
   days_off_limit: `The watch holds at most ${LIMITS.daysOffPerWatch} periods off. Delete one to add another.`,
   arrival_limit: `A watch has at most ${LIMITS.arrivalsPerWatch} expected arrivals. Delete one to add another.`,
   alarm_limit: `The watch holds at most ${LIMITS.alarmsPerWatch} alarms. Delete one to add another.`,
+  sos_open: 'A real SOS is waiting for an answer. Acknowledge it first.',
   watch_busy: 'The watch is on another call. Try again in a moment.',
   wrong_call_state: 'This call has ended or was already answered.',
   in_class: 'The watch is in class mode. Try again after class.',

@@ -40,6 +40,7 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   days_off_limit: `La montre contient au plus ${LIMITS.daysOffPerWatch} congés. Supprimez-en un pour en ajouter un autre.`,
   arrival_limit: `Une montre a au plus ${LIMITS.arrivalsPerWatch} arrivées prévues. Supprimez-en une pour en ajouter une autre.`,
   alarm_limit: `La montre contient au plus ${LIMITS.alarmsPerWatch} alarmes. Supprimez-en une pour en ajouter une autre.`,
+  sos_open: 'Un vrai SOS attend une réponse. Prenez-le d’abord en charge.',
   watch_busy:
     'Un autre appel est en cours sur la montre. Réessayez dans un instant.',
   wrong_call_state: 'Cet appel est terminé ou a déjà été pris.',

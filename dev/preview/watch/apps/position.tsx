@@ -3,7 +3,7 @@ import face from '../face.module.css';
 import type { WatchApp, WatchProps } from '../types';
 
 function Screen({ watch, act }: WatchProps) {
-  const { lastFix } = watch.tracking;
+  const { lastFix, followedUntil } = watch.tracking;
   return (
     <div className={face.centered}>
       <p className={face.dim}>
@@ -11,6 +11,9 @@ function Screen({ watch, act }: WatchProps) {
           ? `Last fix at ${timeOfDay(lastFix.recordedAt)}, ±\u00A0${Math.round(lastFix.accuracyM)}\u00A0m`
           : 'No fix yet'}
       </p>
+      {followedUntil && (
+        <p className={face.dim}>Followed until {timeOfDay(followedUntil)}</p>
+      )}
       <button
         className={face.button}
         onClick={() => act({ feature: 'tracking', type: 'report' })}

@@ -8,6 +8,7 @@ import { push } from './040-push';
 import { history } from './100-history';
 import { calls } from './090-calls';
 import { privacy } from './120-privacy';
+import { assurance } from './150-assurance';
 import { geo } from './110-geo';
 import { watchfulness } from './140-watchfulness';
 import { messages } from './080-messages';
@@ -26,6 +27,7 @@ export const MIGRATIONS: Record<string, string> = {
   '100-history': history,
   '090-calls': calls,
   '120-privacy': privacy,
+  '150-assurance': assurance,
   '110-geo': geo,
   '140-watchfulness': watchfulness,
   '080-messages': messages,

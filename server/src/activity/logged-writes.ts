@@ -1,0 +1,55 @@
+import {
+  isRecord,
+  type ActivityAction,
+  type ChangeVerb,
+} from '@mitaine/contract';
+import type { ActivityEntry } from './activity-log';
+
+/** A write that has an action of its own, or none, by its subject or its method and subject. */
+const ACTIONS: Record<string, ActivityAction | null> = {
+  locate: 'fix_requested',
+  follow: 'follow_started',
+  ring: 'watch_rung',
+  sync: 'sync_retried',
+  acknowledge: 'sos_acknowledged',
+  'sos-test': 'practice_started',
+  confirm: 'practice_confirmed',
+
+  // Their services log these: jobs cause them too, or what the path names is gone.
+  members: null,
+  invites: null,
+  resend: null,
+  'DELETE watches': null,
+
+  // Who writes to whom, and what they have read, is not the admins' to know.
+  messages: null,
+  receipts: null,
+  read: null,
+};
+
+const VERBS: Record<string, ChangeVerb> = { POST: 'added', DELETE: 'removed' };
+
+/** The last part of a route's pattern that is not an id. */
+export const subjectOf = (pattern: string) =>
+  /([^/]+)(?:\/:\w+)?$/.exec(pattern)?.[1] ?? '';
+
+/** How a write under a family is logged. One that nobody thought of is logged as a change. */
+export function entryForWrite(
+  method: string,
+  subject: string,
+  body: unknown,
+): Pick<ActivityEntry, 'action' | 'details'> | null {
+  const sent = isRecord(body) ? body : {};
+  const key = [`${method} ${subject}`, subject].find(one => one in ACTIONS);
+  if (key === 'follow' && sent.minutes === 0)
+    return { action: 'follow_stopped' };
+  if (key) return ACTIONS[key] ? { action: ACTIONS[key] } : null;
+  return {
+    action: 'setting_changed',
+    details: {
+      setting: subject,
+      verb: VERBS[method] ?? 'changed',
+      ...(method === 'PATCH' && { fields: Object.keys(sent) }),
+    },
+  };
+}

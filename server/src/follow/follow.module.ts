@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { WatchesModule } from '../watches/watches.module';
+import { FollowController } from './follow.controller';
+import { FollowService } from './follow.service';
+
+@Module({
+  imports: [WatchesModule],
+  controllers: [FollowController],
+  providers: [FollowService],
+})
+export class FollowModule {}

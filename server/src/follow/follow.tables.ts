@@ -1,0 +1,3 @@
+export interface FollowTables {
+  follows: { watchId: string; startedAt: Date; askedAt: Date; until: Date };
+}
