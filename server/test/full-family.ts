@@ -81,7 +81,9 @@ async function spendADay(server, { admin, relative, path, link, place }) {
   for (const minutes of [30, 20, 10, 0])
     await link.sendFix({ ...place, recordedAt: ago(minutes) });
   await link.send('status', { battery: 10 });
+  await write(admin, 'POST', `${path}/sos-test`);
   await link.pressSos({ position: undefined });
+  await link.nextCommand('follow');
   const sos = (await ok(admin.get(`${path}/alerts`))).find(
     ({ type }) => type === 'sos',
   );

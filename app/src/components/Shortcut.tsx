@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -11,18 +11,25 @@ interface Props {
   onPress: () => void;
   /** Filled while its mode is on. The label should say so too. */
   active?: boolean;
+  busy?: boolean;
 }
 
 /** A quick action: a square icon over its label. */
-export function Shortcut({ icon, label, onPress, active }: Props) {
+export function Shortcut({ icon, label, onPress, active, busy }: Props) {
+  const ink = active ? colors.onColor : colors.accent;
   return (
-    <Tappable onPress={() => onPress()} style={styles.shortcut}>
+    <Tappable
+      aria-busy={busy}
+      disabled={busy}
+      onPress={() => onPress()}
+      style={styles.shortcut}
+    >
       <View style={[styles.square, active && styles.active]}>
-        <Icon
-          name={icon}
-          size={22}
-          color={active ? colors.onColor : colors.accent}
-        />
+        {busy ? (
+          <ActivityIndicator color={ink} />
+        ) : (
+          <Icon name={icon} size={22} color={ink} />
+        )}
       </View>
       <AppText variant="caption" center>
         {label}

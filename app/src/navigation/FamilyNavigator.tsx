@@ -15,6 +15,9 @@ import { ScheduleEditorScreen } from '../screens/ClassMode/ScheduleEditor';
 import { ContactsScreen } from '../screens/Contacts';
 import { ContactEditorScreen } from '../screens/Contacts/ContactEditor';
 import { PairWatchScreen } from '../screens/PairWatch';
+import { ActivityScreen } from '../screens/Activity';
+import { PracticeScreen } from '../screens/Practice';
+import { ReadinessScreen } from '../screens/Readiness';
 import { SosDetailScreen } from '../screens/SosDetail';
 import { UnpairScreen } from '../screens/Unpair';
 import { ZoneEditorScreen } from '../screens/ZoneEditor';
@@ -34,6 +37,9 @@ export function FamilyNavigator() {
       <Stack.Screen name="SosDetail" component={SosDetailScreen} />
       <Stack.Screen name="Child" component={ChildScreen} />
       <Stack.Screen name="Unpair" component={UnpairScreen} />
+      <Stack.Screen name="Readiness" component={ReadinessScreen} />
+      <Stack.Screen name="Practice" component={PracticeScreen} />
+      <Stack.Screen name="Activity" component={ActivityScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="Member" component={MemberScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />

@@ -7,10 +7,11 @@ import { FloatingBanner } from '../components/FloatingBanner';
 import { useDestination } from '../contexts/DestinationContext';
 import { useOpenSos } from '../hooks/useAlerts';
 import { useNow } from '../hooks/useNow';
+import { useAwaitingPractices } from '../hooks/useReadiness';
 import { useStore } from '../hooks/useStore';
 import type { KnownAlert } from '../services/api/alerts';
 import { Store } from '../services/store';
-import { colors } from '../styles/theme';
+import { colors, tints } from '../styles/theme';
 import { useFormat } from '../utils/useFormat';
 
 const sosInFront = new Store<string | null>(null);
@@ -43,10 +44,36 @@ function SosBanner({ sos }: { sos: KnownAlert }) {
   );
 }
 
+function PracticeBanner({ familyId }: { familyId: string }) {
+  const { t } = useTranslation();
+  const { setDestination } = useDestination();
+  return (
+    <FloatingBanner
+      icon="bell"
+      ground={tints.teal}
+      title={t('practice.banner')}
+      detail={t('practice.bannerDetail')}
+      onPress={() =>
+        setDestination({ screen: 'Practice', params: { familyId } })
+      }
+    />
+  );
+}
+
 /** Over every screen, until someone acknowledges. It cannot be dismissed. */
 export function SosBanners() {
   const inFront = useStore(sosInFront);
-  return useOpenSos()
+  const open = useOpenSos();
+  const practices = useAwaitingPractices(useNow(MINUTE));
+  // A practice shows only when no real SOS is open, in any of the user's families.
+  if (open.length === 0) {
+    return practices
+      .filter(({ id }) => id !== inFront)
+      .map(({ id, familyId }) => (
+        <PracticeBanner key={id} familyId={familyId} />
+      ));
+  }
+  return open
     .filter(({ id }) => id !== inFront)
     .map(sos => <SosBanner key={sos.id} sos={sos} />);
 }

@@ -23,6 +23,7 @@ const toThread: Route = ({ familyId, watchId }) => ({
 /** The screen that a tap opens, by the push's `type`. */
 const ROUTES: Record<string, Route> = {
   sos: toSos,
+  sos_test: ({ familyId }) => ({ screen: 'Practice', params: { familyId } }),
   sos_acknowledged: toSos,
   zone_enter: toAlerts,
   zone_exit: toAlerts,

@@ -54,12 +54,15 @@ export type FamilyStackParams = AccountStackParams & {
   Members: { familyId: string };
   Member: { familyId: string; userId: string };
   Invite: { familyId: string };
+  Readiness: { familyId: string };
+  Practice: { familyId: string };
+  Activity: { familyId: string };
   /** With no watch, the Family group. */
   Thread: { familyId: string; watchId?: string | null };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Contacts: { watchId: string };
-  /** With `self`, a new contact starts linked to the user. */
-  ContactEditor: WatchItemParams & { self?: boolean };
+  /** With `self`, a new contact starts linked to the user; with `userId`, to that member. */
+  ContactEditor: WatchItemParams & { self?: boolean; userId?: string };
   ClassMode: { watchId: string };
   ScheduleEditor: WatchItemParams;
   DaysOffEditor: WatchItemParams;

@@ -1,6 +1,7 @@
 export { alerts } from './alerts';
 export { accounts } from './accounts';
 export { watchSettings } from './watch-settings';
+export { assurance } from './assurance';
 export { calls } from './calls';
 export { members } from './members';
 export { threads } from './threads';

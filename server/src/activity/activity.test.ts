@@ -62,6 +62,7 @@ test('each route that tells where the child is counts, and no other', async () =
 
   for (const [route, views] of Object.entries({
     [`${watch.path}/follow`]: 1,
+    '/me/export': 1,
     [watch.path]: 1,
     [`${path}/zone-states`]: 1,
     [`${path}/alerts`]: 1,

@@ -7,5 +7,6 @@ import { FollowService } from './follow.service';
   imports: [WatchesModule],
   controllers: [FollowController],
   providers: [FollowService],
+  exports: [FollowService],
 })
 export class FollowModule {}

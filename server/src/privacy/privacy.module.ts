@@ -5,6 +5,7 @@ import { ArrivalsModule } from '../arrivals/arrivals.module';
 import { AuthModule } from '../auth/auth.module';
 import { CallsModule } from '../calls/calls.module';
 import { ContactsModule } from '../contacts/contacts.module';
+import { FollowModule } from '../follow/follow.module';
 import { HistoryModule } from '../history/history.module';
 import { InvitesModule } from '../invites/invites.module';
 import { SchedulesModule } from '../schedules/schedules.module';
@@ -30,6 +31,7 @@ import { PrivacyController } from './privacy.controller';
     AuthModule,
     CallsModule,
     ContactsModule,
+    FollowModule,
     HistoryModule,
     InvitesModule,
     SchedulesModule,

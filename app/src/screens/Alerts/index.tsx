@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DayFeed } from '../../components/DayFeed';
 import { Page } from '../../components/Page';
 import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
@@ -11,7 +12,7 @@ import {
   useUnreadAlerts,
 } from '../../hooks/useAlerts';
 import type { FamilyScreenProps } from '../../navigation/types';
-import { AlertDays } from './AlertDays';
+import { AlertRow } from './AlertRow';
 
 export function AlertsScreen({ route }: FamilyScreenProps<'Alerts'>) {
   const { t } = useTranslation();
@@ -38,7 +39,14 @@ export function AlertsScreen({ route }: FamilyScreenProps<'Alerts'>) {
           />
         }
       >
-        {alerts => <AlertDays alerts={alerts} feed={feed} />}
+        {() => (
+          <DayFeed
+            feed={feed}
+            timeOf={alert => alert.occurredAt}
+            rowOf={alert => <AlertRow key={alert.id} alert={alert} />}
+            olderLabel={t('alerts.older')}
+          />
+        )}
       </QueryView>
     </Page>
   );

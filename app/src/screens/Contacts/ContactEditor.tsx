@@ -12,7 +12,13 @@ import { MemberField } from './MemberField';
 import { PermissionFields } from './PermissionFields';
 import { CONTACT_RELATIONS, useRelationName } from './relations';
 
-function ContactEditor({ itemId, self }: { itemId?: string; self?: boolean }) {
+interface Props {
+  itemId?: string;
+  self?: boolean;
+  userId?: string;
+}
+
+function ContactEditor({ itemId, self, userId: memberId }: Props) {
   const { t } = useTranslation();
   const relationName = useRelationName();
   const { me } = useAccount();
@@ -25,7 +31,9 @@ function ContactEditor({ itemId, self }: { itemId?: string; self?: boolean }) {
     ({ userId }) =>
       !contacts.kept.some(other => other !== edited && other.userId === userId),
   );
-  const myself = linkable.find(({ userId }) => self && userId === me.id);
+  const proposed = linkable.find(
+    ({ userId }) => userId === (self ? me.id : memberId),
+  );
   const relations = new Set([
     ...CONTACT_RELATIONS,
     edited?.relation ?? 'other',
@@ -37,7 +45,7 @@ function ContactEditor({ itemId, self }: { itemId?: string; self?: boolean }) {
       list={isLoading ? { ...contacts, status: 'loading' } : contacts}
       itemId={itemId}
       dto={ContactDto}
-      proposal={relinked(PLAIN_NUMBER, myself)}
+      proposal={relinked(PLAIN_NUMBER, proposed)}
       asTyped={({ phone }) => ({ phone: displayPhone(phone) })}
       nameOf={contact => contact.name}
     >

@@ -1,4 +1,4 @@
-import { isPlaced, type Position } from '@mitaine/contract';
+import { isPlaced, isUsable, type Position } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChildMarker } from '../../components/child/ChildMarker';
@@ -8,6 +8,7 @@ import { zoneCircle, zoneLabel } from '../../components/zone/shapes';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { MapCircle, MapMarker, MapViewProps } from '../../device/map';
 import { useOpenSos } from '../../hooks/useAlerts';
+import { useFollow } from '../../hooks/useFollow';
 import type { Child } from '../../hooks/useWatches';
 import { useZones } from '../../hooks/useZones';
 import { colors, translucent } from '../../styles/theme';
@@ -28,6 +29,12 @@ export function HomeMap({ child, position, fresh, covered, onTiles }: Props) {
   const inSos = useOpenSos().some(sos => sos.watchId === child.id);
   const whenFresh = inSos ? 'sos' : 'fresh';
   const point = { lat: position.lat, lng: position.lng };
+  const followed = useFollow(child)?.trail.filter(isUsable) ?? [];
+  const trail = {
+    id: 'trail',
+    points: followed.map(({ lat, lng }) => ({ lat, lng })),
+    color: inSos ? colors.danger : colors.accent,
+  };
 
   const marker: MapMarker = {
     ...point,
@@ -50,6 +57,7 @@ export function HomeMap({ child, position, fresh, covered, onTiles }: Props) {
         covered={covered}
         markers={[...zones.map(zoneLabel), marker]}
         circles={[...zones.map(zoneCircle), accuracyRing]}
+        lines={trail.points.length > 1 ? [trail] : []}
         onPan={camera.pan}
         onTiles={onTiles}
       />

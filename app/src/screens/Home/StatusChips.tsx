@@ -6,6 +6,7 @@ import { Chip } from '../../components/Chip';
 import type { Child } from '../../hooks/useWatches';
 import { useFormat } from '../../utils/useFormat';
 import { ClassChip } from './ClassChip';
+import { FollowChip } from './FollowChip';
 
 const LINK_LOOKS = {
   online: { icon: 'wifi', tone: 'success' },
@@ -45,6 +46,7 @@ export function StatusChips({
         />
       )}
       <ClassChip child={child} />
+      <FollowChip child={child} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { FormError } from '../../components/form/FormError';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { Portrait } from '../../components/Portrait';
 import { QueryView } from '../../components/states/QueryView';
 import { useAcceptInvite, useInviteOffer } from '../../hooks/useInvites';
@@ -47,6 +48,7 @@ export function Offer({
               <AccessChips access={offer} />
             </ListRow>
           </ListGroup>
+          <Notice tone="neutral" icon="eye" message={t('activity.told')} />
           <FormError code={accept.error?.code} />
           <Button
             label={t('invitation.accept')}

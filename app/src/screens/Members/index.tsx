@@ -15,6 +15,7 @@ import { useMembers, useMembership } from '../../hooks/useMembers';
 import { useNow } from '../../hooks/useNow';
 import type { FamilyScreenProps } from '../../navigation/types';
 import { isOpen, PendingInvites } from './PendingInvites';
+import { SafetyRows } from './SafetyRows';
 
 export function MembersScreen({
   navigation,
@@ -86,6 +87,7 @@ export function MembersScreen({
                 message={t('members.readOnly')}
               />
             )}
+            <SafetyRows familyId={familyId} />
             {self && everyone.length > 1 && (
               <RemovalRow member={self} everyone={everyone} />
             )}

@@ -81,3 +81,6 @@ export function createClient(parts: ClientParts): Http {
 }
 
 export const bodyOf = <T>(response: AxiosResponse<T>) => response.data;
+
+/** The options that make a repeated write harmless. */
+export const once = (key: string) => ({ headers: { 'Idempotency-Key': key } });

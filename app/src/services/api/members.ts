@@ -6,7 +6,7 @@ import type {
   MemberChangesDto,
   Membership,
 } from '@mitaine/contract';
-import { bodyOf, type Http } from './client';
+import { bodyOf, once, type Http } from './client';
 import { familyPath } from './collections';
 
 export type MemberRef = Pick<FamilyMember, 'familyId' | 'userId'>;
@@ -15,7 +15,6 @@ const memberPath = ({ familyId, userId }: MemberRef) =>
   `${familyPath(familyId, 'members')}/${userId}`;
 const invitePath = ({ familyId, id }: Invite) =>
   `${familyPath(familyId, 'invites')}/${id}`;
-const once = (key: string) => ({ headers: { 'Idempotency-Key': key } });
 
 export const changeMember =
   (member: MemberRef) => (http: Http, changes: MemberChangesDto, key: string) =>

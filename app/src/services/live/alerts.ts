@@ -8,6 +8,7 @@ import {
 import { keys } from '../cache/keys';
 import type { ServerCache } from '../cache/serverCache';
 import type { LiveSocket } from './socket';
+import { withFix } from './trails';
 
 export const alertKeys = {
   feed: (familyId: string) => keys.subject(familyId, 'alerts'),
@@ -40,14 +41,9 @@ export function learnAlert(cache: ServerCache, alert: KnownAlert) {
 }
 
 function extended(trail: SosTrail, position: Position): SosTrail {
-  const belongs =
-    isDuringSos(trail.startMs, Date.parse(position.recordedAt)) &&
-    !trail.positions.some(({ id }) => id === position.id);
-  if (!belongs) return trail;
-  const positions = [...trail.positions, position].sort(
-    (a, b) => Date.parse(a.recordedAt) - Date.parse(b.recordedAt),
-  );
-  return { ...trail, positions };
+  return isDuringSos(trail.startMs, Date.parse(position.recordedAt))
+    ? { ...trail, positions: withFix(trail.positions, position) }
+    : trail;
 }
 
 export function followAlerts(socket: LiveSocket, cache: ServerCache) {

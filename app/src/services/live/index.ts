@@ -2,6 +2,7 @@ import { followAlerts } from './alerts';
 import { followFamilies } from './families';
 import { followMessages } from './messages';
 import { followUnpairings } from './unpairings';
+import { followTrails } from './trails';
 import { followWatches } from './watches';
 import { followZones } from './zones';
 
@@ -12,6 +13,7 @@ export const FOLLOWERS = [
   followFamilies,
   followMessages,
   followUnpairings,
+  followTrails,
   followWatches,
   followZones,
 ];

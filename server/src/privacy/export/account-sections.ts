@@ -46,6 +46,12 @@ export class AccountSections {
           .select(['id', 'familyId', 'email', 'role', 'relation', 'acceptedAt'])
           .where('acceptedBy', '=', userId)
           .execute(),
+      sosPractices: () =>
+        query
+          .selectFrom('sosPractices')
+          .select(['id', 'familyId', 'startedAt', 'confirmedAt'])
+          .where('userId', '=', userId)
+          .execute(),
       calls: () => this.calls(userId),
       activity: () => this.activity(userId),
       formerThreads: () => this.messages.formerThreads(userId),

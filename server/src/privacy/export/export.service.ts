@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
+import { may } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
+import { Looks } from '../../activity/looks';
 import type { Caller } from '../../auth/caller';
 import { SignInsRepository } from '../../auth/sign-ins.repository';
 import { Clock } from '../../config/clock';
@@ -22,12 +24,16 @@ export class ExportService {
     private readonly families: FamiliesRepository,
     private readonly account: AccountSections,
     private readonly family: FamilySections,
+    private readonly looks: Looks,
   ) {}
 
   /** The export's text. It breaks off if the caller's sign-in or rights change meanwhile. */
   async open(caller: Caller): Promise<AsyncIterable<string>> {
     await this.limits.spend('exportsPerAccount', caller.userId);
     const places = await this.placesOf(caller);
+    for (const member of places) {
+      if (may(member, 'seeLocation')) this.looks.note(member, 'history');
+    }
     const document = {
       formatVersion: FORMAT_VERSION,
       exportedAt: this.clock.now(),

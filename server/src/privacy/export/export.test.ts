@@ -29,6 +29,7 @@ const LEFT_OUT = {
 
 /** What shows that a row is in an export, where that is not its id. */
 const MARKS = {
+  follows: row => `"until":"${row.until.toISOString()}"`,
   memberships: row => row.joined_at.toISOString(),
   push_tokens: row => row.registered_at.toISOString(),
   consents: row => JSON.stringify(row.wording),

@@ -5,6 +5,7 @@ import { ArrivalsService } from '../../arrivals/arrivals.service';
 import { Clock, later } from '../../config/clock';
 import { ContactsService } from '../../contacts/contacts.service';
 import type { Member } from '../../families/member';
+import { FollowService } from '../../follow/follow.service';
 import { HistoryService } from '../../history/history.service';
 import { PositionsRepository } from '../../history/positions.repository';
 import { found } from '../../http/refusal';
@@ -28,6 +29,7 @@ export class WatchSections {
     private readonly daysOff: DaysOffService,
     private readonly alarms: AlarmsService,
     private readonly arrivals: ArrivalsService,
+    private readonly follow: FollowService,
     private readonly history: HistoryService,
     private readonly positions: PositionsRepository,
   ) {}
@@ -42,6 +44,7 @@ export class WatchSections {
       daysOff: () => this.daysOff.list(id),
       alarms: () => this.alarms.list(id),
       arrivals: () => this.arrivals.list(id),
+      follow: () => (locates ? this.follow.read(id) : null),
       stops: () => (locates ? this.stopsOf(member, id) : []),
       positions: () => (locates ? this.positionsOf(id) : []),
     };

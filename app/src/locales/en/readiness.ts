@@ -1,0 +1,68 @@
+import type * as fr from '../fr/readiness';
+
+export const practice: typeof fr.practice = {
+  title: 'Practice SOS',
+  start: 'Send a practice SOS',
+  last: 'Last practice',
+  ask: {
+    title: 'Send a practice SOS?',
+    message:
+      'Each emergency contact’s phone will sound as for a real SOS, perhaps even when silenced. The message will say that it is a practice.',
+    confirm: 'Send',
+  },
+  banner: 'Practice: SOS test',
+  bannerDetail: 'Tap to confirm',
+  onlyATest: 'This is a practice, not a real SOS',
+  startedBy: 'Started by {{name}}',
+  tally_one: '{{count}} of {{total}} has confirmed',
+  tally_other: '{{count}} of {{total}} have confirmed',
+  confirmed: 'Confirmed',
+  unconfirmed: 'Has not confirmed',
+  confirm: 'I got the practice',
+  advice:
+    'If a phone did not sound, it would not sound for a real SOS either. Check its volume and its notification settings.',
+  none: 'No recent practice',
+  noneHelp: 'An admin can send one from SOS readiness.',
+};
+
+export const readiness: typeof fr.readiness = {
+  group: 'Safety',
+  title: 'SOS readiness',
+  summary_one: 'Emergency contacts ready: {{count}} of {{total}}',
+  summary_other: 'Emergency contacts ready: {{count}} of {{total}}',
+  intro:
+    'As each phone reported when Mitaine was last opened on it. A practice tells you for sure.',
+  ready: 'Ready',
+  toFix: 'To fix',
+  fix: 'Fix',
+  phone: 'Phone registered',
+  allowed: 'Notifications allowed',
+  canCall: 'Can call {{name}}',
+  noPhone: {
+    title: 'No phone registered',
+    advice:
+      'An SOS would come by email only. It takes signing in to Mitaine on a phone.',
+  },
+  denied: {
+    title: 'Notifications are off',
+    advice:
+      'An SOS would not ring. They must be allowed for Mitaine in the phone’s settings.',
+  },
+  silenced: {
+    title: 'May not ring when silenced',
+    advice:
+      'It is best to let SOS override Do Not Disturb, or to keep the ringer on.',
+  },
+  no_contact: {
+    title: 'Cannot call {{name}}',
+    advice: 'An admin must add them to the watch’s contacts.',
+  },
+  voice_off: {
+    title: 'Cannot call {{name}}',
+    advice: 'An admin must allow their voice calls.',
+  },
+  not_synced: {
+    title: 'Contact not up to date on {{name}}’s watch',
+    advice: 'The watch must be on, and have coverage.',
+  },
+};

@@ -1,0 +1,66 @@
+export const practice = {
+  title: 'Exercice de SOS',
+  start: 'Lancer un exercice de SOS',
+  last: 'Dernier exercice',
+  ask: {
+    title: 'Lancer un exercice?',
+    message:
+      'Le téléphone de chaque contact d’urgence sonnera comme pour un vrai SOS, parfois même en mode silencieux. Le message dira que c’est un exercice.',
+    confirm: 'Lancer',
+  },
+  banner: 'Exercice : test du SOS',
+  bannerDetail: 'Touchez pour confirmer',
+  onlyATest: 'Ceci est un exercice, pas un vrai SOS',
+  startedBy: 'Lancé par {{name}}',
+  tally_one: '{{count}} sur {{total}} a confirmé',
+  tally_other: '{{count}} sur {{total}} ont confirmé',
+  confirmed: 'A confirmé',
+  unconfirmed: 'N’a pas confirmé',
+  confirm: 'J’ai reçu l’exercice',
+  advice:
+    'Si un téléphone n’a pas sonné, il ne sonnerait pas non plus pour un vrai SOS. Vérifiez son volume et ses réglages de notifications.',
+  none: 'Aucun exercice récent',
+  noneHelp: 'Un admin peut en lancer un dans Préparation aux SOS.',
+};
+
+export const readiness = {
+  group: 'Sécurité',
+  title: 'Préparation aux SOS',
+  summary_one: '{{count}} contact d’urgence prêt sur {{total}}',
+  summary_other: '{{count}} contacts d’urgence prêts sur {{total}}',
+  intro:
+    'Selon ce que chaque téléphone indiquait à la dernière ouverture de Mitaine. Un exercice permet d’en avoir le cœur net.',
+  ready: 'Tout est prêt',
+  toFix: 'À corriger',
+  fix: 'Corriger',
+  phone: 'Téléphone enregistré',
+  allowed: 'Notifications autorisées',
+  canCall: 'Peut appeler {{name}}',
+  noPhone: {
+    title: 'Aucun téléphone enregistré',
+    advice:
+      'Un SOS n’arriverait que par courriel. Il faut se connecter à Mitaine sur un téléphone.',
+  },
+  denied: {
+    title: 'Notifications désactivées',
+    advice:
+      'Un SOS ne sonnerait pas. Il faut les autoriser pour Mitaine dans les réglages du téléphone.',
+  },
+  silenced: {
+    title: 'Pourrait rester muet en mode silencieux',
+    advice:
+      'Mieux vaut laisser les SOS ignorer le mode Ne pas déranger, ou garder la sonnerie active.',
+  },
+  no_contact: {
+    title: 'Ne peut pas appeler {{name}}',
+    advice: 'Un admin doit l’ajouter aux contacts de la montre.',
+  },
+  voice_off: {
+    title: 'Ne peut pas appeler {{name}}',
+    advice: 'Un admin doit autoriser ses appels vocaux.',
+  },
+  not_synced: {
+    title: 'Contact pas à jour sur la montre {{name, de}}',
+    advice: 'La montre doit être allumée et avoir du réseau.',
+  },
+};

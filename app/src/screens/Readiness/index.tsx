@@ -1,0 +1,33 @@
+import { may } from '@mitaine/contract';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Page } from '../../components/Page';
+import { QueryView } from '../../components/states/QueryView';
+import { useMembership } from '../../hooks/useMembers';
+import { useReadiness } from '../../hooks/useReadiness';
+import type { FamilyScreenProps } from '../../navigation/types';
+import { ContactChecks } from './ContactChecks';
+import { LastPractice, PracticeButton } from './PracticeControls';
+
+export function ReadinessScreen({ route }: FamilyScreenProps<'Readiness'>) {
+  const { t } = useTranslation();
+  const { familyId } = route.params;
+  const readiness = useReadiness(familyId);
+  const manages = may(useMembership(familyId), 'manage');
+  return (
+    <Page
+      title={t('readiness.title')}
+      footer={manages && <PracticeButton familyId={familyId} />}
+    >
+      <AppText color="textSoft">{t('readiness.intro')}</AppText>
+      <LastPractice familyId={familyId} />
+      <QueryView query={readiness}>
+        {contacts =>
+          contacts.map(one => (
+            <ContactChecks key={one.userId} contact={one} editable={manages} />
+          ))
+        }
+      </QueryView>
+    </Page>
+  );
+}
