@@ -27,7 +27,8 @@ export const ACTIVITY_ACTIONS = [
 ] as const;
 export type ActivityAction = (typeof ACTIVITY_ACTIONS)[number];
 
-export type ChangeVerb = 'added' | 'changed' | 'removed';
+export type ChangeVerb =
+  'added' | 'changed' | 'enabled' | 'disabled' | 'removed';
 
 /** Never a person's name, an address or a place: those must go when their owner does. */
 export interface ActivityDetails extends Partial<Access> {

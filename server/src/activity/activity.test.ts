@@ -122,7 +122,7 @@ test('each change is logged once, with no value, and a refused one is not', asyn
   expect(log).toMatchObject([
     { action: 'watch_paired', userId: admin.id, childName: 'Léa' },
     { details: { setting: 'zones', verb: 'added' } },
-    { details: { setting: 'watches', fields: ['classModeEnabled'] } },
+    { details: { verb: 'disabled', fields: ['classModeEnabled'] } },
     { details: { setting: 'watches', fields: ['timeZone'] } },
     { details: { setting: 'alarms', verb: 'added' }, watchId: watch.id },
     { details: { setting: 'photo', verb: 'changed' } },

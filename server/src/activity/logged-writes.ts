@@ -27,7 +27,13 @@ const ACTIONS: Record<string, ActivityAction | null> = {
   read: null,
 };
 
-const VERBS: Record<string, ChangeVerb> = { POST: 'added', DELETE: 'removed' };
+function verbOf(method: string, sent: Record<string, unknown>): ChangeVerb {
+  if (method === 'POST') return 'added';
+  if (method === 'DELETE') return 'removed';
+  const isOn = sent.enabled ?? sent.classModeEnabled;
+  if (isOn === undefined || Object.keys(sent).length > 1) return 'changed';
+  return isOn ? 'enabled' : 'disabled';
+}
 
 /** The last part of a route's pattern that is not an id. */
 export const subjectOf = (pattern: string) =>
@@ -48,7 +54,7 @@ export function entryForWrite(
     action: 'setting_changed',
     details: {
       setting: subject,
-      verb: VERBS[method] ?? 'changed',
+      verb: verbOf(method, sent),
       ...(method === 'PATCH' && { fields: Object.keys(sent) }),
     },
   };

@@ -5,7 +5,6 @@ import {
   type ArrivalDto,
 } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
-import { ActivityLog } from '../activity/activity-log';
 import { SettingsSync, type FamilyWatch } from '../commands/settings-sync';
 import type { Editor } from '../commands/watch-list';
 import { Clock } from '../config/clock';
@@ -36,7 +35,6 @@ export class ArrivalsService {
     private readonly families: FamiliesRepository,
     private readonly watches: WatchesRepository,
     private readonly zones: ZonesRepository,
-    private readonly activity: ActivityLog,
     private readonly events: LiveEvents,
   ) {
     // In a new time zone, the same local times are other instants.
@@ -92,11 +90,6 @@ export class ArrivalsService {
   private edit<T>(editor: Editor, work: () => Promise<T>): Promise<T> {
     return this.families.inTurn(editor.familyId, async () => {
       const result = await work();
-      await this.activity.record({
-        ...editor,
-        action: 'setting_changed',
-        details: { setting: 'arrivals' },
-      });
       this.events.listChanged(editor.familyId, 'arrivals');
       return result;
     });

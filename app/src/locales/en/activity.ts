@@ -34,6 +34,8 @@ export const activity: typeof fr.activity = {
     access_ended: '{{member}}’s access ended',
   },
   verbs: {
+    enabled: '{{name}} turned on {{what}}',
+    disabled: '{{name}} turned off {{what}}',
     added: '{{name}} added {{what}}',
     changed: '{{name}} changed {{what}}',
     removed: '{{name}} removed {{what}}',
@@ -49,7 +51,7 @@ export const activity: typeof fr.activity = {
     childName: 'the first name',
     birthYear: 'the birth year',
     timeZone: 'the time zone',
-    classModeEnabled: 'whether class mode is on',
+    classModeEnabled: 'class mode',
     other: 'a setting',
   },
 };

@@ -32,6 +32,8 @@ export const activity = {
     access_ended: 'L’accès {{member, de}} a pris fin',
   },
   verbs: {
+    enabled: '{{name}} a activé {{what}}',
+    disabled: '{{name}} a désactivé {{what}}',
     added: '{{name}} a ajouté {{what}}',
     changed: '{{name}} a modifié {{what}}',
     removed: '{{name}} a supprimé {{what}}',
@@ -47,7 +49,7 @@ export const activity = {
     childName: 'le prénom',
     birthYear: 'l’année de naissance',
     timeZone: 'le fuseau horaire',
-    classModeEnabled: 'l’activation du mode classe',
+    classModeEnabled: 'le mode classe',
     other: 'un réglage',
   },
 };

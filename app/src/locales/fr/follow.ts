@@ -1,6 +1,6 @@
 export const follow = {
   start: 'Suivre',
   stop: 'Arrêter',
-  running: 'Suivi en cours · encore {{minutes}} min {{seconds}} s',
+  running: 'Suivi · encore {{minutes}} min {{seconds}} s',
   waiting: 'Suivi : en attente de la montre · {{minutes}} min {{seconds}} s',
 };

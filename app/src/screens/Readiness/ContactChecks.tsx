@@ -87,10 +87,10 @@ export function ContactChecks(props: Props) {
     <Card>
       <View style={styles.header}>
         <Portrait name={contact.displayName} />
-        <AppText heading variant="strong" style={styles.name}>
-          {contact.displayName}
-        </AppText>
-        <View>
+        <View style={styles.name}>
+          <AppText heading variant="strong">
+            {contact.displayName}
+          </AppText>
           {isReadyForSos(contact) ? (
             <Chip tone="success" icon="check" label={t('readiness.ready')} />
           ) : (
@@ -107,11 +107,6 @@ export function ContactChecks(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.md,
-  },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  name: { flex: 1, gap: 2 },
 });
