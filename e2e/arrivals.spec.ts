@@ -1,11 +1,20 @@
 import { PLACES } from '@mitaine/dev/plateau/places';
-import { expect, fill, openTab, press, sendFix, shown, test } from './harness';
+import {
+  ago,
+  expect,
+  fill,
+  openTab,
+  press,
+  sendFix,
+  shown,
+  test,
+} from './harness';
 
 async function openWithZone(stage, { name, lat, lng }, language) {
   const family = await stage.newFamily({ admin: { language } });
   const zone = { name, lat, lng, radiusM: 150 };
   await family.admin.api('POST', `${family.path}/zones`, zone);
-  await sendFix(family.watch, { battery: 45 });
+  await sendFix(family.watch);
   const { phone, tray, cardOf } = await stage.openDemoPage({
     as: family.admin,
   });
@@ -39,8 +48,10 @@ test('an arrival is set, missed, made good, and deleted with its zone', async ({
   await expect(
     shown(phone, 'Léa was not at École on time').first(),
   ).toBeVisible();
-  await sendFix(watch, PLACES.school);
-  await sendFix(watch, PLACES.school);
+  // Together, so that none of the watch's own fixes comes between them.
+  await Promise.all(
+    [1, 0].map(ms => sendFix(watch, { ...PLACES.school, recordedAt: ago(ms) })),
+  );
   await expect(shown(phone, /· arrived at \d\d:\d\d/).first()).toBeVisible();
 
   await press(phone, 'Back');

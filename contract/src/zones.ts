@@ -1,4 +1,4 @@
-import { latitude, longitude, type LatLng } from './geometry';
+import { distanceM, latitude, longitude, type LatLng } from './geometry';
 import { LIMITS } from './limits';
 import type { IsoTime } from './time';
 import { Field, partialOf } from './validation/dto';
@@ -25,6 +25,18 @@ export interface Zone extends Omit<PlacedZone, keyof LatLng> {
 
 export const isPlaced = <T extends Zone>(zone: T): zone is T & LatLng =>
   zone.lat !== null && zone.lng !== null;
+
+export const isWithin = (zone: Circle, place: LatLng, marginM = 0) =>
+  distanceM(zone, place) <= zone.radiusM + marginM;
+
+/** The smallest of these zones that holds a place. */
+export const zoneAround = <T extends Circle>(
+  zones: T[],
+  place: LatLng,
+): T | undefined =>
+  zones
+    .filter(zone => isWithin(zone, place))
+    .sort((a, b) => a.radiusM - b.radiusM)[0];
 
 export interface ZoneState {
   watchId: string;

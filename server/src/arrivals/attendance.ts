@@ -1,8 +1,8 @@
 import {
-  distanceM,
   HOUR,
   isFresh,
   isUsable,
+  isWithin,
   LIMITS,
   type Circle,
   type Fix,
@@ -27,9 +27,6 @@ export interface AwaitedArrival {
   /** The last usable fix was in the zone. */
   wasInside?: boolean;
 }
-
-export const isWithin = (zone: Circle, place: LatLng, marginM = 0) =>
-  distanceM(zone, place) <= zone.radiusM + marginM;
 
 const counts = (fix: Fix, dueAt: number) =>
   isUsable(fix) &&

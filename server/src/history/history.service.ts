@@ -1,8 +1,8 @@
 import {
   dayAfter,
-  distanceM,
   LIMITS,
   MINUTE,
+  zoneAround,
   type DayHistory,
   type LocalDay,
   type Stop,
@@ -86,9 +86,7 @@ export class HistoryService {
     );
     const arounds = await this.surroundings.describe(stops);
     const { language } = found(await this.users.findBy('id', reader.userId));
-    const smallestFirst = (await this.zones.ofFamily(watch.familyId)).sort(
-      (a, b) => a.radiusM - b.radiusM,
-    );
+    const zones = await this.zones.ofFamily(watch.familyId);
 
     return stops.map((stop, index) => {
       const { lat, lng, arrivedAt, leftAt } = stop;
@@ -99,9 +97,7 @@ export class HistoryService {
         watchId: watch.id,
         lat,
         lng,
-        name:
-          smallestFirst.find(zone => distanceM(zone, stop) <= zone.radiusM)
-            ?.name ?? null,
+        name: zoneAround(zones, stop)?.name ?? null,
         address: around
           ? (around.address ?? near(language, around.locality))
           : null,

@@ -1,11 +1,11 @@
 import {
   isUsable,
+  isWithin,
   LIMITS,
   MINUTE,
   type Fix,
   type PlacedZone,
 } from '@mitaine/contract';
-import { isWithin } from '../arrivals/attendance';
 import { later } from '../config/clock';
 import { localTime } from '../watches/local-time';
 import type { Sides } from '../zones/crossing';

@@ -1,18 +1,21 @@
-import { isUsable } from '@mitaine/contract';
+import { isPlaced, isUsable, zoneAround } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ListRow, type RowProps } from '../../components/ListRow';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useSurroundings } from '../../hooks/useGeo';
+import { useZones } from '../../hooks/useZones';
 import type { KnownAlert, Sighting } from '../../services/api/alerts';
 import { useFormat } from '../../utils/useFormat';
 
 function LastPlace({ alert, fix }: { alert: KnownAlert; fix: Sighting }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const zones = useZones(alert.familyId).records.filter(isPlaced);
+  const here = isUsable(fix) ? zoneAround(zones, fix) : undefined;
   // A missed arrival's zone is where the child was not.
-  const zone = alert.type === 'watch_silent' ? alert.zoneName : undefined;
+  const zone = alert.type === 'watch_silent' ? alert.zoneName : here?.name;
   const around = useSurroundings(zone ? undefined : fix);
   const spot =
     isUsable(fix) && around?.address

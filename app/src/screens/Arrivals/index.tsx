@@ -43,10 +43,10 @@ export const ArrivalsScreen = forWatch(function Arrivals() {
             name,
           })}
         />
-      ) : isOffToday ? (
-        <Notice tone="warning" icon="sun" message={t('arrivals.dayOff')} />
       ) : (
-        <Notice message={t('arrivals.effect', { name })} />
+        isOffToday && (
+          <Notice tone="warning" icon="sun" message={t('arrivals.dayOff')} />
+        )
       )}
       {named.map(arrival => {
         const { id, time, zoneName: zone } = arrival;
@@ -64,6 +64,7 @@ export const ArrivalsScreen = forWatch(function Arrivals() {
           />
         );
       })}
+      {named.length > 0 && <Notice message={t('arrivals.effect', { name })} />}
     </ListPage>
   );
 });
