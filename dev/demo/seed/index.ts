@@ -1,3 +1,4 @@
+import { confirmAddresses } from './confirm-addresses';
 import type { SeedStep, Stage } from './context';
 import { converse } from './converse';
 import { drawZones } from './draw-zones';
@@ -11,6 +12,7 @@ import { setUpWatches } from './set-up-watches';
 const STEPS: SeedStep[] = [
   converse,
   setUpWatches,
+  confirmAddresses,
   loadAddresses,
   // Whatever the week's fixes are judged against goes before them.
   drawZones,

@@ -21,12 +21,18 @@ const FRAMEWORK_REFUSALS = new Map<unknown, ErrorCode>([
 /** A write raced the deletion of its account, family or watch. */
 const FOREIGN_KEY_VIOLATION = '23503';
 
+/** The two errors of the multipart parser to which Nest gives no status. */
+const NOT_A_FORM = /^(Unsupported|Malformed) content type/;
+
 export function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   const code = isRecord(error) && FRAMEWORK_REFUSALS.get(error.status);
   if (code) return new Refusal(code);
   if (isRecord(error) && error.code === FOREIGN_KEY_VIOLATION) {
     return new Refusal('not_found');
+  }
+  if (error instanceof Error && NOT_A_FORM.test(error.message)) {
+    return new Refusal('malformed_body');
   }
   logFailure('A request', error);
   return new Refusal('server_error');

@@ -15,6 +15,7 @@ import type { Member } from '../families/member';
 import { IdParam } from '../http/dto.pipe';
 import { Refusal } from '../http/refusal';
 import { PHOTO_TYPE } from '../media/photo';
+import { UploadBudget } from '../media/upload-budget';
 import { ChildPhotosService } from './child-photos.service';
 
 @Controller('families/:familyId/watches/:watchId/photo')
@@ -31,6 +32,7 @@ export class ChildPhotosController {
   @Put()
   @ApiConsumes('multipart/form-data')
   @UseInterceptors(
+    UploadBudget,
     FileInterceptor('photo', {
       limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 0 },
     }),

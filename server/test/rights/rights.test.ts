@@ -2,13 +2,9 @@ import { ERRORS, HOUR } from '@mitaine/contract';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { connectPhone } from '../phone-client';
 import { useServer } from '../test-server';
-import {
-  attemptsOf,
-  borrowedIdAttempts,
-  parametersOf,
-  signedInAnew,
-} from './attempts';
+import { attemptsOf, borrowedIdAttempts, signedInAnew } from './attempts';
 import { holdsCoordinates, tableDigester } from './evidence';
+import { casesOf, idsFor, pathOf, stated, SUBJECTS } from './expectations';
 import { requestsOf, routesOf, serverEvents } from './inventory';
 import {
   dismissPeople,
@@ -17,15 +13,6 @@ import {
   SIGNED_IN,
   WITH_LOCATION,
 } from './people';
-
-// docs/family.md tells what a subject's file holds.
-const SUBJECTS = import.meta.glob('./subjects/*.ts', { eager: true });
-const stated = kind =>
-  Object.assign({}, ...Object.values(SUBJECTS).map(subject => subject[kind]));
-const casesOf = (expectations = {}) =>
-  Object.entries(expectations).flatMap(([key, cases]) =>
-    [cases].flat().map(one => [key, one]),
-  );
 
 const server = useServer();
 let digestTables;
@@ -50,14 +37,6 @@ it('admits no socket without a sign-in', async () => {
   await expect(connectPhone(server, {})).rejects.toThrow('unauthorized');
 });
 
-async function idsFor(route, family, count = Infinity) {
-  const ids = {};
-  for (const parameter of parametersOf(route).slice(0, count)) {
-    ids[parameter] = await family.records[parameter](family, ids);
-  }
-  return ids;
-}
-
 /** Makes one attempt, and checks its answer and what it left behind. */
 async function judge({ name, refusal, ownIds }, expectation, send) {
   const who = ownIds ? `${name} with ${ownIds} ids of their own` : name;
@@ -76,7 +55,7 @@ async function judge({ name, refusal, ownIds }, expectation, send) {
 }
 
 async function tryRoute(family, route, expectation) {
-  const [method, pattern] = route.split(' ');
+  const [method] = route.split(' ');
   const records = { ...stated('records'), ...expectation.records };
   const ourIds = () => idsFor(route, { ...family, records });
   let ours;
@@ -93,9 +72,7 @@ async function tryRoute(family, route, expectation) {
         attempt.ownIds ?? 0,
       )),
     };
-    const path =
-      pattern.replace(/:(\w+)/g, (_match, parameter) => ids[parameter]) +
-      (expectation.query?.(family) ?? '');
+    const path = pathOf(route, ids) + (expectation.query?.(family) ?? '');
     const user = family[attempt.name];
     const body = await expectation.body?.(family, user);
     const client = expectation.endsSignIn
