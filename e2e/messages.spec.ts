@@ -75,7 +75,7 @@ test('a parent and the watch trade a text, a clip and a photo', async ({
   );
 });
 
-test('offline, a text shows as queued, and as sent after reconnecting', async ({
+test('acceptance check 10: offline, a text shows as queued, and as sent after reconnecting', async ({
   stage,
 }) => {
   const { admin, watch } = await stage.newFamily();

@@ -7,7 +7,7 @@ async function openSettings(stage, language = 'en') {
   return { ...family, ...page, watch: family.watch };
 }
 
-test('switching to English changes the screens, then the next push and mail', async ({
+test('acceptance check 11: switching to English changes the screens, then the next push and mail', async ({
   stage,
 }) => {
   const { admin, watch, page, phone, mailbox } = await openSettings(
@@ -93,7 +93,7 @@ test('privacy information and support are there before signing up', async ({
   stage,
 }) => {
   const phone = await stage.openPhone({ language: 'fr' });
-  await press(phone, 'Confidentialité');
+  await press(phone, 'Vie privée');
   await expect(shown(phone, 'Ce que Google et Apple reçoivent')).toBeVisible();
   await expect(shown(phone, 'vieprivee@mitaine.example')).toBeVisible();
   await press(phone, 'Retour');

@@ -44,7 +44,7 @@ test('an edit made out of coverage is pending, then on the watch as soon as it r
   ).toBeVisible();
 });
 
-test('with 20 contacts, Add is disabled and says why, until one is deleted', async ({
+test('acceptance check 7: with 20 contacts, Add is disabled and says why, until one is deleted', async ({
   stage,
 }) => {
   const family = await stage.newFamily();
@@ -70,7 +70,7 @@ test('with 20 contacts, Add is disabled and says why, until one is deleted', asy
   await expect(phone.getByText('Friend 20')).toHaveCount(0);
 });
 
-test('a schedule that ends before it starts shows an error, and saves once corrected', async ({
+test('acceptance check 9: a schedule that ends before it starts shows an error, and saves once corrected', async ({
   stage,
 }) => {
   const { admin } = await stage.newFamily();

@@ -33,7 +33,10 @@ export function createTestDevice() {
       Viewfinder: props => <View testID="viewfinder" {...props} />,
     },
     sharing: { text: jest.fn(async () => {}), file: jest.fn(async () => {}) },
-    photoPicker: { pick: jest.fn(async () => PHOTO) },
+    photoPicker: {
+      pick: jest.fn(async () => PHOTO),
+      Camera: props => <View testID="camera" {...props} />,
+    },
     push: {
       nameChannels: jest.fn(async () => {}),
       access: jest.fn(async () => ({

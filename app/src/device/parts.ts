@@ -19,11 +19,19 @@ export interface LocalFile {
   mimeType: string;
 }
 
+export interface CameraProps {
+  facing: 'back' | 'front';
+  /** Hands over the shutter, once it works. */
+  onReady: (takePhoto: () => Promise<LocalFile | 'cancelled'>) => void;
+  onFailed: () => void;
+}
+
+/** Photos come shrunk for upload. */
 export interface PhotoPicker {
-  /** The photo comes shrunk for upload. */
-  pick: (
-    source: 'camera' | 'library',
-  ) => Promise<LocalFile | 'cancelled' | 'denied'>;
+  /** From the library, which needs no permission. */
+  pick: () => Promise<LocalFile | 'cancelled'>;
+  /** Fills its parent. It needs `scanner.requestAccess` first. */
+  Camera: ComponentType<CameraProps>;
 }
 
 export interface Question {

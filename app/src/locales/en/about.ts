@@ -40,7 +40,7 @@ export const about: typeof fr.about = {
     addresses: {
       title: 'Street addresses',
       credit:
-        'Adapted from Statistics Canada, National Address Register. This does not constitute an endorsement by Statistics Canada of this product. Contains information licensed under the Open Government Licence – Yukon. Montréal: Ville de Montréal, CC BY 4.0.',
+        'Adapted from Statistics Canada, National Address Register. This does not constitute an endorsement by Statistics Canada of this product. Contains information licensed under the Open Government Licence – Yukon. Municipal addresses: the cities’ open data, including Ville de Québec and Ville de Laval, CC BY 4.0.',
     },
     cities: {
       title: 'Cities and towns',

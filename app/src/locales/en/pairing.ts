@@ -35,6 +35,8 @@ export const pairing: typeof fr = {
     add: 'Add a photo (optional)',
     change: 'Change the photo',
     camera: 'Take a photo',
+    shutter: 'Take the photo',
+    flip: 'Flip camera',
     library: 'Choose from my photos',
     remove: 'Remove the photo',
     denied:

@@ -40,7 +40,7 @@ export const about = {
     addresses: {
       title: 'Adresses',
       credit:
-        'Adapté de Statistique Canada, Répertoire national des adresses. Cela ne constitue pas une approbation de ce produit par Statistique Canada. Contient des renseignements visés par la Licence du gouvernement ouvert – Yukon. Montréal\u00A0: Ville de Montréal, CC BY 4.0.',
+        'Adapté de Statistique Canada, Répertoire national des adresses. Cela ne constitue pas une approbation de ce produit par Statistique Canada. Contient des renseignements visés par la Licence du gouvernement ouvert – Yukon. Adresses municipales\u00A0: données ouvertes des villes, dont Québec et Laval, CC BY 4.0.',
     },
     cities: {
       title: 'Villes et villages',
@@ -59,7 +59,7 @@ export const about = {
 
 export const privacyInfo = {
   group: 'Vos données',
-  title: 'Confidentialité',
+  title: 'Vie privée',
   detail: 'Ce que nous gardons, et qui le voit',
   summary:
     'Aucune publicité, aucun traceur. Vous décidez qui voit votre enfant.',

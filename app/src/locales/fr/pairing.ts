@@ -33,6 +33,8 @@ export const pairing = {
     add: 'Ajouter une photo (facultatif)',
     change: 'Changer la photo',
     camera: 'Prendre une photo',
+    shutter: 'Prendre la photo',
+    flip: 'Changer de caméra',
     library: 'Choisir dans mes photos',
     remove: 'Retirer la photo',
     denied:

@@ -1,5 +1,6 @@
 import { PASSWORD } from '@mitaine/dev/canned/records';
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { PHOTO } from '../../../test/device';
 import { expectText, fill, press, setUpPhone } from '../../../test/phone';
 
 async function openSetting(row) {
@@ -44,5 +45,34 @@ test('two notifications turned off offline both stay off', async () => {
       lowBattery: false,
       messages: false,
     }),
+  );
+});
+
+test('a new name is saved, and shows in Settings', async () => {
+  const { world } = await openSetting(/^Name$/);
+  await fill('Your first name', '  Marie-Ève ');
+  await press('Save');
+  await expectText('Marie-Ève');
+  await waitFor(() => expect(world.me.displayName).toBe('Marie-Ève'));
+});
+
+test('the child’s photo is taken with the camera, once that is allowed', async () => {
+  const { device } = await openSetting(/Name, photo/);
+  device.scanner.requestAccess.mockResolvedValueOnce(false);
+  await press(/Add a photo/);
+  await press(/Take a photo/);
+  await expectText(/Access was denied/);
+
+  await press(/Take a photo/);
+  await press('Flip camera');
+  expect(screen.getByTestId('camera').props.facing).toBe('front');
+  fireEvent(screen.getByTestId('camera'), 'ready', async () => PHOTO);
+  await press(/Take the photo/);
+  await waitFor(() =>
+    expect(device.files.attach).toHaveBeenCalledWith(
+      expect.anything(),
+      'photo',
+      PHOTO,
+    ),
   );
 });

@@ -1,6 +1,5 @@
 import { MINUTE, type SignIn } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FormError } from '../../components/form/FormError';
 import { IconButton } from '../../components/IconButton';
@@ -36,16 +35,14 @@ export function PhonesScreen() {
       end.mutate(phone.id, { onError: () => void signIns.refetch() });
   }
 
-  const endControl = (phone: SignIn) =>
-    end.isPending && end.variables === phone.id ? (
-      <ActivityIndicator aria-label={t('common.loading')} />
-    ) : (
-      <IconButton
-        icon="log-out"
-        label={t('account.phones.end', { name: nameOf(phone) })}
-        onPress={() => void confirmEnd(phone)}
-      />
-    );
+  const endControl = (phone: SignIn) => (
+    <IconButton
+      busy={end.isPending && end.variables === phone.id}
+      icon="log-out"
+      label={t('account.phones.end', { name: nameOf(phone) })}
+      onPress={() => void confirmEnd(phone)}
+    />
+  );
 
   const row = (phone: SignIn) => (
     <ListRow

@@ -1,5 +1,9 @@
-import type { LocalFile, PhotoPicker } from '@mitaine/app/src/device/parts';
-import { readSettings } from '../phone/settings';
+import type {
+  CameraProps,
+  LocalFile,
+  PhotoPicker,
+} from '@mitaine/app/src/device/parts';
+import { useEffect } from 'react';
 
 const LONGEST_SIDE = 1024;
 
@@ -25,11 +29,15 @@ async function shrink(file: File): Promise<LocalFile> {
   return { uri: canvas.toDataURL(mimeType, 0.8), mimeType };
 }
 
-/** The browser's file chooser stands in for both the library and the camera. */
-export const photoPicker: PhotoPicker = {
-  async pick(source) {
-    if (source === 'camera' && !readSettings().cameraAllowed) return 'denied';
-    const file = await chooseFile();
-    return file ? shrink(file) : 'cancelled';
-  },
-};
+async function pick() {
+  const file = await chooseFile();
+  return file ? shrink(file) : 'cancelled';
+}
+
+function Camera({ onReady }: CameraProps) {
+  useEffect(() => onReady(pick), [onReady]);
+  return null;
+}
+
+/** The browser's file chooser stands in for both the library and the shutter. */
+export const photoPicker: PhotoPicker = { pick, Camera };

@@ -1,11 +1,12 @@
+import { CameraView } from 'expo-camera';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
-  launchCameraAsync,
   launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
-import type { PhotoPicker } from '../parts';
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import type { CameraProps, PhotoPicker } from '../parts';
 import { keepForUpload } from './files';
 
 const LONGEST_SIDE = 1600;
@@ -28,14 +29,30 @@ async function shrink({ uri, width, height }: ImagePickerAsset) {
   return keepForUpload(saved.uri, 'image/jpeg');
 }
 
+function Camera({ facing, onReady, onFailed }: CameraProps) {
+  const camera = useRef<CameraView>(null);
+
+  async function takePhoto() {
+    const picture = await camera.current?.takePictureAsync();
+    return picture ? shrink(picture) : 'cancelled';
+  }
+
+  return (
+    <CameraView
+      ref={camera}
+      facing={facing}
+      flash="auto"
+      style={StyleSheet.absoluteFill}
+      onCameraReady={() => onReady(takePhoto)}
+      onMountError={onFailed}
+    />
+  );
+}
+
 export const photoPicker: PhotoPicker = {
-  async pick(source) {
-    const fromCamera = source === 'camera';
-    // The system's own library picker needs no permission.
-    if (fromCamera && !(await requestCameraPermissionsAsync()).granted)
-      return 'denied';
-    const launch = fromCamera ? launchCameraAsync : launchImageLibraryAsync;
-    const asset = (await launch({ mediaTypes: 'images' })).assets?.[0];
-    return asset ? shrink(asset) : 'cancelled';
+  Camera,
+  async pick() {
+    const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
+    return assets?.[0] ? shrink(assets[0]) : 'cancelled';
   },
 };
