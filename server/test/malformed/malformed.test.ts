@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE } from '@mitaine/contract';
 import { mediaForm } from '@mitaine/dev/multipart';
 import fc from 'fast-check';
 import sharp from 'sharp';
@@ -50,15 +51,18 @@ it('has a valid call to spoil for every route and socket event of the running se
 
 describe.each(Object.entries(SUBJECTS))('%s', (_file, subject) => {
   let family;
-  beforeAll(async () => {
+  async function startOver() {
+    if (family) await dismissPeople(family);
     family = await gatherPeople(server);
     await subject.arrange?.(family);
-  });
+  }
+  beforeAll(startOver);
   afterAll(() => dismissPeople(family));
 
-  it.each(firstCases(subject.routes))('%s', (route, expectation) =>
-    spoilRoute(family, route, expectation, openApi),
-  );
+  it.each(firstCases(subject.routes))('%s', async (route, expectation) => {
+    if (await spoilRoute(family, route, expectation, openApi))
+      await startOver();
+  });
 
   it.each(firstCases(subject.requests))(
     'sending %s',
@@ -76,8 +80,9 @@ describe.each(Object.entries(SUBJECTS))('%s', (_file, subject) => {
           .soft((await phone.request(event, sent)).code, brief(sent))
           .not.toBe('server_error');
       }
-      // The subject's next event may build on this one.
+      // The subject's next event may build on this one, once any ring is over.
       await phone.request(event, valid);
+      await server.advance(MINUTE);
     },
   );
 });

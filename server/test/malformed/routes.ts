@@ -73,7 +73,10 @@ function namesOf(openApi, route) {
   };
 }
 
-/** Starts from the valid call that the rights test makes, as someone who may make it. */
+/**
+ * Starts from the valid call that the rights test makes, as someone who may make it.
+ * Answers whether one was taken that may have filled a list or changed a password.
+ */
 export async function spoilRoute(family, route, expectation, openApi) {
   const { server } = family;
   const [method] = route.split(' ');
@@ -82,7 +85,7 @@ export async function spoilRoute(family, route, expectation, openApi) {
   const names = namesOf(openApi, route);
   const query = expectation.query?.(family) ?? '';
   const validBody = () => expectation.body?.(family, user);
-  let ids, client;
+  let ids, client, leftTraces;
 
   async function send({ badIds, search = query, body, headers }) {
     ids ??= await idsFor(route, { ...family, records });
@@ -94,6 +97,7 @@ export async function spoilRoute(family, route, expectation, openApi) {
     if (answer.status >= 300) return;
     if (method === 'DELETE') ids = undefined;
     client = undefined;
+    leftTraces = expectation.body && ['POST', 'PUT'].includes(method);
   }
 
   const few = Math.ceil(RUNS / 6);
@@ -127,4 +131,5 @@ export async function spoilRoute(family, route, expectation, openApi) {
   for (const spoil of samples(route, spoilers([...names.body, ...own]))) {
     await send({ body: spoiled(await validBody(), spoil) });
   }
+  return leftTraces;
 }
