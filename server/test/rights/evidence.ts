@@ -2,7 +2,12 @@
 export const holdsCoordinates = value =>
   /"(lat|lng)":-?\d|-73\.\d/.test(JSON.stringify(value ?? null));
 
-const PLUMBING = ['rate_limits', 'servers', 'socket_io_attachments'];
+const PLUMBING = [
+  'listening_spans',
+  'rate_limits',
+  'servers',
+  'socket_io_attachments',
+];
 
 /** A function that digests each table, and the jobs that wait. */
 export async function tableDigester(server) {
