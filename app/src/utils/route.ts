@@ -4,6 +4,7 @@ import {
   SILENCE_MS,
   type DayHistory,
   type Fix,
+  type LatLng,
   type Stop,
 } from '@mitaine/contract';
 
@@ -60,7 +61,7 @@ export function routeOf({
   return legs;
 }
 
-export const lengthM = (legs: RouteLeg[]) =>
+export const lengthM = (legs: { points: LatLng[] }[]) =>
   legs
     .flatMap(({ points }) =>
       points.map((point, index) =>

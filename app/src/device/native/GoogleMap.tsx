@@ -1,24 +1,16 @@
-import { displaced, SECOND, type LatLng } from '@mitaine/contract';
+import { displaced, SECOND } from '@mitaine/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import MapView, {
-  Circle,
-  Marker,
-  Polyline,
-  PROVIDER_GOOGLE,
-} from 'react-native-maps';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import type { MapFocus, MapViewProps } from '../map';
+import { coordinateOf, MapShapes } from './MapShapes';
 
 /** Google reports no failure: tiles that have not come by then are taken to have failed. */
 const TILES_WITHIN_MS = 12 * SECOND;
 const CAMERA_MOVE_MS = 400;
-const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
-const DASHES = [8, 8];
-
-const coordinateOf = ({ lat, lng }: LatLng) => ({
-  latitude: lat,
-  longitude: lng,
-});
+/** Android throws when asked to fit a region into a map with no room left. */
+const MOST_COVERED = 0.85;
 
 function regionOf(focus: MapFocus) {
   const corner = displaced(focus, focus.radiusM, focus.radiusM);
@@ -29,25 +21,37 @@ function regionOf(focus: MapFocus) {
   };
 }
 
-export function GoogleMap({
+function paddingOf(height: number, { top, bottom } = { top: 0, bottom: 0 }) {
+  const room = height * MOST_COVERED;
+  const share = top + bottom > room ? room / (top + bottom) : 1;
+  return { top: Math.floor(top * share), bottom: Math.floor(bottom * share) };
+}
+
+function ShownMap({
   focus,
-  covered = { top: 0, bottom: 0 },
-  markers,
-  circles,
-  lines,
+  covered,
   accessibilityLabel,
   onPress,
   onPan,
   onTiles,
+  ...shapes
 }: MapViewProps) {
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => regionOf(focus));
-  const [ready, setReady] = useState(false);
+  const [hasMap, setHasMap] = useState(false);
+  const [height, setHeight] = useState(0);
   const [loaded, setLoaded] = useState(false);
+  const ready = hasMap && height > 0;
+  const { top, bottom } = paddingOf(height, covered);
 
   useEffect(() => {
-    if (ready) map.current?.animateToRegion(regionOf(focus), CAMERA_MOVE_MS);
-  }, [ready, focus, covered.top, covered.bottom]);
+    if (!ready) return;
+    // A command overtakes the props of the same render, and the fit needs the padding.
+    const frame = requestAnimationFrame(() =>
+      map.current?.animateToRegion(regionOf(focus), CAMERA_MOVE_MS),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [ready, focus, top, bottom]);
 
   const report = useEffectEvent((state: 'loaded' | 'failed') =>
     onTiles?.(state),
@@ -64,52 +68,37 @@ export function GoogleMap({
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       accessibilityLabel={accessibilityLabel}
+      // The library follows the phone's dark mode, whatever the app's theme.
+      userInterfaceStyle="light"
       initialRegion={initialRegion}
       // Android has no map to pad until it is ready.
-      mapPadding={ready ? { ...covered, left: 0, right: 0 } : undefined}
+      mapPadding={ready ? { top, bottom, left: 0, right: 0 } : undefined}
       rotateEnabled={false}
       pitchEnabled={false}
       moveOnMarkerPress={false}
       // Its buttons would hand the child's position to Google's own app.
       toolbarEnabled={false}
-      onMapReady={() => setReady(true)}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      onMapReady={() => setHasMap(true)}
       onMapLoaded={() => setLoaded(true)}
       onRegionChangeStart={(_region, { isGesture }) => isGesture && onPan?.()}
       onPress={({ nativeEvent: { action, coordinate } }) => {
         if (action === 'marker-press') return;
         onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
       }}
+      // A tap on a school's or a park's own label is not reported as a press.
+      onPoiClick={({ nativeEvent: { coordinate } }) =>
+        onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+      }
     >
-      {circles?.map(circle => (
-        <Circle
-          key={circle.id}
-          center={coordinateOf(circle)}
-          radius={circle.radiusM}
-          fillColor={circle.fill}
-          strokeColor={circle.stroke ?? 'transparent'}
-          strokeWidth={circle.stroke ? 2 : 0}
-        />
-      ))}
-      {lines?.map(line => (
-        <Polyline
-          key={line.id}
-          coordinates={line.points.map(coordinateOf)}
-          strokeColor={line.color}
-          strokeWidth={4}
-          lineDashPattern={line.dashed ? DASHES : undefined}
-        />
-      ))}
-      {markers?.map((marker, index) => (
-        <Marker
-          key={marker.id}
-          coordinate={coordinateOf(marker)}
-          anchor={ANCHORS[marker.anchor]}
-          zIndex={index}
-          onPress={marker.onPress}
-        >
-          {marker.view}
-        </Marker>
-      ))}
+      <MapShapes {...shapes} />
     </MapView>
   );
+}
+
+export function GoogleMap(props: MapViewProps) {
+  // Android rebuilds a map that comes back into view from the shapes that it left
+  // with, so a marker that was removed meanwhile would return.
+  const isKept = useIsFocused() || Platform.OS === 'ios';
+  return isKept ? <ShownMap {...props} /> : null;
 }
