@@ -1,4 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  withAndroidManifest,
+  withAppDelegate,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 const ID = 'ca.mitaine.app';
 
@@ -24,6 +31,74 @@ const PROMPTS = {
   },
 };
 
+/** What the template and the libraries would ask for, and the app never uses. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // For a count on the app's icon, launcher by launcher.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'com.vivo.notification.permission.BADGE_ICON',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/** Android mutes the microphone of an app that is not in front, unless such a service runs. */
+const withCallService: ConfigPlugin = base =>
+  withAndroidManifest(base, mod => {
+    const name = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
+    const app = AndroidConfig.Manifest.getMainApplicationOrThrow(
+      mod.modResults,
+    );
+    app.service = [
+      ...(app.service ?? []).filter(({ $ }) => $['android:name'] !== name),
+      {
+        $: {
+          'android:name': name,
+          'android:foregroundServiceType': 'microphone',
+        },
+      },
+    ];
+    return mod;
+  });
+
+/** Photos and clips wait in Documents until they are sent, and iCloud would copy them. */
+const withoutDocumentsBackup: ConfigPlugin = base =>
+  withAppDelegate(base, mod => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'no-backup',
+      comment: '//',
+      src: mod.modResults.contents,
+      anchor: /return super\.application\(application, didFinishLaunching/,
+      offset: 0,
+      newSrc: [
+        'var documents = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]',
+        'var noBackup = URLResourceValues()',
+        'noBackup.isExcludedFromBackup = true',
+        'try? documents.setResourceValues(noBackup)',
+      ].join('\n'),
+    }).contents;
+    return mod;
+  });
+
 const config: ExpoConfig = {
   name: 'Mitaine',
   slug: 'mitaine',
@@ -31,7 +106,9 @@ const config: ExpoConfig = {
   version: '1.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
+  // Android follows these two only with expo-system-ui installed.
   userInterfaceStyle: 'light',
+  backgroundColor: '#F8FAFC',
   icon: './src/assets/icon.png',
   locales: { fr: { ios: PROMPTS.fr }, en: { ios: PROMPTS.en } },
   ios: {
@@ -45,6 +122,7 @@ const config: ExpoConfig = {
     infoPlist: {
       ...PROMPTS.en,
       CFBundleAllowMixedLocalizations: true,
+      RCTAsyncStorageExcludeFromBackup: true,
       // Keeps a call going when the phone is locked or another app is opened.
       UIBackgroundModes: ['audio'],
     },
@@ -54,7 +132,8 @@ const config: ExpoConfig = {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would copy the child's positions out of Canada.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: UNUSED_PERMISSIONS,
+    permissions: ['android.permission.FOREGROUND_SERVICE_MICROPHONE'],
     adaptiveIcon: {
       foregroundImage: './src/assets/adaptive-icon.png',
       backgroundColor: '#0D4C92',
@@ -64,6 +143,7 @@ const config: ExpoConfig = {
     '@config-plugins/react-native-webrtc',
     ['expo-audio', { enableBackgroundPlayback: false }],
     'expo-camera',
+    ['expo-dev-client', { addGeneratedScheme: false }],
     'expo-font',
     'expo-image-picker',
     ['expo-localization', { supportedLocales: Object.keys(PROMPTS) }],
@@ -72,7 +152,11 @@ const config: ExpoConfig = {
       {
         icon: './src/assets/notification-icon.png',
         color: '#0D4C92',
-        sounds: ['./src/assets/sounds/sos.wav', './src/assets/sounds/call.wav'],
+        sounds: [
+          './src/assets/sounds/sos.wav',
+          './src/assets/sounds/call.wav',
+          './src/assets/sounds/incallmanager_ringback.mp3',
+        ],
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -98,4 +182,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+export default withCallService(withoutDocumentsBackup(config));

@@ -7,6 +7,7 @@ import {
 } from 'expo-audio';
 import { Platform } from 'react-native';
 import type { Audio } from '../audio';
+import { isCallSounding } from './callSound';
 import { keepForUpload } from './files';
 
 const { ios, android, ...aac } = RecordingPresets.HIGH_QUALITY;
@@ -19,16 +20,27 @@ const SPEECH = {
   bitRate: 48_000,
 };
 
+const PLAYER = {
+  updateInterval: 100,
+  // Otherwise iOS closes the app's audio session just after a pause, and with it
+  // the recording or the ringing for which the clip was paused.
+  keepAudioSessionActive: true,
+};
+
 /** While recording is allowed, an iPhone may play through its earpiece. */
-const allowRecording = (allowsRecording: boolean) =>
-  setAudioModeAsync({
+async function allowRecording(allowsRecording: boolean) {
+  // The app has one audio mode, and changing it would cut a call's microphone.
+  if (isCallSounding()) return;
+  await setAudioModeAsync({
     allowsRecording,
     playsInSilentMode: true,
     interruptionMode: 'doNotMix',
   });
+}
 
 export const audio: Audio = {
   async record() {
+    if (isCallSounding()) throw new Error('A call has the microphone.');
     if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
     await allowRecording(true);
     const recorder = new AudioModule.AudioRecorder(SPEECH);
@@ -46,7 +58,7 @@ export const audio: Audio = {
   },
 
   play(uri, { onProgress, onEnd, onError }) {
-    const player = createAudioPlayer({ uri }, { updateInterval: 100 });
+    const player = createAudioPlayer({ uri }, PLAYER);
     const updates = player.addListener('playbackStatusUpdate', status => {
       if (status.error) onError();
       else if (status.didJustFinish) onEnd();

@@ -1,6 +1,4 @@
-import { LIMITS, SECOND, type CallMedia } from '@mitaine/contract';
 import { StyleSheet } from 'react-native';
-import InCallManager from 'react-native-incall-manager';
 import {
   mediaDevices,
   RTCPeerConnection,
@@ -10,37 +8,10 @@ import {
 import {
   cameraSettings,
   type CallDevice,
-  type CallSound,
   type Capture,
   type VideoViewProps,
 } from '../calls';
-
-const RING_SECONDS = LIMITS.callRingMs / SECOND;
-// The library plays a pattern once, so it is as long as the ringing.
-const VIBRATION = [0, ...Array<number>(RING_SECONDS).fill(SECOND)];
-
-const routeOf = (media: CallMedia) => (media === 'video' ? 'video' : 'audio');
-
-const sound: CallSound = {
-  ring: () =>
-    InCallManager.startRingtone(
-      '_DEFAULT_',
-      VIBRATION,
-      'default',
-      RING_SECONDS,
-    ),
-  ringBack: media =>
-    InCallManager.start({ media: routeOf(media), ringback: '_DTMF_' }),
-  talk(media) {
-    InCallManager.stopRingback();
-    InCallManager.start({ media: routeOf(media) });
-  },
-  setSpeaker: isOn => InCallManager.setForceSpeakerphoneOn(isOn),
-  stop() {
-    InCallManager.stopRingtone();
-    InCallManager.stop();
-  },
-};
+import { callSound } from './callSound';
 
 function captureOf(stream: MediaStream): Capture {
   const [camera] = stream.getVideoTracks();
@@ -87,7 +58,7 @@ function VideoView({ video, mirrored, inset }: VideoViewProps) {
 }
 
 export const calls: CallDevice = {
-  sound,
+  sound: callSound,
   VideoView,
   capture: media =>
     mediaDevices
