@@ -50,6 +50,7 @@ export function createTestDevice() {
         token: 'first-token',
         platform: 'ios',
       })),
+      clearShown: jest.fn(async () => {}),
       onToken: jest.fn(() => () => {}),
       onMessage: jest.fn(() => () => {}),
     },
@@ -68,6 +69,7 @@ export function createTestDevice() {
         form.append(field, file.uri),
       ),
       discard: jest.fn(async () => {}),
+      discardAllBut: jest.fn(async () => {}),
       download: jest.fn(
         async url => `file:///downloads/${encodeURIComponent(url)}`,
       ),

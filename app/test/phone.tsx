@@ -9,6 +9,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { App } from '../App';
 import { SECURE_KEYS } from '../src/config/storage';
 import { AccountProvider } from '../src/contexts/AccountContext';
@@ -100,3 +101,15 @@ export const expectText = async text =>
 
 export const expectNoText = text =>
   waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+
+/** Call it before `launch`. Returns how to press Android's back button. */
+export function addBackButton() {
+  const listeners = new Set();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_event, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+  return () => act(async () => [...listeners].reverse().some(take => take()));
+}

@@ -3,9 +3,11 @@ import {
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCovered } from '../contexts/CoveredContext';
+import { useBackButton } from '../hooks/useBackButton';
 import { sizes, space } from '../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -16,6 +18,17 @@ export interface PageHeaderProps {
   action?: ReactNode;
   /** In place of leaving the screen, as in a form with steps. */
   onBack?: () => void;
+}
+
+/** The phone's own ways back must not skip the steps either. */
+function StepsBack({ onBack }: { onBack: () => void }) {
+  const navigation = useNavigation();
+  useBackButton(onBack, !useIsCovered());
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+  return null;
 }
 
 export function PageHeader({
@@ -32,6 +45,7 @@ export function PageHeader({
   );
   return (
     <View style={styles.header}>
+      {onBack && <StepsBack onBack={onBack} />}
       {(isPushed || onBack) && (
         <IconButton
           icon="chevron-left"

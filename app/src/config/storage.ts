@@ -1,15 +1,19 @@
+const OUTBOXES = 'mitaine.outbox.v1.';
+
 /**
  * Everything that the app keeps on the phone. A key names its format's version:
  * a new format takes a new key, and carries over what the old one holds.
  */
 export const STORAGE_KEYS = {
+  installed: 'mitaine.installed.v1',
   language: 'mitaine.language.v1',
   clockOffset: 'mitaine.clock-offset.v1',
   pushAsked: 'mitaine.push-asked.v1',
   silenceRead: (userId: string) => `mitaine.silence-read.v1.${userId}`,
   cache: (userId: string) => `mitaine.cache.v1.${userId}`,
   chosenChild: (userId: string) => `mitaine.chosen-child.v1.${userId}`,
-  outboxPrefix: (userId: string) => `mitaine.outbox.v1.${userId}.`,
+  anyOutboxPrefix: OUTBOXES,
+  outboxPrefix: (userId: string) => `${OUTBOXES}${userId}.`,
 };
 
 /** The same, for the keychain. */

@@ -70,6 +70,8 @@ export interface Files {
   attach: (form: FormData, field: string, file: LocalFile) => Promise<void>;
   /** Deletes a file that was sent or given up. One already gone is no fault. */
   discard: (file: LocalFile) => Promise<void>;
+  /** Deletes the photos and clips that were made but never sent. */
+  discardAllBut: (waiting: LocalFile[]) => Promise<void>;
   /** A local `uri` for what is at `url`, which never changes. Rejects unless the server answers 2xx. */
   download: (url: string, headers: Record<string, string>) => Promise<string>;
   /** Streams a file to the disk in place of the one before, or answers the status that refused it. */

@@ -25,6 +25,8 @@ export interface PushGateway {
   openSettings: () => Promise<void>;
   /** This phone's native token. It needs no permission. */
   register: () => Promise<{ token: string; platform: PhonePlatform }>;
+  /** Takes the app's notifications off the lock screen and the tray. */
+  clearShown: () => Promise<void>;
   /** Tells each token that the phone is given, those from `register` included. */
   onToken: (listener: (token: string) => void) => () => void;
   /** Starts with the tap that came while nobody listened, such as the one that opened the app. */

@@ -8,6 +8,7 @@ import { keys } from './cache/keys';
 import { Connection } from './connection';
 import { Credentials } from './credentials';
 import { restoreLanguage } from './language';
+import { waitingFiles } from './outbox/savedQueue';
 import { followPhoneState, onWake } from './phoneState';
 import { ServerClock } from './serverClock';
 import { openSession, type Session, type SessionParts } from './session';
@@ -27,7 +28,7 @@ export class Services implements SessionParts {
   private readonly credentials: Credentials;
 
   constructor(
-    device: Device,
+    private readonly device: Device,
     readonly serverUrl: string,
   ) {
     this.files = device.files;
@@ -76,21 +77,18 @@ export class Services implements SessionParts {
   };
 
   /** Once the server has deleted the account: its outbox and preferences go too. */
-  async forgetAccount({ userId, outbox }: Session) {
+  async forgetAccount({ userId }: Session) {
     // A 401 may have come before the deletion's own answer.
     this.wasSignedOut.set(false);
     this.wasDeleted.set(true);
     await this.endSession();
     const rows = await AsyncStorage.getAllKeys();
-    const uploads = outbox.items
-      .get()
-      .flatMap(({ write }) => write.upload ?? []);
-    await Promise.allSettled([
-      ...rows
+    await Promise.allSettled(
+      rows
         .filter(key => key.includes(userId))
         .map(key => AsyncStorage.removeItem(key)),
-      ...uploads.map(({ file }) => this.files.discard(file)),
-    ]);
+    );
+    await this.discardStrayFiles();
   }
 
   /** A local address for a file that the server gives only to a bearer. */
@@ -109,6 +107,7 @@ export class Services implements SessionParts {
       restoreLanguage(),
       // An export holds positions, which must not linger on the phone.
       this.files.clearShared().catch(() => undefined),
+      this.discardStrayFiles(),
     ]);
     const session = userId ? await openSession(userId, this) : null;
     if (stopped.aborted) return session?.close();
@@ -124,6 +123,15 @@ export class Services implements SessionParts {
     await Promise.allSettled([
       this.credentials.forget(),
       session?.cache.eraseDisk(),
+      this.device.push.clearShown(),
+      this.discardStrayFiles(),
     ]);
+  }
+
+  /** Only between sessions: during one, a screen may hold a photo that is in no outbox yet. */
+  private discardStrayFiles() {
+    return waitingFiles()
+      .then(this.files.discardAllBut)
+      .catch(() => undefined);
   }
 }

@@ -22,6 +22,7 @@ export const files: Files = {
     form.append(field, await content.blob());
   },
   discard: async () => undefined,
+  discardAllBut: async () => undefined,
   async download(url, headers) {
     const cache = await caches.open(DOWNLOADS);
     const content =

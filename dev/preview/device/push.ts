@@ -48,6 +48,8 @@ export const push: PushGateway = {
     );
   },
   register: async () => ({ token: phoneToken(), platform: 'android' }),
+  // The page's tray is the relay's record, which a phone cannot clear.
+  clearShown: async () => undefined,
   onToken: () => () => undefined,
   onMessage(handler) {
     listener = handler;

@@ -44,6 +44,13 @@ export const files: Files = {
     if (kept.exists) kept.delete();
   },
 
+  async discardAllBut(waiting) {
+    const names = new Set(waiting.map(file => locate(file).name));
+    for (const file of outgoing().list()) {
+      if (!names.has(file.name)) file.delete();
+    }
+  },
+
   async download(url, headers) {
     const name = await digestStringAsync(CryptoDigestAlgorithm.SHA256, url);
     // iOS picks a clip's decoder by its extension, and adds ".png" to an image that has none.

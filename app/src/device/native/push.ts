@@ -83,11 +83,12 @@ const android: Permissions = {
 
 // Without a handler, a push that comes while the app is in front is not shown.
 Notifications.setNotificationHandler({
-  handleNotification: () =>
+  handleNotification: ({ request }) =>
     Promise.resolve({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: true,
+      // The Call screen rings by itself, and stops when it is answered.
+      shouldPlaySound: request.content.data?.type !== 'call',
       shouldSetBadge: false,
     }),
 });
@@ -101,6 +102,8 @@ export const push: PushGateway = {
     const token = await Notifications.getDevicePushTokenAsync();
     return { token: String(token.data), platform };
   },
+
+  clearShown: Notifications.dismissAllNotificationsAsync,
 
   onToken(listener) {
     const subscription = Notifications.addPushTokenListener(token =>

@@ -2,13 +2,7 @@ import { SECOND } from '@mitaine/contract';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { ChildPortrait } from '../../components/child/ChildPortrait';
@@ -16,6 +10,7 @@ import { Gradient } from '../../components/Gradient';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import type { ShownCall } from '../../contexts/CallContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import { colors, radius, sizes, space } from '../../styles/theme';
 import { CallKeys } from './CallKeys';
 import { isPassing } from './outcomes';
@@ -89,14 +84,7 @@ export function CallScreen(shown: ShownCall) {
 
   useEffect(() => Keyboard.dismiss(), []);
 
-  useEffect(() => {
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (isOver) call.dismiss();
-      else call.setMinimized(true);
-      return true;
-    });
-    return () => back.remove();
-  }, [call, isOver]);
+  useBackButton(() => (isOver ? call.dismiss() : call.setMinimized(true)));
 
   useEffect(() => {
     if (!isPassing(view.outcome)) return;

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useIsCovered } from '../../contexts/CoveredContext';
 import { useDevice } from '../../contexts/DeviceContext';
@@ -18,7 +17,6 @@ export function useClipPlayer(clipId: string, uri: string | undefined) {
   const [seconds, setSeconds] = useState(0);
   const [failed, setFailed] = useState(false);
   const playing = useStore(heardClip) === clipId;
-  const isOnTop = useIsFocused();
   const isCovered = useIsCovered();
 
   useEffect(() => {
@@ -46,7 +44,7 @@ export function useClipPlayer(clipId: string, uri: string | undefined) {
     () => () => {
       if (heardClip.get() === clipId) pauseClips();
     },
-    [clipId, isOnTop, isCovered],
+    [clipId, isCovered],
   );
   useEffect(() => () => playback.current?.close(), []);
 

@@ -1,5 +1,4 @@
 import { LIMITS, SECOND } from '@mitaine/contract';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useIsCovered } from '../../contexts/CoveredContext';
@@ -26,7 +25,6 @@ export function useRecorder(
   deliver: (file: LocalFile, durationS: number) => Promise<boolean>,
 ) {
   const { audio, files } = useDevice();
-  const navigation = useNavigation();
   const isCovered = useIsCovered();
   const current = useRef<Take>(null);
   const isLeft = useRef(false);
@@ -82,13 +80,11 @@ export function useRecorder(
     const appState = AppState.addEventListener('change', state => {
       if (state === 'background') stop();
     });
-    const stopListening = navigation.addListener('blur', stop);
     return () => {
       clearInterval(timer);
       appState.remove();
-      stopListening();
     };
-  }, [stage, navigation, isCovered]);
+  }, [stage, isCovered]);
 
   const onLeft = useEffectEvent(cancel);
   useEffect(() => {

@@ -3,6 +3,22 @@ import { STORAGE_KEYS } from '../../config/storage';
 import { Store } from '../store';
 import type { OutboxItem } from './edit';
 
+async function readItems(prefix: string) {
+  const keys = await AsyncStorage.getAllKeys();
+  const rows = await Promise.all(
+    keys
+      .filter(key => key.startsWith(prefix))
+      .map(key => AsyncStorage.getItem(key)),
+  );
+  return rows.flatMap(row => (row ? [JSON.parse(row) as OutboxItem] : []));
+}
+
+/** The files that any user of this phone has yet to send. */
+export async function waitingFiles() {
+  const items = await readItems(STORAGE_KEYS.anyOutboxPrefix);
+  return items.flatMap(({ write }) => write.upload?.file ?? []);
+}
+
 /** One user's waiting items, a row each. A change shows only once it is on disk. */
 export class SavedQueue {
   readonly items = new Store<OutboxItem[]>([]);
@@ -14,15 +30,7 @@ export class SavedQueue {
   }
 
   async load() {
-    const keys = await AsyncStorage.getAllKeys();
-    const rows = await Promise.all(
-      keys
-        .filter(key => key.startsWith(this.prefix))
-        .map(key => AsyncStorage.getItem(key)),
-    );
-    const items = rows.flatMap(row =>
-      row ? [JSON.parse(row) as OutboxItem] : [],
-    );
+    const items = await readItems(this.prefix);
     this.items.set(items.sort((a, b) => a.rank - b.rank));
   }
 
