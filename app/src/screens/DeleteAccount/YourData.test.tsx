@@ -12,9 +12,9 @@ import {
 import { savedCache, untilCached } from '../../../test/steps';
 import { errors, fields } from '../../locales/en';
 
-async function openSettings(arrange = _world => {}) {
+async function openSettings(arrange = undefined) {
   const phone = await setUpPhone();
-  arrange(phone.world);
+  arrange?.(phone.world);
   phone.launch();
   await press('Settings', 'tab');
   await untilCached(phone.world.me, 'Léa');

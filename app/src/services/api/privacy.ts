@@ -1,5 +1,5 @@
 import type { PasswordDto } from '@mitaine/contract';
-import { bodyOf, type Http } from './client';
+import { bodyOf, once, type Http } from './client';
 import { familyPath } from './collections';
 import type { WatchRef } from './watches';
 
@@ -10,7 +10,8 @@ export const deleteAccount = (http: Http, data: PasswordDto) =>
 
 export const unpairWatch = (http: Http, watch: WatchRef, key: string) =>
   http
-    .delete<void>(`${familyPath(watch.familyId, 'watches')}/${watch.id}`, {
-      headers: { 'Idempotency-Key': key },
-    })
+    .delete<void>(
+      `${familyPath(watch.familyId, 'watches')}/${watch.id}`,
+      once(key),
+    )
     .then(bodyOf);
