@@ -15,7 +15,7 @@ test('Follow counts down on Home and stops on the watch, and the admin sees who 
   const { admin, watch } = await stage.newFamily();
   await sendFix(watch);
   const phone = await stage.openPhone({ as: admin });
-  const followedUntil = () => watch.features.tracking.state().followedUntil;
+  const followedUntil = () => watch.view().tracking.followedUntil;
 
   await press(phone, 'Follow');
   await expect(shown(phone, /Following · 29.min/)).toBeVisible();
@@ -62,7 +62,9 @@ test('a practice is confirmed from its push, and gives way to a real SOS', async
 
   await press(phone, 'Back');
   await expect(shown(phone, 'Practice: SOS test')).toBeVisible();
-  family.watch.features.sos.act({ type: 'press' });
+  family.watch.act({ feature: 'sos', type: 'press' });
   await expect(shown(phone, 'SOS from Léa')).toBeVisible();
   await expect(shown(phone, 'Practice: SOS test')).toBeHidden();
+  await expect(shown(mamiesPhone, 'Un vrai SOS est en cours')).toBeVisible();
+  await expect(shown(mamiesPhone, /Ceci est un exercice/)).toBeHidden();
 });

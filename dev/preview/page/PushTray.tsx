@@ -58,7 +58,7 @@ export function PushTray({ pushes, send }: Props) {
           ))}
         </ul>
       )}
-      {newest?.tone === 'sos' && (
+      {newest?.data.type === 'sos' && (
         <Chip onClick={() => send({ skipTo: 'sosRepeat' })}>
           Skip to the next SOS repeat
         </Chip>

@@ -1,5 +1,6 @@
 import { DAY, LIMITS, MINUTE } from '@mitaine/contract';
 import type * as fr from '../fr/about';
+import { activity } from './activity';
 
 export const about: typeof fr.about = {
   group: 'Help',
@@ -78,6 +79,7 @@ export const privacyInfo: typeof fr.privacyInfo = {
   seen: {
     title: 'Who sees it',
     location: `Only people whom an admin invites join the family. The location is seen by admins and by the members they allow. After an SOS, emergency contacts see where it was sent from, and the child’s position for ${LIMITS.sosWindowMs / MINUTE} minutes.`,
+    log: activity.told,
     messages:
       'No other member can read your chat with the child. The Family group is read by its adults, from the day each one joins.',
   },

@@ -1,4 +1,5 @@
 import { DAY, LIMITS, MINUTE } from '@mitaine/contract';
+import { activity } from './activity';
 
 export const about = {
   group: 'Aide',
@@ -79,6 +80,7 @@ export const privacyInfo = {
   seen: {
     title: 'Qui le voit',
     location: `Seules les personnes invitées par un admin entrent dans la famille. La position est vue par les admins et par les membres qu’ils autorisent. Après un SOS, les contacts d’urgence voient d’où il a été lancé, et la position de l’enfant pendant ${LIMITS.sosWindowMs / MINUTE} minutes.`,
+    log: activity.told,
     messages:
       'Aucun autre membre ne peut lire votre conversation avec l’enfant. Le groupe Famille est lu par ses adultes, à partir du jour où chacun s’y joint.',
   },

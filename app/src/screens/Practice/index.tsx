@@ -9,6 +9,7 @@ import { Page } from '../../components/Page';
 import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
 import { useAccount } from '../../contexts/AccountContext';
+import { useOpenSos } from '../../hooks/useAlerts';
 import { useNow } from '../../hooks/useNow';
 import {
   awaits,
@@ -18,6 +19,7 @@ import {
 import { useNoBannerFor } from '../../navigation/SosBanners';
 import type { FamilyScreenProps } from '../../navigation/types';
 import { useFormat } from '../../utils/useFormat';
+import { RealSos } from './RealSos';
 import { tallyOf } from './tally';
 
 function Results({ practice }: { practice: SosPractice }) {
@@ -60,6 +62,8 @@ export function PracticeScreen({ route }: FamilyScreenProps<'Practice'>) {
   const practices = usePractices(route.params.familyId);
   const confirm = useConfirmPractice();
   const practice = practices.data?.[0];
+  const [real] = useOpenSos();
+  if (real) return <RealSos sos={real} />;
   return (
     <Page
       title={t('practice.title')}

@@ -12,7 +12,7 @@ import type {
   SupportContact,
 } from '@mitaine/contract';
 import type { Write } from '../outbox/edit';
-import { bearer, bodyOf, type Http } from './client';
+import { bearer, bodyOf, once, type Http } from './client';
 
 export const signUp = (http: Http, account: SignUpDto) =>
   http.post<SignedIn>('/auth/signup', account).then(bodyOf);
@@ -45,10 +45,7 @@ export const changePassword = (
   http: Http,
   change: PasswordChangeDto,
   key: string,
-) =>
-  http
-    .put<void>('/me/password', change, { headers: { 'Idempotency-Key': key } })
-    .then(bodyOf);
+) => http.put<void>('/me/password', change, once(key)).then(bodyOf);
 
 export const fetchSignIns = (http: Http) =>
   http.get<SignIn[]>('/me/sign-ins').then(bodyOf);

@@ -7,7 +7,7 @@ import type {
 } from '@mitaine/contract';
 import type { LocalFile } from '../../device/parts';
 import type { Write } from '../outbox/edit';
-import { bodyOf, type Http } from './client';
+import { bodyOf, once, type Http } from './client';
 import { familyPath } from './collections';
 
 export type WatchRef = Pick<Watch, 'id' | 'familyId'>;
@@ -19,11 +19,7 @@ export const checkLabel = (http: Http, label: WatchLabelDto) =>
   http.post<void>('/watches/check', label).then(bodyOf);
 
 export const pairWatch = (http: Http, pairing: PairWatchDto, key: string) =>
-  http
-    .post<Watch>('/watches/pair', pairing, {
-      headers: { 'Idempotency-Key': key },
-    })
-    .then(bodyOf);
+  http.post<Watch>('/watches/pair', pairing, once(key)).then(bodyOf);
 
 export const locateWatch = (http: Http, watch: WatchRef) =>
   http.post<Command>(watchPath(watch, 'locate')).then(bodyOf);
