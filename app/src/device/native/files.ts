@@ -30,6 +30,13 @@ export async function keepForUpload(
   return { uri: kept.uri, mimeType };
 }
 
+/** Leaves alone what is not the app's own copy. */
+export function discardCached(uri: string) {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 export const files: Files = {
   async attach(form, field, file) {
     const { exists, uri, name } = locate(file);

@@ -7,7 +7,7 @@ import {
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CameraProps, PhotoPicker } from '../parts';
-import { keepForUpload } from './files';
+import { discardCached, keepForUpload } from './files';
 
 const LONGEST_SIDE = 1600;
 const JPEG_QUALITY = 0.8;
@@ -29,12 +29,16 @@ async function shrink({ uri, width, height }: ImagePickerAsset) {
   return keepForUpload(saved.uri, 'image/jpeg');
 }
 
+/** The full-size copy may tell where it was taken, so it does not stay in the cache. */
+const prepare = (photo: ImagePickerAsset) =>
+  shrink(photo).finally(() => discardCached(photo.uri));
+
 function Camera({ facing, onReady, onFailed }: CameraProps) {
   const camera = useRef<CameraView>(null);
 
   async function takePhoto() {
     const picture = await camera.current?.takePictureAsync();
-    return picture ? shrink(picture) : 'cancelled';
+    return picture ? prepare(picture) : 'cancelled';
   }
 
   return (
@@ -53,6 +57,6 @@ export const photoPicker: PhotoPicker = {
   Camera,
   async pick() {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
-    return assets?.[0] ? shrink(assets[0]) : 'cancelled';
+    return assets?.[0] ? prepare(assets[0]) : 'cancelled';
   },
 };
