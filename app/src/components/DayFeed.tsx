@@ -1,12 +1,12 @@
 import { MINUTE, type IsoTime } from '@mitaine/contract';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '../hooks/useNow';
 import { space } from '../styles/theme';
 import { useFormat } from '../utils/useFormat';
 import { Button } from './Button';
-import { ListGroup } from './ListGroup';
+import { GroupedList, type RowGroup } from './GroupedList';
 
 interface Props<Item> {
   feed: UseInfiniteQueryResult<Item[]>;
@@ -28,12 +28,12 @@ export function DayFeed<Item>({
   const format = useFormat();
   const now = useNow(MINUTE);
 
-  const days: { title: string; items: Item[] }[] = [];
+  const days: RowGroup[] = [];
   for (const item of feed.data ?? []) {
     const title = format.day(timeOf(item), now);
     const day = days.find(one => one.title === title);
-    if (day) day.items.push(item);
-    else days.push({ title, items: [item] });
+    if (day) day.data.push(rowOf(item));
+    else days.push({ title, data: [rowOf(item)] });
   }
 
   function loadOlder() {
@@ -42,14 +42,12 @@ export function DayFeed<Item>({
   }
 
   return (
-    <FlatList
-      data={days}
-      keyExtractor={day => day.title}
-      renderItem={({ item: day }) => (
-        <ListGroup title={day.title}>{day.items.map(rowOf)}</ListGroup>
-      )}
+    <GroupedList
+      sections={days}
       onEndReached={loadOlder}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        header && <View style={styles.header}>{header}</View>
+      }
       ListFooterComponent={
         feed.hasNextPage ? (
           <Button
@@ -60,14 +58,8 @@ export function DayFeed<Item>({
           />
         ) : null
       }
-      style={styles.list}
-      contentContainerStyle={styles.days}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  // Out to the screen's edges, so that the cards' shadows are not cut.
-  list: { marginHorizontal: -space.xl },
-  days: { gap: space.lg, paddingHorizontal: space.xl, paddingBottom: space.sm },
-});
+const styles = StyleSheet.create({ header: { paddingBottom: space.lg } });

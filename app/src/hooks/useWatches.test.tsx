@@ -6,9 +6,10 @@ import { PHOTO } from '../../test/device';
 import { setUpPhone } from '../../test/phone';
 import {
   useChildren,
-  useLiveWatch,
+  useLastPosition,
   useLocate,
   usePairWatch,
+  useWatchStatus,
 } from './useWatches';
 
 const WATCHES = '/families/:familyId/watches';
@@ -21,7 +22,7 @@ async function mountWatch() {
   const hooks = await phone.mount(function useAll() {
     return {
       children: useChildren(),
-      live: useLiveWatch(watch),
+      live: { ...useWatchStatus(watch), lastPosition: useLastPosition(watch) },
       refresh: useLocate(watch),
       pair: usePairWatch(),
       fetching: useIsFetching(),

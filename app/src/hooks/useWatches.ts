@@ -52,13 +52,17 @@ const SILENT: Live = {
 
 const watchesOf = (familyId: string) => familyCollection(familyId, 'watches');
 
-function split({ online, battery, lastSeenAt, lastPosition, ...child }: Watch) {
-  return { child, live: { online, battery, lastSeenAt, lastPosition } };
-}
+const withoutLive = ({
+  online,
+  battery,
+  lastSeenAt,
+  lastPosition,
+  ...child
+}: Watch) => child;
 
 function gather(families: UseQueryResult<Watch[]>[]) {
   const saved: Child[] = families.flatMap(({ data = [] }) =>
-    data.map(watch => split(watch).child),
+    data.map(withoutLive),
   );
   const unready = families.map(loadStatus).find(status => status !== 'ready');
   const status: LoadStatus = unready && saved.length === 0 ? unready : 'ready';
@@ -90,29 +94,31 @@ export function useChildren(): Children {
   }, [saved, status, items, lists, cache]);
 }
 
-export type LiveWatch = Shown<Watch> & {
-  /** It comes from the disk, so `online` tells only what was true when the app last ran. */
-  restored: boolean;
-};
-
-/** The child's watch with its latest fix, battery and online state. */
-export function useLiveWatch(child: Child): LiveWatch {
-  const { cache } = useSession();
-  const list = watchesOf(child.familyId);
-  const restored = useSyncExternalStore(cache.subscribe, () =>
-    cache.isRestored(list.queryKey),
-  );
-  const { data: live = SILENT } = useQuery({
-    ...listQuery<Watch>(useServices().http, list),
-    select(watches) {
-      const watch = watches.find(({ id }) => id === child.id);
-      return watch && split(watch).live;
-    },
+/** Renders again only when what `pick` takes has changed. */
+function useLive<Part>(child: Child, pick: (live: Live) => Part): Part {
+  const { data = pick(SILENT) } = useQuery({
+    ...listQuery<Watch>(useServices().http, watchesOf(child.familyId)),
+    select: watches =>
+      pick(watches.find(({ id }) => id === child.id) ?? SILENT),
   });
-  return useMemo(
-    () => ({ ...child, ...live, restored }),
-    [child, live, restored],
+  return data;
+}
+
+export const useLastPosition = (child: Child) =>
+  useLive(child, live => live.lastPosition);
+
+/** While `restored`, it comes from the disk, so `online` tells only what was true when the app last ran. */
+export function useWatchStatus(child: Child) {
+  const { cache } = useSession();
+  const restored = useSyncExternalStore(cache.subscribe, () =>
+    cache.isRestored(watchesOf(child.familyId).queryKey),
   );
+  const status = useLive(child, ({ online, battery, lastSeenAt }) => ({
+    online,
+    battery,
+    lastSeenAt,
+  }));
+  return { ...status, restored };
 }
 
 export function useChildEdits(child: Child) {
@@ -187,7 +193,7 @@ function answers(command: Command, position: Position | null) {
 
 /** Refresh, and what became of it. Only a new fix is an answer: an ack or a backlog is not. */
 export function useLocate(child: Child) {
-  const { lastPosition } = useLiveWatch(child);
+  const lastPosition = useLastPosition(child);
   const request = useOnlineWrite(api.locateWatch);
   const outcome = request.data ?? request.error;
   const { data: acknowledged } = useQuery<CommandOutcome>({

@@ -1,28 +1,29 @@
 import { isFresh, SECOND } from '@mitaine/contract';
 import { useConnection } from '../../hooks/useConnection';
 import { useNow } from '../../hooks/useNow';
-import { useLiveWatch, type Child } from '../../hooks/useWatches';
+import {
+  useLastPosition,
+  useWatchStatus,
+  type Child,
+} from '../../hooks/useWatches';
+
+export function useWatchLink(child: Child) {
+  const { online, restored, battery, lastSeenAt } = useWatchStatus(child);
+  // A phone cut off from the server only remembers that the watch was online.
+  const isKnown = useConnection() === 'online' && !restored;
+  const reported = online ? 'online' : 'offline';
+  return { battery, lastSeenAt, link: isKnown ? reported : 'unknown' } as const;
+}
 
 /** What can honestly be said of a watch at this moment. It ages without any event. */
 export function useWatchNow(child: Child) {
-  const {
-    online,
-    restored,
-    battery,
-    lastSeenAt,
-    lastPosition: position,
-  } = useLiveWatch(child);
-  const connection = useConnection();
+  const position = useLastPosition(child);
   const now = useNow(5 * SECOND);
-  const reported = online ? 'online' : 'offline';
   return {
+    ...useWatchLink(child),
     now,
-    battery,
-    lastSeenAt,
     position,
     fresh: !!position && isFresh(Date.parse(position.recordedAt), now),
-    // A phone cut off from the server only remembers that the watch was online.
-    link: connection === 'online' && !restored ? reported : 'unknown',
-  } as const;
+  };
 }
 export type WatchNow = ReturnType<typeof useWatchNow>;

@@ -1,8 +1,8 @@
 import type { LocalDay } from '@mitaine/contract';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ListGroup } from '../../components/ListGroup';
+import { StyleSheet, View } from 'react-native';
+import { GroupedList } from '../../components/GroupedList';
 import { LoadingView } from '../../components/states/LoadingView';
 import type { Child } from '../../hooks/useWatches';
 import type { ShownDay } from '../../services/api/history';
@@ -23,7 +23,12 @@ interface Props {
   loading: boolean;
 }
 
-export function DayView({ child, day, history, loading }: Props) {
+export const DayView = memo(function DayView({
+  child,
+  day,
+  history,
+  loading,
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useDayWording(child.clock, day);
@@ -32,6 +37,20 @@ export function DayView({ child, day, history, loading }: Props) {
     count: history.stops.length,
     distance: format.distance(lengthM(history.route)),
   });
+  const rows = timelineOf(history).map(entry =>
+    'stop' in entry ? (
+      <StopRow
+        key={entry.stop.id}
+        {...entry}
+        familyId={child.familyId}
+        wording={wording}
+        chosen={entry.stop.id === chosenId}
+        onChoose={setChosenId}
+      />
+    ) : (
+      <SilenceRow key={entry.from} label={wording.silence(entry)} />
+    ),
+  );
 
   return (
     <>
@@ -42,39 +61,17 @@ export function DayView({ child, day, history, loading }: Props) {
         onChoose={setChosenId}
       />
       {loading ? (
-        <View style={styles.list}>
+        <View style={styles.waiting}>
           <LoadingView />
         </View>
       ) : (
-        <ScrollView
+        <GroupedList
           key={`${child.id} ${day}`}
-          style={styles.list}
-          contentContainerStyle={styles.rows}
-        >
-          <ListGroup title={summary}>
-            {timelineOf(history).map(entry =>
-              'stop' in entry ? (
-                <StopRow
-                  key={entry.stop.id}
-                  {...entry}
-                  familyId={child.familyId}
-                  wording={wording}
-                  chosen={entry.stop.id === chosenId}
-                  onChoose={setChosenId}
-                />
-              ) : (
-                <SilenceRow key={entry.from} label={wording.silence(entry)} />
-              ),
-            )}
-          </ListGroup>
-        </ScrollView>
+          sections={[{ title: summary, data: rows }]}
+        />
       )}
     </>
   );
-}
-
-const styles = StyleSheet.create({
-  // The list scrolls under a map that stays, so that a tapped stop is seen to centre.
-  list: { flex: 1, marginHorizontal: -space.xs },
-  rows: { paddingHorizontal: space.xs, paddingBottom: space.xs },
 });
+
+const styles = StyleSheet.create({ waiting: { flex: 1 } });

@@ -39,10 +39,7 @@ export function ChildOnMap({ child }: { child: Child }) {
         onLayout={event => setTopHeight(event.nativeEvent.layout.height)}
       >
         <TopBar familyId={child.familyId} />
-        <HomeBanners
-          position={watch.position}
-          tilesFailed={tiles === 'failed'}
-        />
+        <HomeBanners unmapped={tiles === 'failed' ? watch.position : null} />
       </View>
       <ScrollView
         alwaysBounceVertical={false}

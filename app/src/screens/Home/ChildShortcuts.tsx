@@ -1,4 +1,5 @@
 import { may } from '@mitaine/contract';
+import { memo } from 'react';
 import { ShortcutRow } from '../../components/Shortcut';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { CallShortcuts } from './CallShortcuts';
@@ -6,7 +7,7 @@ import { FollowShortcut } from './FollowShortcut';
 import { MessageShortcut } from './MessageShortcut';
 
 /** The quick actions on the chosen child. */
-export function ChildShortcuts() {
+export const ChildShortcuts = memo(function ChildShortcuts() {
   const { watch, membership } = useChosenChild();
   return (
     <ShortcutRow>
@@ -17,4 +18,4 @@ export function ChildShortcuts() {
       )}
     </ShortcutRow>
   );
-}
+});

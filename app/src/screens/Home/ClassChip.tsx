@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { useClassMode } from '../../hooks/useClassMode';
 import type { Child } from '../../hooks/useWatches';
 
-export function ClassChip({ child }: { child: Child }) {
+export const ClassChip = memo(function ClassChip({ child }: { child: Child }) {
   const { t } = useTranslation();
   const { inClass } = useClassMode(child);
   if (!inClass) return null;
@@ -14,4 +15,4 @@ export function ClassChip({ child }: { child: Child }) {
       label={t('classMode.until', { time: inClass.end })}
     />
   );
-}
+});

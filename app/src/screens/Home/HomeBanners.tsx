@@ -1,4 +1,5 @@
 import type { Position } from '@mitaine/contract';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppBanners } from '../../components/AppBanners';
@@ -7,26 +8,26 @@ import { useFormat } from '../../utils/useFormat';
 import { PushBanner } from './PushBanner';
 
 interface Props {
-  position: Position | null;
-  tilesFailed: boolean;
+  /** The position, if the map's tiles have failed. */
+  unmapped: Position | null;
 }
 
-export function HomeBanners({ position, tilesFailed }: Props) {
+export const HomeBanners = memo(function HomeBanners({ unmapped }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <View>
       <AppBanners />
       <PushBanner />
-      {tilesFailed && position && (
+      {unmapped && (
         <Banner
           tone="warning"
           icon="map"
           message={t('home.tilesFailed', {
-            coordinates: format.coordinates(position),
+            coordinates: format.coordinates(unmapped),
           })}
         />
       )}
     </View>
   );
-}
+});

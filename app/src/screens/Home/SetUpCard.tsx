@@ -1,5 +1,6 @@
 import { may } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -83,13 +84,13 @@ function Steps({
 }
 
 /** What an admin has left to do after pairing. It stays until someone can call the watch. */
-export function SetUpCard({ child }: { child: Child }) {
+export const SetUpCard = memo(function SetUpCard({ child }: { child: Child }) {
   const { kept, status } = useContacts(child);
   const isReachable = kept.some(one => one.allowVoice || one.allowVideo);
   const isAdmin = may(useMembership(child.familyId), 'manage');
   if (!isAdmin || status !== 'ready' || isReachable) return null;
   return <Steps child={child} hasContacts={kept.length > 0} />;
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: space.md, paddingBottom: space.xs },

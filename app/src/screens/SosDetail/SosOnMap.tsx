@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { useClearance } from '../../components/useClearance';
 import { useNow } from '../../hooks/useNow';
 import { useSightings } from '../../hooks/useSos';
-import { useLiveWatch, type Child } from '../../hooks/useWatches';
+import { useLastPosition, type Child } from '../../hooks/useWatches';
 import type { KnownAlert } from '../../services/api/alerts';
 import { colors, sizes, space } from '../../styles/theme';
 import { EmergencyServices } from './EmergencyServices';
@@ -22,7 +22,7 @@ export function SosOnMap({ sos, child }: { sos: KnownAlert; child: Child }) {
   const { t } = useTranslation();
   const clearance = useClearance();
   const now = useNow(SECOND);
-  const { lastPosition } = useLiveWatch(child);
+  const lastPosition = useLastPosition(child);
   const sightings = useSightings(sos, lastPosition, now);
   const latest = sightings.at(-1);
   const [top, setTop] = useState(0);

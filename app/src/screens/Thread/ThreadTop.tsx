@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ChildPortrait } from '../../components/child/ChildPortrait';
-import { useWatchNow } from '../../components/child/useWatchNow';
+import { useWatchLink } from '../../components/child/useWatchNow';
 import { GroupPortrait } from '../../components/GroupPortrait';
 import { IconButton } from '../../components/IconButton';
 import { useAccount } from '../../contexts/AccountContext';
@@ -32,7 +32,7 @@ function Title(props: { name: string; detail?: string; color?: ColorName }) {
 
 function WithChild({ child }: { child: Child }) {
   const { t } = useTranslation();
-  const { link } = useWatchNow(child);
+  const { link } = useWatchLink(child);
   return (
     <>
       <ChildPortrait child={child} />

@@ -1,7 +1,7 @@
 import type { Message } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { useWatchNow } from '../../components/child/useWatchNow';
+import { useWatchLink } from '../../components/child/useWatchNow';
 import { useClassMode } from '../../hooks/useClassMode';
 import type { Child } from '../../hooks/useWatches';
 
@@ -13,7 +13,7 @@ interface Props {
 /** Why messages are not reaching the watch, and when they will. */
 export function WaitNotice({ child, messages }: Props) {
   const { t } = useTranslation();
-  const { link } = useWatchNow(child);
+  const { link } = useWatchLink(child);
   const { inClass } = useClassMode(child);
   if (inClass) {
     const until = { time: inClass.end };

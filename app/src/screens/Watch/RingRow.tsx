@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { useClassMode } from '../../hooks/useClassMode';
-import { useLiveWatch, type Child } from '../../hooks/useWatches';
+import { useWatchStatus, type Child } from '../../hooks/useWatches';
 import { useRing } from '../../hooks/useWatchSync';
 
 export function RingRow({ child }: { child: Child }) {
   const { t } = useTranslation();
-  const { online } = useLiveWatch(child);
+  const { online } = useWatchStatus(child);
   const { inClass } = useClassMode(child);
   const { state, sending, failure, ring } = useRing(child);
 

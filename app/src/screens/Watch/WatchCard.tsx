@@ -1,10 +1,12 @@
+import { MINUTE } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { ChildPortrait } from '../../components/child/ChildPortrait';
-import { useWatchNow } from '../../components/child/useWatchNow';
+import { useWatchLink } from '../../components/child/useWatchNow';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SyncNotice } from '../../components/watchList/SyncNotice';
+import { useNow } from '../../hooks/useNow';
 import type { Child } from '../../hooks/useWatches';
 import { useHasUnsentEdits, useSyncState } from '../../hooks/useWatchSync';
 import { colors } from '../../styles/theme';
@@ -27,7 +29,8 @@ export function WatchCard({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { link, battery, lastSeenAt, now } = useWatchNow(child);
+  const { link, battery, lastSeenAt } = useWatchLink(child);
+  const now = useNow(MINUTE);
   const onServer = useSyncState(child);
   const known = link === 'unknown' ? undefined : onServer;
   const sync = useHasUnsentEdits(child) ? 'pending' : known;
