@@ -15,7 +15,9 @@ export function smtpMailer(
 ): Mailer {
   // Given a URL, nodemailer reads its options from the query.
   const url = new URL(settings.SMTP_URL);
-  if (!isLoopback(url)) url.searchParams.set('requireTLS', 'true');
+  // A mail server on this machine usually offers TLS with a certificate of its own making.
+  if (isLoopback(url)) url.searchParams.set('tls.rejectUnauthorized', 'false');
+  else url.searchParams.set('requireTLS', 'true');
   for (const wait of [
     'connectionTimeout',
     'greetingTimeout',
