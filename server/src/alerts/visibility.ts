@@ -1,11 +1,11 @@
 import {
   ALERT_TYPES,
-  LIMITS,
   may,
   type Alert,
   type AlertType,
   type Standing,
 } from '@mitaine/contract';
+import { oldestServed } from '../history/oldest-served';
 import type { AlertRow } from './alerts.tables';
 import { ALERT_KINDS } from './kinds';
 
@@ -19,8 +19,8 @@ export function seesPosition(member: Standing, type: AlertType): boolean {
 
 /** The only way out for an alert. A position is left out after 7 days, purged or not. */
 export function asAlert(row: AlertRow, located: boolean, now: Date): Alert {
-  const ageMs = now.getTime() - (row.positionAt?.getTime() ?? 0);
-  const place = located && ageMs <= LIMITS.historyMs ? row : undefined;
+  const isKept = row.positionAt && row.positionAt >= oldestServed(now);
+  const place = located && isKept ? row : undefined;
   return {
     ...row.details,
     id: row.id,

@@ -1,10 +1,11 @@
 import { Module } from '@nestjs/common';
+import { HistoryModule } from '../history/history.module';
 import { WatchesModule } from '../watches/watches.module';
 import { FollowController } from './follow.controller';
 import { FollowService } from './follow.service';
 
 @Module({
-  imports: [WatchesModule],
+  imports: [HistoryModule, WatchesModule],
   controllers: [FollowController],
   providers: [FollowService],
   exports: [FollowService],

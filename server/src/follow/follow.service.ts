@@ -5,9 +5,9 @@ import type { FamilyWatch } from '../commands/settings-sync';
 import { Clock, later } from '../config/clock';
 import { Database } from '../database/database';
 import { anyId } from '../database/sql';
+import { PositionsRepository } from '../history/positions.repository';
 import { LiveEvents } from '../realtime/live-events';
 import { SosHooks } from '../sos/sos-hooks';
-import { SosRepository } from '../sos/sos.repository';
 import { WatchLinks, type Addressed } from '../watch-link/watch-links';
 import { WatchesRepository } from '../watches/watches.repository';
 import type { FollowTables } from './follow.tables';
@@ -41,7 +41,7 @@ export class FollowService {
     private readonly links: WatchLinks,
     private readonly events: LiveEvents,
     private readonly watches: WatchesRepository,
-    private readonly trails: SosRepository,
+    private readonly positions: PositionsRepository,
   ) {
     hooks.afterSos(sos => this.startForSos(sos));
     links.catchUp(async arrived => {
@@ -63,7 +63,7 @@ export class FollowService {
       watchId,
       startedAt: startedAt.toISOString(),
       until: until.toISOString(),
-      positions: await this.trails.fixesBetween(watchId, startedAt, until),
+      positions: await this.positions.trail(watchId, [startedAt, until]),
     };
   }
 

@@ -1,6 +1,5 @@
 import {
   dayAfter,
-  LIMITS,
   MINUTE,
   zoneAround,
   type DayHistory,
@@ -8,7 +7,7 @@ import {
   type Stop,
 } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
-import { Clock, later } from '../config/clock';
+import { Clock } from '../config/clock';
 import type { Member } from '../families/member';
 import { SurroundingsService } from '../geo/surroundings.service';
 import { found } from '../http/refusal';
@@ -20,6 +19,7 @@ import {
 } from '../watches/watches.repository';
 import { ZonesRepository } from '../zones/zones.repository';
 import { near } from './history.texts';
+import { oldestServed } from './oldest-served';
 import { PositionsRepository } from './positions.repository';
 import { silencesAmong } from './silences';
 import { StopStep } from './stop.step';
@@ -38,18 +38,14 @@ export class HistoryService {
     private readonly surroundings: SurroundingsService,
   ) {}
 
-  /** Nothing older is served, whether or not the purge has run. */
-  get oldestServed(): Date {
-    return later(this.clock.now(), -LIMITS.historyMs);
-  }
-
   async day(
     reader: Member,
     watchId: string,
     day: LocalDay,
   ): Promise<DayHistory> {
     const watch = found(await this.watches.find(watchId));
-    const [now, oldest] = [this.clock.now(), this.oldestServed];
+    const now = this.clock.now();
+    const oldest = oldestServed(now);
     const dawn = localTime(day, watch.timeZone).toDate();
     if (dawn > now) return { positions: [], stops: [], silences: [] };
     const to = localTime(dayAfter(day), watch.timeZone).toDate();
@@ -82,7 +78,7 @@ export class HistoryService {
       watch.id,
       from,
       to,
-      this.oldestServed,
+      oldestServed(this.clock.now()),
     );
     const arounds = await this.surroundings.describe(stops);
     const { language } = found(await this.users.findBy('id', reader.userId));

@@ -1,9 +1,19 @@
 import type { IsoTime, Position } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
+import type { TrackingTables } from '../tracking/tracking.tables';
 
 /** From its start, up to but not including its end, if it has one. */
 export type Period = [from: Date, to?: Date];
+
+/** More than a fix every 10 seconds gives in 30 minutes. */
+const TRAIL_LENGTH = 200;
+
+const asPosition = (row: TrackingTables['positions']): Position => ({
+  ...row,
+  recordedAt: row.recordedAt.toISOString(),
+  receivedAt: row.receivedAt.toISOString(),
+});
 
 @Injectable()
 export class PositionsRepository {
@@ -14,11 +24,17 @@ export class PositionsRepository {
       .selectAll()
       .orderBy('recordedAt')
       .execute();
-    return rows.map(row => ({
-      ...row,
-      recordedAt: row.recordedAt.toISOString(),
-      receivedAt: row.receivedAt.toISOString(),
-    }));
+    return rows.map(asPosition);
+  }
+
+  /** The newest fixes of half an hour, oldest first. */
+  async trail(watchId: string, period: Period): Promise<Position[]> {
+    const rows = await this.within(watchId, period)
+      .selectAll()
+      .orderBy('recordedAt', 'desc')
+      .limit(TRAIL_LENGTH)
+      .execute();
+    return rows.reverse().map(asPosition);
   }
 
   async timeOf(

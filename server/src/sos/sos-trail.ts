@@ -9,10 +9,11 @@ import { Injectable } from '@nestjs/common';
 import { AlertFeed } from '../alerts/alert-feed';
 import { Clock } from '../config/clock';
 import { demand, type Member } from '../families/member';
+import { oldestServed } from '../history/oldest-served';
+import { PositionsRepository } from '../history/positions.repository';
 import { Refusal } from '../http/refusal';
 import { LiveEvents } from '../realtime/live-events';
 import type { Track, TrackStep } from '../tracking/track';
-import { SosRepository } from './sos.repository';
 
 /**
  * The child's fixes of the 30 minutes after an SOS. While those last, an
@@ -24,7 +25,7 @@ export class SosTrail implements TrackStep {
     private readonly clock: Clock,
     private readonly events: LiveEvents,
     private readonly feed: AlertFeed,
-    private readonly repository: SosRepository,
+    private readonly positions: PositionsRepository,
   ) {}
 
   follow(tracks: Track[]): void {
@@ -43,15 +44,14 @@ export class SosTrail implements TrackStep {
     const sos = await this.feed.one(member, alertId);
     if (sos.type !== 'sos') throw new Refusal('not_found');
     const startMs = sosStartMs(sos);
-    const nowMs = this.clock.now().getTime();
+    const now = this.clock.now();
     if (!may(member, 'seeLocation')) {
       demand(member, 'receiveSos');
-      if (!isDuringSos(startMs, nowMs)) return [];
+      if (!isDuringSos(startMs, now.getTime())) return [];
     }
-    return this.repository.fixesBetween(
-      sos.watchId,
-      new Date(Math.max(startMs, nowMs - LIMITS.historyMs)),
+    return this.positions.trail(sos.watchId, [
+      new Date(Math.max(startMs, oldestServed(now).getTime())),
       new Date(startMs + LIMITS.sosWindowMs),
-    );
+    ]);
   }
 }

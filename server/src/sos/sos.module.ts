@@ -1,6 +1,7 @@
 import { Global, Module } from '@nestjs/common';
 import { AlertsModule } from '../alerts/alerts.module';
 import { CommandsModule } from '../commands/commands.module';
+import { HistoryModule } from '../history/history.module';
 import { SosAnswers } from './sos-answers';
 import { SosHooks } from './sos-hooks';
 import { SosTrail } from './sos-trail';
@@ -10,9 +11,9 @@ import { SosService } from './sos.service';
 
 @Global()
 @Module({
-  imports: [AlertsModule, CommandsModule],
+  imports: [AlertsModule, CommandsModule, HistoryModule],
   controllers: [SosController],
   providers: [SosAnswers, SosHooks, SosRepository, SosService, SosTrail],
-  exports: [SosHooks, SosRepository, SosTrail],
+  exports: [SosHooks, SosTrail],
 })
 export class SosModule {}

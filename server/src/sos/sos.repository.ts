@@ -1,13 +1,9 @@
-import type { Position } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { alertNames } from '../alerts/alerts.repository';
 import type { AlertRow } from '../alerts/alerts.tables';
 import { Database } from '../database/database';
 import { lockedWatches } from '../watches/locked-watches';
-
-/** More than a fix every 10 seconds gives in the 30 minutes. */
-const TRAIL_LENGTH = 200;
 
 @Injectable()
 export class SosRepository {
@@ -77,29 +73,6 @@ export class SosRepository {
       .where('sequence', '<=', sos.sequence)
       .where('acknowledgedAt', 'is', null)
       .execute();
-  }
-
-  /** The newest fixes of that time, oldest first. */
-  async fixesBetween(
-    watchId: string,
-    from: Date,
-    until: Date,
-  ): Promise<Position[]> {
-    const rows = await this.db.query
-      .selectFrom('positions')
-      .select(['id', 'watchId', 'lat', 'lng', 'accuracyM', 'source'])
-      .select(['recordedAt', 'receivedAt'])
-      .where('watchId', '=', watchId)
-      .where('recordedAt', '>=', from)
-      .where('recordedAt', '<', until)
-      .orderBy('recordedAt', 'desc')
-      .limit(TRAIL_LENGTH)
-      .execute();
-    return rows.reverse().map(row => ({
-      ...row,
-      recordedAt: row.recordedAt.toISOString(),
-      receivedAt: row.receivedAt.toISOString(),
-    }));
   }
 
   private change() {

@@ -1,9 +1,10 @@
-import { LIMITS, may, type Watch } from '@mitaine/contract';
+import { may, type Watch } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { SettingsSync } from '../commands/settings-sync';
 import { Clock } from '../config/clock';
 import { FamiliesRepository } from '../families/families.repository';
 import type { Member } from '../families/member';
+import { oldestServed } from '../history/oldest-served';
 import { found } from '../http/refusal';
 import { LiveEvents } from '../realtime/live-events';
 import { classLiftedUntil } from '../schedules/class-lift';
@@ -58,11 +59,10 @@ export class WatchesService {
   private shownTo(member: Member, row: WatchRow): Watch {
     const { id, familyId, photoId, lastPosition } = row;
     const now = this.clock.now();
-    const oldestServed = now.getTime() - LIMITS.historyMs;
     const showsPosition =
       may(member, 'seeLocation') &&
       lastPosition &&
-      Date.parse(lastPosition.recordedAt) >= oldestServed;
+      new Date(lastPosition.recordedAt) >= oldestServed(now);
     return {
       id,
       familyId,

@@ -16,12 +16,10 @@ import { judge, type Crossing } from './crossing';
 
 const ASK_AT_MOST_EVERY_MS = MINUTE;
 
-export interface ZoneCrossing extends Crossing<PlacedZone> {
+interface ZoneCrossing extends Crossing<PlacedZone> {
   /** The deciding fix, which names the watch. */
   position: Position;
 }
-
-type EntryListener = (entries: ZoneCrossing[]) => Promise<void>;
 
 const isWanted = ({ zone, inside }: ZoneCrossing) =>
   inside ? zone.notifyEnter : zone.notifyExit;
@@ -39,8 +37,6 @@ const asAlert = ({ zone, inside, position }: ZoneCrossing): NewAlert => ({
 /** Judges each fix against its family's zones. It makes no query unless something happens. */
 @Injectable()
 export class CrossingStep implements TrackStep {
-  private readonly entryListeners: EntryListener[] = [];
-
   constructor(
     private readonly activeZones: ActiveZones,
     private readonly alerts: AlertsService,
@@ -48,11 +44,6 @@ export class CrossingStep implements TrackStep {
     private readonly events: LiveEvents,
     private readonly clock: Clock,
   ) {}
-
-  /** Runs in the fixes' transaction, whether or not the zone alerts on arrival. */
-  onEnter(listener: EntryListener): void {
-    this.entryListeners.push(listener);
-  }
 
   async follow(tracks: Track[]): Promise<void> {
     const now = this.clock.now().getTime();
@@ -64,10 +55,6 @@ export class CrossingStep implements TrackStep {
     await this.alerts.raise(crossings.filter(isWanted).map(asAlert));
     const toAsk = outcomes.filter(({ asks }) => asks).map(one => one.watchId);
     await this.commands.request(toAsk, 'locate', {});
-
-    const entries = crossings.filter(({ inside }) => inside);
-    if (entries.length === 0) return;
-    for (const listener of this.entryListeners) await listener(entries);
   }
 
   private announce({ zone, inside, position }: ZoneCrossing): void {

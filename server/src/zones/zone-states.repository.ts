@@ -1,8 +1,9 @@
 import { LIMITS, type LatLng, type ZoneState } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
-import { Clock, later } from '../config/clock';
+import { Clock } from '../config/clock';
 import { Database } from '../database/database';
 import { json } from '../database/sql';
+import { oldestServed } from '../history/oldest-served';
 import type { RuleMemory } from '../tracking/rule-memory';
 import { lockedWatches } from '../watches/locked-watches';
 import { zoneStatesOf } from './zone-memory';
@@ -22,7 +23,7 @@ export class ZoneStatesRepository {
 
   /** Like positions, nothing older than 7 days is served. */
   async ofFamily(familyId: string): Promise<ZoneState[]> {
-    const oldest = this.oldestServed().toISOString();
+    const oldest = oldestServed(this.clock.now()).toISOString();
     const watches = await this.db.query
       .selectFrom('watches')
       .select(['id', 'ruleMemory', 'lastPosition'])
@@ -58,15 +59,11 @@ export class ZoneStatesRepository {
       .selectFrom('positions')
       .select(['lat', 'lng'])
       .where('watchId', '=', watchId)
-      .where('recordedAt', '>=', this.oldestServed())
+      .where('recordedAt', '>=', oldestServed(this.clock.now()))
       .where('accuracyM', '<=', LIMITS.usableAccuracyM)
       .orderBy('recordedAt', 'desc')
       .limit(1)
       .executeTakeFirst();
     return place ?? null;
-  }
-
-  private oldestServed(): Date {
-    return later(this.clock.now(), -LIMITS.historyMs);
   }
 }

@@ -7,6 +7,7 @@ import { ContactsService } from '../../contacts/contacts.service';
 import type { Member } from '../../families/member';
 import { FollowService } from '../../follow/follow.service';
 import { HistoryService } from '../../history/history.service';
+import { oldestServed } from '../../history/oldest-served';
 import { PositionsRepository } from '../../history/positions.repository';
 import { found } from '../../http/refusal';
 import { PHOTO_TYPE } from '../../media/photo';
@@ -57,12 +58,12 @@ export class WatchSections {
 
   private async stopsOf(member: Member, watchId: string) {
     const watch = found(await this.watches.find(watchId));
-    const { oldestServed } = this.history;
-    return this.history.stopsBetween(member, watch, oldestServed, this.horizon);
+    const from = oldestServed(this.clock.now());
+    return this.history.stopsBetween(member, watch, from, this.horizon);
   }
 
   private async *positionsOf(watchId: string) {
-    let from = this.history.oldestServed;
+    let from = oldestServed(this.clock.now());
     while (from < this.horizon) {
       const to = later(from, PAGE_MS);
       yield await this.positions.during(watchId, [from, to]);
