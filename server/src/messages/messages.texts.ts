@@ -1,4 +1,5 @@
 import type { Language, Message, PushText } from '@mitaine/contract';
+import { firstName } from '../push/push';
 
 const TEXTS = {
   fr: {
@@ -22,7 +23,7 @@ export function messagePushText(
 ): PushText {
   const texts = TEXTS[language];
   const fromChild = senderType === 'watch';
-  const name = fromChild ? senderName : senderName.split(' ')[0];
+  const name = fromChild ? senderName : firstName(senderName);
   return {
     title: fromChild ? senderName : texts.group,
     message: `${name} ${texts[kind === 'missed_call' ? 'text' : kind]}`,

@@ -44,3 +44,7 @@ export function isMeantFor({ to, category }: Push, phone: MemberPhone) {
       (phone.notifications[category] ?? DEFAULT_NOTIFICATIONS[category]))
   );
 }
+
+/** As much of a member's name as a push may hold. */
+export const firstName = (displayName: string) =>
+  displayName.replace(/ .*/, '');

@@ -9,6 +9,7 @@ import { MembersService } from '../families/members.service';
 import { found, Refusal } from '../http/refusal';
 import { RateLimits } from '../limits/rate-limits';
 import { MailService } from '../mail/mail.service';
+import { firstName } from '../push/push';
 import { PushService } from '../push/push.service';
 import { Database } from '../database/database';
 import { LiveEvents } from '../realtime/live-events';
@@ -77,12 +78,13 @@ export class PracticeService {
   }
 
   private async alert(recipients: MemberRow[], by: MemberRow): Promise<void> {
-    const { familyId, displayName } = by;
+    const { familyId } = by;
+    const byName = firstName(by.displayName);
     await this.pushes.send([
       {
         to: { right: 'receiveSos' },
         data: { type: 'sos_test', familyId },
-        text: language => practicePush(language, displayName),
+        text: language => practicePush(language, byName),
         tone: 'sos',
         collapseKey: collapseKeyOf(familyId),
         // A phone that comes back in the night must not sound for a practice.
@@ -90,7 +92,7 @@ export class PracticeService {
       },
     ]);
     for (const { email, language, userId } of recipients) {
-      const letter = practiceMail(language, displayName);
+      const letter = practiceMail(language, byName);
       await this.mail.send(email, letter, { familyId, userId });
     }
   }

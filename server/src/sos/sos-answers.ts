@@ -46,13 +46,16 @@ export class SosAnswers {
   }
 
   private async tellWho(sos: AlertRow, by: Member): Promise<void> {
-    const { familyId, watchId, id: alertId } = sos;
+    const { familyId, watchId, childName, id: alertId } = sos;
     const byName = sos.acknowledgedByName ?? '';
+    const stillOpen = await this.stored.openSos(by);
+    const hasNewer = stillOpen.some(open => open.watchId === watchId);
     await this.pushes.send([
       {
         to: { right: 'receiveSos', except: by.userId },
         data: { type: 'sos_acknowledged', familyId, watchId, alertId },
-        text: language => acknowledgedPush(language, byName, sos.childName),
+        text: language =>
+          acknowledgedPush(language, { byName, childName, hasNewer }),
         tone: 'alert',
       },
     ]);

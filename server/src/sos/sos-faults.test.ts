@@ -116,3 +116,23 @@ test('an SOS waits for no batch of fixes, family lock or everyday connection', a
     ]),
   ).toEqual([{ last_sos_at: expect.any(Date) }]);
 });
+
+test("a stuck button's presses keep their order, and hold up no other child's", async () => {
+  const [stuck, other] = [await sosFamily(server), await sosFamily(server)];
+  const times = Array.from({ length: 40 }, (_, press) =>
+    server.clock.ago((40 - press) * SECOND),
+  );
+
+  const presses = times.map(pressedAt => stuck.link.pressSos({ pressedAt }));
+  await presses[0];
+  await Promise.all([other.link.pressSos(), ...presses]);
+
+  const raised = await server.sql(
+    'select watch_id = $1 as stuck, occurred_at from alerts where watch_id in ($1, $2) order by sequence',
+    [stuck.watch.id, other.watch.id],
+  );
+  expect(raised.findIndex(sos => !sos.stuck)).toBeLessThan(times.length / 2);
+  expect(
+    raised.filter(sos => sos.stuck).map(sos => sos.occurred_at.toISOString()),
+  ).toEqual(times);
+});

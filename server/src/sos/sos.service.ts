@@ -7,6 +7,7 @@ import { Database } from '../database/database';
 import type { Member } from '../families/member';
 import { Jobs } from '../jobs/jobs';
 import type { Queue } from '../jobs/queue';
+import { SingleFile } from '../jobs/single-file';
 import { MailService } from '../mail/mail.service';
 import {
   FrameRefusal,
@@ -29,6 +30,7 @@ const receivesSos = (member: Member) => may(member, 'receiveSos');
 export class SosService {
   private readonly repeats: Queue<Repeat>;
   private readonly followUps: Queue<FollowUp>;
+  private readonly lines = new WeakMap<PairedWatch, SingleFile>();
 
   constructor(
     jobs: Jobs,
@@ -54,8 +56,17 @@ export class SosService {
       handle: job => this.followUp(job),
     });
     frames.on('sos', 'urgent', (watch, frame) =>
-      db.urgently(() => db.atomically(() => this.raise(watch, frame))),
+      this.lineOf(watch).run(() =>
+        db.urgently(() => db.atomically(() => this.raise(watch, frame))),
+      ),
     );
+  }
+
+  /** A link's presses keep their order, and a stuck button takes one connection, not all. */
+  private lineOf(watch: PairedWatch): SingleFile {
+    const line = this.lines.get(watch) ?? new SingleFile(2 * SECOND);
+    this.lines.set(watch, line);
+    return line;
   }
 
   /** Waits for no lock that a batch of fixes or a change to the family holds. */
@@ -101,8 +112,8 @@ export class SosService {
 
   /** Each step commits by itself, so that a hook that fails holds back no mail. */
   private async followUp({ startMs, ...raised }: FollowUp): Promise<void> {
-    await this.repository.markWatch(raised.watchId, new Date(startMs), 'wait');
     await this.db.atomically(() => this.mailContacts(raised));
+    await this.repository.markWatch(raised.watchId, new Date(startMs), 'wait');
     await this.db.atomically(() => this.hooks.run(raised));
   }
 

@@ -84,7 +84,7 @@ test('the first to acknowledge is recorded, and a plain member cannot', async ()
 });
 
 test('only the newest SOS repeats, and acknowledging one closes the earlier ones', async () => {
-  const { admin, link, feedOf, acknowledge } = await sosFamily(server);
+  const { admin, mamie, link, feedOf, acknowledge } = await sosFamily(server);
   for (let press = 0; press < 3; press++) await link.pressSos();
   const [newest, middle] = await feedOf(admin);
   const { length: atOnce } = await sosPushesTo(server, admin);
@@ -104,6 +104,12 @@ test('only the newest SOS repeats, and acknowledging one closes the earlier ones
     admin.id,
   ]);
   expect((await feedOf(admin, '/summary')).openSos).toEqual([newest]);
+  expect(await server.pushesTo(mamie)).toContainEqual(
+    expect.objectContaining({
+      title: 'Camille s’occupe du SOS de Léa',
+      message: 'Un SOS plus récent attend toujours une réponse.',
+    }),
+  );
 });
 
 test('an SOS at 0,0 is at the last known position, labelled with its time', async () => {

@@ -1,20 +1,31 @@
 import { de, type Language, type PushText } from '@mitaine/contract';
 import { sosTexts, type AlertWords } from '../alerts/alerts.texts';
 import type { Letter } from '../mail/letter';
+import { firstName } from '../push/push';
+
+interface Acknowledged {
+  byName: string;
+  childName: string;
+  /** The child has pressed again since, and nobody has acknowledged that. */
+  hasNewer: boolean;
+}
 
 export const acknowledgedPush = (
   language: Language,
-  byName: string,
-  childName: string,
+  { byName, childName, hasNewer }: Acknowledged,
 ): PushText =>
   ({
     fr: {
-      title: `${byName} s’occupe du SOS ${de(childName)}`,
-      message: 'Les rappels sont arrêtés.',
+      title: `${firstName(byName)} s’occupe du SOS ${de(childName)}`,
+      message: hasNewer
+        ? 'Un SOS plus récent attend toujours une réponse.'
+        : 'Les rappels sont arrêtés.',
     },
     en: {
-      title: `${byName} acknowledged ${childName}’s SOS`,
-      message: 'The reminders have stopped.',
+      title: `${firstName(byName)} acknowledged ${childName}’s SOS`,
+      message: hasNewer
+        ? 'A newer SOS is still waiting for an answer.'
+        : 'The reminders have stopped.',
     },
   })[language];
 

@@ -2,6 +2,7 @@ import { DAY } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import type { MemberRow } from '../../families/members.repository';
 import { MailService } from '../../mail/mail.service';
+import { firstName } from '../../push/push';
 import { PushService } from '../../push/push.service';
 import type { WatchRow } from '../../watches/watches.repository';
 import { farewellMail, farewellPush, type Farewell } from './farewells.texts';
@@ -27,7 +28,7 @@ export class Farewells {
     { by, everyone, watches }: Parting,
   ): Promise<void> {
     const names = {
-      by: by.displayName,
+      by: firstName(by.displayName),
       children: watches.map(({ childName }) => childName),
     };
     await this.pushes.send([
