@@ -25,7 +25,9 @@ function aDayOff({ server }) {
 export const routes = {
   // Before any class schedule, during which a watch does not ring.
   [`POST ${WATCH}/ring`]: { allow: WITH_LOCATION },
-  ...listRoutes('contacts', () => aContact({ phone: `514 555-01${++serial}` })),
+  ...listRoutes('contacts', () =>
+    aContact({ phone: `514 555-0${100 + ++serial}` }),
+  ),
   ...listRoutes('alarms', () => anAlarm()),
   ...listRoutes('class-schedules', () => aSchedule()),
   ...listRoutes('days-off', aDayOff),
