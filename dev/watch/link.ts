@@ -22,6 +22,8 @@ interface LinkEvents {
   frame: [ServerFrame];
   /** The watch now belongs to another child, or to none. Its backlog is already gone. */
   pairingChanged: [];
+  /** The server has taken the connection, and the hello is on its way. */
+  opened: [];
   connected: [];
   disconnected: [];
 }
@@ -125,6 +127,7 @@ export class WatchLink extends EventEmitter<LinkEvents> {
       socket.send(
         JSON.stringify({ id: nanoid(), type: 'hello', imei, secret }),
       );
+      this.emit('opened');
     });
     socket.on('ping', () => silence.refresh());
     socket.on('message', (data: Buffer) => {

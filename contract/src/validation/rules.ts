@@ -1,4 +1,4 @@
-import { isISO8601, isUUID } from 'class-validator';
+import { isUUID } from 'class-validator';
 import type { FieldCode } from '../errors';
 import { LIMITS } from '../limits';
 
@@ -68,7 +68,9 @@ export const characterCount = (value: string) => [...value].length;
 
 export const text = (maxLength: number, tooLong: FieldCode = 'too_long') =>
   stringRule({ maxLength }, value =>
-    characterCount(value) > maxLength ? tooLong : undefined,
+    value.length > maxLength && characterCount(value) > maxLength
+      ? tooLong
+      : undefined,
   );
 
 /** Text that is shown on one line: breaks and runs of spaces become one space. */
@@ -119,10 +121,14 @@ export const uuid = stringRule(
 const WITH_OFFSET =
   /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/;
 
+/** `Date.parse` would read February 30 as a day in March. */
+function isOnCalendar(time: string): boolean {
+  const day = Number(time.slice(8, 10));
+  return day <= 28 || new Date(time.slice(0, 10)).getUTCDate() === day;
+}
+
 export const instant = stringRule({ format: 'date-time' }, value =>
-  WITH_OFFSET.test(value) &&
-  isISO8601(value, { strict: true }) &&
-  Date.parse(value) >= 0
+  WITH_OFFSET.test(value) && Date.parse(value) >= 0 && isOnCalendar(value)
     ? undefined
     : 'invalid',
 );

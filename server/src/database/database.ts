@@ -2,13 +2,23 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import { randomUUID } from 'node:crypto';
 import { sql, type Kysely } from 'kysely';
 import type pg from 'pg';
-import { unattended } from '../logging/unattended';
+import { logFailure, unattended } from '../logging/unattended';
 import { openPool, queryBuilder } from './pool';
 import type { Tables } from './tables';
 
 interface Scope {
   pooled: Kysely<Tables>;
   open?: { transaction: Kysely<Tables>; afterCommit: (() => unknown)[] };
+}
+
+/** Its cause is committed, so its failure is only logged. */
+function takeEffect(effect: () => unknown): void {
+  try {
+    const outcome = effect();
+    if (outcome instanceof Promise) void unattended('An effect', outcome);
+  } catch (error) {
+    logFailure('An effect', error);
+  }
 }
 
 /**
@@ -51,14 +61,14 @@ export class Database {
         return this.scopes.run(scope, work);
       })
       .finally(() => (scope.open = undefined));
-    for (const effect of afterCommit) this.afterCommit(effect);
+    afterCommit.forEach(takeEffect);
     return result;
   }
 
   /** Runs `effect` once the current transaction has committed, or now if there is none. */
   afterCommit(effect: () => unknown): void {
     if (this.scope.open) this.scope.open.afterCommit.push(effect);
-    else void unattended('An effect', new Promise(done => done(effect())));
+    else takeEffect(effect);
   }
 
   /** Runs `work` on the connections kept for SOS, which no flood of fixes can take. */

@@ -11,6 +11,8 @@ export function openPool(config: pg.PoolConfig): pg.Pool {
     keepAliveInitialDelayMillis: 10 * SECOND,
     // A server that freezes or is cut off mid-transaction must not hold its watches' rows.
     idle_in_transaction_session_timeout: 30 * SECOND,
+    // Compiling a plan takes longer than any of our statements runs.
+    options: '-c jit=off',
     ...config,
   });
   // A cut connection emits on its client, and on the pool if idle. Unheard, either ends the process.

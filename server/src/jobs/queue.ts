@@ -1,7 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, SECOND } from '@mitaine/contract';
 import { CompiledQuery, sql } from 'kysely';
 import type PgBoss from 'pg-boss';
 import type { Clock } from '../config/clock';
+import { Batcher } from '../database/batcher';
 import type { Database } from '../database/database';
 import { logFailure, unattended } from '../logging/unattended';
 import { deleteJobs } from './delete-jobs';
@@ -16,6 +18,8 @@ export interface QueueOptions<Data> {
   timeoutMs?: number;
   retryEveryMs?: number;
   retryForMs?: number;
+  /** The pause after finding a few jobs, so that those that follow share their queries. */
+  gatherMs?: number;
   /** Runs on the connections kept for SOS. */
   urgent?: boolean;
   /** Also runs on this schedule, in UTC, once across all servers. */
@@ -47,6 +51,12 @@ export class Queue<Data extends object> {
         this.db.query.executeQuery(CompiledQuery.raw(text, values)),
     },
   };
+
+  private readonly finished = new Batcher((ids: string[]) =>
+    this.onOwnPool(() =>
+      this.boss.deleteJob(this.options.name, ids, this.connection),
+    ),
+  );
 
   constructor(
     options: QueueOptions<Data>,
@@ -111,15 +121,18 @@ export class Queue<Data extends object> {
     return this.idle();
   }
 
+  private onOwnPool(work: () => Promise<void>): Promise<void> {
+    return this.options.urgent ? this.db.urgently(work) : this.db.apart(work);
+  }
+
   private fill(): void {
     const room = this.options.concurrency - this.running.size;
     if (!this.working || !this.mayHaveJobs || this.fetching || room <= 0)
       return;
     this.mayHaveJobs = false;
-    const take = () => this.take(room);
     this.fetching = unattended(
       `Fetching ${this.options.name} jobs`,
-      this.options.urgent ? this.db.urgently(take) : this.db.apart(take),
+      this.onOwnPool(() => this.take(room)),
     ).then(() => {
       this.fetching = undefined;
       this.fill();
@@ -139,6 +152,9 @@ export class Queue<Data extends object> {
       });
       this.running.add(run);
     }
+    const { gatherMs } = this.options;
+    const isTrickle = jobs.length > 0 && jobs.length < batchSize;
+    if (gatherMs && isTrickle) await sleep(gatherMs);
   }
 
   private async run({ id, name, data }: PgBoss.Job<Data>): Promise<void> {
@@ -149,6 +165,6 @@ export class Queue<Data extends object> {
       await this.boss.fail(name, id, {}, this.connection);
       return;
     }
-    await this.boss.deleteJob(name, id, this.connection);
+    await this.finished.add(id);
   }
 }

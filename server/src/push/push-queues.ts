@@ -58,6 +58,7 @@ export class PushQueues {
     this.everyday = jobs.define({
       ...PACE,
       name: 'push',
+      gatherMs: 50,
       handle: job => this.deliverEveryday(job),
     });
   }

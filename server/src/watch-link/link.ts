@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Writable } from 'node:stream';
 import { LIMITS, SECOND, type ServerFrame } from '@mitaine/contract';
 import type { WebSocket } from 'ws';
 import type { Clock } from '../config/clock';
@@ -48,6 +49,7 @@ export class Link {
 
   constructor(
     private readonly socket: WebSocket,
+    private readonly wire: Writable,
     private readonly clock: Clock,
     private readonly handlers: LinkHandlers,
   ) {
@@ -73,7 +75,9 @@ export class Link {
 
   send(frame: ServerFrame): void {
     if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) this.socket.terminate();
-    else if (this.isOpen) this.socket.send(JSON.stringify(frame));
+    if (!this.isOpen) return;
+    if (this.unanswered > 1) this.gatherWrites();
+    this.socket.send(JSON.stringify(frame));
   }
 
   /** Cuts the link if nothing has been heard since the ping before. */
@@ -102,6 +106,13 @@ export class Link {
         if (this.lastTurn === turn) this.lastTurn = undefined;
       });
     return (this.lastTurn = turn);
+  }
+
+  /** The acks of a backlog leave in one packet. */
+  private gatherWrites(): void {
+    if (this.wire.writableCorked) return;
+    this.wire.cork();
+    process.nextTick(() => this.wire.uncork());
   }
 
   private hear(): void {

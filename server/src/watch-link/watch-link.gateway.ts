@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
+import type { Writable } from 'node:stream';
 import { HelloDto, LIMITS, SECOND } from '@mitaine/contract';
 import {
   Injectable,
@@ -49,7 +50,9 @@ export class WatchLinkGateway
     const http = this.host.httpAdapter.getHttpServer() as HttpServer;
     http.on('upgrade', (request, socket, head) => {
       if (request.url?.startsWith('/socket.io/')) return;
-      this.sockets.handleUpgrade(request, socket, head, ws => this.accept(ws));
+      this.sockets.handleUpgrade(request, socket, head, ws =>
+        this.accept(ws, socket),
+      );
     });
     this.retrying = setInterval(() => this.links.retry(), RETRY_EVERY_MS);
   }
@@ -61,8 +64,8 @@ export class WatchLinkGateway
     await this.presence.idle();
   }
 
-  private accept(socket: WebSocket): void {
-    const link = new Link(socket, this.clock, this.handlers);
+  private accept(socket: WebSocket, wire: Writable): void {
+    const link = new Link(socket, wire, this.clock, this.handlers);
     // A timer for each link spreads the pings out as the links came.
     const pinging = setInterval(() => link.ping(), PING_EVERY_MS);
     this.links.all.add(link);
