@@ -2,11 +2,22 @@ import { AsyncResource } from 'node:async_hooks';
 import { setImmediate } from 'node:timers/promises';
 
 const BATCH_SIZE = 100;
+const GATHER_AT_MOST_MS = 10;
 
 interface Waiting<Item, Result> {
   item: Item;
   resolve: (result: Result) => void;
   reject: (error: unknown) => void;
+}
+
+/** Lets what already lies on the sockets join, for as long as each reading of them brings more. */
+async function gather(batch: unknown[]): Promise<void> {
+  const deadline = performance.now() + GATHER_AT_MOST_MS;
+  await setImmediate();
+  for (let seen = 0; seen < batch.length && performance.now() < deadline;) {
+    seen = batch.length;
+    await setImmediate();
+  }
 }
 
 /**
@@ -19,22 +30,25 @@ export class Batcher<Item, Result = void> {
 
   /** Bound, so that a batch never joins the transaction of whoever happened to start it. */
   private readonly drain = AsyncResource.bind(async () => {
-    // Lets the other frames that were read in this turn of the event loop join.
-    await setImmediate();
-    for (let batch; (batch = this.batches.shift());) await this.settle(batch);
+    for (let batch; (batch = this.batches[0]);) {
+      await gather(batch);
+      this.batches.shift();
+      await this.settle(batch);
+    }
     this.draining = undefined;
   });
 
   /** `write` is all or nothing, and answers each item's result in the items' order. */
   constructor(
     private readonly write: (items: Item[]) => Promise<Result[] | void>,
+    private readonly size = BATCH_SIZE,
   ) {}
 
   add(item: Item): Promise<Result> {
     return new Promise((resolve, reject) => {
       const waiting = { item, resolve, reject };
       const last = this.batches.at(-1);
-      if (last && last.length < BATCH_SIZE) last.push(waiting);
+      if (last && last.length < this.size) last.push(waiting);
       else this.batches.push([waiting]);
       this.draining ??= this.drain();
     });

@@ -1,7 +1,7 @@
 import type { IsoTime, Position } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
-import type { TrackingTables } from '../tracking/tracking.tables';
+import { asIsoTime } from '../database/sql';
 
 /** From its start, up to but not including its end, if it has one. */
 export type Period = [from: Date, to?: Date];
@@ -9,32 +9,18 @@ export type Period = [from: Date, to?: Date];
 /** More than a fix every 10 seconds gives in 30 minutes. */
 const TRAIL_LENGTH = 200;
 
-const asPosition = (row: TrackingTables['positions']): Position => ({
-  ...row,
-  recordedAt: row.recordedAt.toISOString(),
-  receivedAt: row.receivedAt.toISOString(),
-});
-
 @Injectable()
 export class PositionsRepository {
   constructor(private readonly db: Database) {}
 
-  async during(watchId: string, period: Period): Promise<Position[]> {
-    const rows = await this.within(watchId, period)
-      .selectAll()
-      .orderBy('recordedAt')
-      .execute();
-    return rows.map(asPosition);
+  during(watchId: string, period: Period): Promise<Position[]> {
+    return this.inOrder('asc', watchId, period).execute();
   }
 
   /** The newest fixes of half an hour, oldest first. */
   async trail(watchId: string, period: Period): Promise<Position[]> {
-    const rows = await this.within(watchId, period)
-      .selectAll()
-      .orderBy('recordedAt', 'desc')
-      .limit(TRAIL_LENGTH)
-      .execute();
-    return rows.reverse().map(asPosition);
+    const newest = this.inOrder('desc', watchId, period).limit(TRAIL_LENGTH);
+    return (await newest.execute()).reverse();
   }
 
   async timeOf(
@@ -48,6 +34,13 @@ export class PositionsRepository {
       .limit(1)
       .executeTakeFirst();
     return row?.recordedAt.toISOString() ?? null;
+  }
+
+  private inOrder(order: 'asc' | 'desc', watchId: string, period: Period) {
+    return this.within(watchId, period)
+      .select(['id', 'watchId', 'lat', 'lng', 'accuracyM', 'source'])
+      .select([asIsoTime('recordedAt'), asIsoTime('receivedAt')])
+      .orderBy('positions.recordedAt', order);
   }
 
   private within(watchId: string, [from, to]: Period) {

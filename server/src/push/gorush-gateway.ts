@@ -1,3 +1,6 @@
+import http from 'node:http';
+import https from 'node:https';
+import { text } from 'node:stream/consumers';
 import { SECOND } from '@mitaine/contract';
 import type { Clock } from '../config/clock';
 import type { Settings } from '../config/settings';
@@ -25,28 +28,39 @@ function outcomeOf({ counts, logs }: RelayAnswer): PushOutcome {
   return 'sent';
 }
 
+/** `fetch` would cost several times the processor time for each push. */
+async function post(url: string, body: object): Promise<RelayAnswer> {
+  const { request } = url.startsWith('https:') ? https : http;
+  const options = {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    signal: AbortSignal.timeout(RELAY_TIMEOUT_MS),
+  };
+  const response = await new Promise<http.IncomingMessage>((resolve, reject) =>
+    request(url, options, resolve)
+      .on('error', reject)
+      .end(JSON.stringify(body)),
+  );
+  const answer = await text(response);
+  if (response.statusCode !== 200) {
+    throw new Error(`The push relay answered ${response.statusCode}`);
+  }
+  return JSON.parse(answer) as RelayAnswer;
+}
+
 /** Posts to our own gorush. A request holds one phone, as its answer waits for its slowest. */
 export function gorushGateway(
   settings: Pick<Settings, 'PUSH_RELAY_URL' | 'IOS_BUNDLE_ID'>,
   clock: Clock,
 ): PushGateway {
+  const url = `${settings.PUSH_RELAY_URL}/api/push`;
   return {
     async send(_userId, payload, priority) {
       const notification = gorushNotification(payload, priority, {
         bundleId: settings.IOS_BUNDLE_ID,
         now: clock.now(),
       });
-      const response = await fetch(`${settings.PUSH_RELAY_URL}/api/push`, {
-        method: 'POST',
-        headers: { 'content-type': 'application/json' },
-        body: JSON.stringify({ notifications: [notification] }),
-        signal: AbortSignal.timeout(RELAY_TIMEOUT_MS),
-      });
-      if (!response.ok) {
-        await response.body?.cancel();
-        throw new Error(`The push relay answered ${response.status}`);
-      }
-      return outcomeOf((await response.json()) as RelayAnswer);
+      return outcomeOf(await post(url, { notifications: [notification] }));
     },
   };
 }

@@ -19,6 +19,8 @@ import { implausibility } from './plausibility';
 
 /** While PostgreSQL writes one lane's batch, this process prepares another's. */
 const LANES = 2;
+/** Only backlogs fill it. A larger one would keep an SOS waiting for the event loop. */
+const BATCH_SIZE = 500;
 
 /** Takes in what watches report. A watch keeps to one lane, so its reports keep their order. */
 @Injectable()
@@ -72,8 +74,9 @@ export class TrackingService {
 
   private laneOf(watchId: string): Batcher<Report, Verdict> {
     const index = parseInt(watchId.slice(-4), 16) % LANES;
-    return (this.lanes[index] ??= new Batcher(reports =>
-      this.writer.write(reports),
+    return (this.lanes[index] ??= new Batcher(
+      reports => this.writer.write(reports),
+      BATCH_SIZE,
     ));
   }
 }

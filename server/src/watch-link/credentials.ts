@@ -11,8 +11,9 @@ type Identity = PairedWatch | 'unpaired' | 'unknown';
 /** Tells which watch an IMEI and secret belong to. Batched, as all watches reconnect at once. */
 @Injectable()
 export class WatchCredentials {
+  /** An SOS may be waiting behind any hello. This takes one urgent connection at most. */
   private readonly batcher = new Batcher((claims: HelloDto[]) =>
-    this.identifyAll(claims),
+    this.db.urgently(() => this.identifyAll(claims)),
   );
 
   constructor(private readonly db: Database) {}

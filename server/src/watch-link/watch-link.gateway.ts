@@ -1,5 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 import type { Writable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { HelloDto, LIMITS, SECOND } from '@mitaine/contract';
 import {
   Injectable,
@@ -10,13 +11,20 @@ import { HttpAdapterHost } from '@nestjs/core';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { Clock } from '../config/clock';
 import { WatchCredentials } from './credentials';
-import { fieldsOf, FrameRefusal, requireId, type Frame } from './frame';
+import {
+  fieldsOf,
+  FrameRefusal,
+  requireId,
+  type Frame,
+  type PairedWatch,
+} from './frame';
 import { FrameRoutes } from './frame-routes';
 import { Link } from './link';
 import { Presence } from './presence';
 import { WatchLinks } from './watch-links';
 
 const PING_EVERY_MS = 30 * SECOND;
+const PRESENCE_WAIT_MS = SECOND / 2;
 const RETRY_EVERY_MS = 5 * SECOND;
 
 /** The plain WebSocket at `/watch`. */
@@ -85,10 +93,17 @@ export class WatchLinkGateway
     if (identity === 'unknown') throw new FrameRefusal('bad_credentials');
     const watch = identity === 'unpaired' ? undefined : identity;
     link.watch = watch;
-    if (watch && link.isOpen) await this.links.claim(link, watch);
+    if (watch && link.isOpen) await this.claim(link, watch);
     return {
       serverTime: this.clock.now().toISOString(),
       pairingId: watch?.watchId ?? null,
     };
+  }
+
+  /** A watch holds its SOS until its hello is answered, so a slow mark as online finishes after. */
+  private claim(link: Link, watch: PairedWatch): Promise<void> {
+    const claimed = this.links.claim(link, watch);
+    claimed.catch(() => link.isGreeted && link.close('hello_failed'));
+    return Promise.race([claimed, sleep(PRESENCE_WAIT_MS)]);
   }
 }
