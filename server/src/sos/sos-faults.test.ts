@@ -94,7 +94,7 @@ test('a relay that hangs for one phone delays no other, and is tried again', asy
   expect(relayedTo(admin, mamie)).toEqual([1, 1]);
 });
 
-test('an SOS waits for no batch of fixes, family lock or everyday connection', async () => {
+test('an SOS waits for no batch of fixes, family lock or everyday connection, nor does the hello before it', async () => {
   const { id, admin, mamie, link, watch } = await sosFamily(server);
   const db = server.get(Database);
   let queued;
@@ -106,6 +106,10 @@ test('an SOS waits for no batch of fixes, family lock or everyday connection', a
     );
     expect((await link.pressSos()).type).toBe('ack');
     await expect.poll(() => relayedTo(admin, mamie)).toEqual([1, 1]);
+
+    const returned = await connectWatch(server, watch);
+    expect((await returned.pressSos()).type).toBe('ack');
+    await expect.poll(() => relayedTo(admin, mamie)).toEqual([2, 2]);
   });
 
   await Promise.all(queued);
@@ -115,6 +119,7 @@ test('an SOS waits for no batch of fixes, family lock or everyday connection', a
       watch.id,
     ]),
   ).toEqual([{ last_sos_at: expect.any(Date) }]);
+  expect((await admin.get(watch.path)).body.online).toBe(true);
 });
 
 test("a stuck button's presses keep their order, and hold up no other child's", async () => {
