@@ -1,6 +1,6 @@
 export const follow = {
   start: 'Suivre',
-  stop: 'Arrêter',
+  stop: 'Fin du suivi',
   running: 'Suivi · encore {{minutes}} min {{seconds}} s',
   waiting: 'Suivi : en attente de la montre · {{minutes}} min {{seconds}} s',
 };
