@@ -14,6 +14,7 @@ export const ACTIVITY_ACTIONS = [
   'practice_confirmed',
   'watch_paired',
   'invite_sent',
+  'invite_changed',
   'invite_cancelled',
   'setting_changed',
   'member_joined',

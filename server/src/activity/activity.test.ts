@@ -144,6 +144,7 @@ test('the only writes that the interceptor leaves out are these', () => {
     'DELETE /invites/:inviteId',
     'DELETE /members/:userId',
     'DELETE /watches/:watchId',
+    'PATCH /invites/:inviteId',
     'PATCH /members/:userId',
     'POST /alerts/read',
     'POST /invites',

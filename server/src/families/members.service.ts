@@ -12,7 +12,7 @@ import { Clock } from '../config/clock';
 import { found, Refusal } from '../http/refusal';
 import { Jobs } from '../jobs/jobs';
 import type { Queue } from '../jobs/queue';
-import { accessEnd } from './access-end';
+import { withAccess } from './access-end';
 import { FamiliesRepository } from './families.repository';
 import { accessOf, demand, type Member, type StoredAccess } from './member';
 import { MemberHooks } from './member-hooks';
@@ -101,14 +101,11 @@ export class MembersService {
   change(
     admin: Seat,
     userId: string,
-    { accessUntil, ...changes }: MemberChangesDto,
+    changes: MemberChangesDto,
   ): Promise<FamilyMember> {
     return this.actAs(admin, 'manage', async (by, everyone) => {
       const before = found(among(everyone, userId));
-      const after = { ...before, ...changes };
-      if (accessUntil !== undefined) {
-        after.accessUntil = accessEnd(accessUntil, this.clock.now());
-      }
+      const after = withAccess(before, changes, this.clock.now());
       for (const [right, refusal] of ALWAYS_HELD) {
         if (
           isLastToHold(everyone, userId, right) &&

@@ -1,4 +1,4 @@
-import { InviteDto, type Invite } from '@mitaine/contract';
+import { InviteDto, MemberChangesDto, type Invite } from '@mitaine/contract';
 import {
   Body,
   Controller,
@@ -6,6 +6,7 @@ import {
   Get,
   HttpCode,
   HttpStatus,
+  Patch,
   Post,
 } from '@nestjs/common';
 import { AsMember } from '../families/family.guard';
@@ -25,6 +26,15 @@ export class InvitesController {
   @Post()
   invite(@AsMember() admin: Member, @Body() form: InviteDto): Promise<Invite> {
     return this.invites.invite(admin, form);
+  }
+
+  @Patch(':inviteId')
+  change(
+    @AsMember() admin: Member,
+    @IdParam('inviteId') inviteId: string,
+    @Body() changes: MemberChangesDto,
+  ): Promise<Invite> {
+    return this.invites.change(admin, inviteId, changes);
   }
 
   @Post(':inviteId/resend')

@@ -40,6 +40,14 @@ export class InvitesRepository {
       .executeTakeFirstOrThrow();
   }
 
+  async update(invite: InviteRow): Promise<void> {
+    await this.db.query
+      .updateTable('invites')
+      .set(invite)
+      .where('id', '=', invite.id)
+      .execute();
+  }
+
   async markUsed(
     id: string,
     acceptedBy: string,

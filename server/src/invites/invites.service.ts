@@ -1,10 +1,17 @@
-import { LIMITS, may, type Invite, type InviteDto } from '@mitaine/contract';
+import {
+  LIMITS,
+  may,
+  type ActivityAction,
+  type Invite,
+  type InviteDto,
+  type MemberChangesDto,
+} from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { ActivityLog } from '../activity/activity-log';
 import { Clock, later } from '../config/clock';
 import { InjectSettings, type Settings } from '../config/settings';
 import { randomToken, sha256 } from '../crypto/digests';
-import { accessEnd } from '../families/access-end';
+import { accessEnd, withAccess } from '../families/access-end';
 import { accessOf, type Member } from '../families/member';
 import { MemberHooks } from '../families/member-hooks';
 import type { MemberRow } from '../families/members.repository';
@@ -32,6 +39,9 @@ const asInvite = (row: InviteRow): Invite => ({
   expiresAt: row.expiresAt.toISOString(),
   acceptedAt: row.acceptedAt?.toISOString() ?? null,
 });
+
+const withinAccess = (expiresAt: Date, { accessUntil }: Draft) =>
+  accessUntil && accessUntil < expiresAt ? accessUntil : expiresAt;
 
 /** The admins' side of invitations. */
 @Injectable()
@@ -69,11 +79,30 @@ export class InvitesService {
     );
   }
 
+  /** The link stays good. It becomes this admin's, so that what they grant goes when they do. */
+  change(
+    admin: Member,
+    inviteId: string,
+    changes: MemberChangesDto,
+  ): Promise<Invite> {
+    return this.members.actAs(admin, 'manage', async by => {
+      const before = await this.findUnused(by, inviteId);
+      const after = withAccess(before, changes, this.clock.now());
+      const invite = {
+        ...after,
+        invitedBy: by.userId,
+        expiresAt: withinAccess(before.expiresAt, after),
+      };
+      await this.invites.update(invite);
+      await this.tell(by, 'invite_changed', invite);
+      return asInvite(invite);
+    });
+  }
+
   /** Mails a new link, good for another week. The one before stops working. */
   resend(admin: Member, inviteId: string): Promise<Invite> {
     return this.members.actAs(admin, 'manage', async (by, everyone) => {
-      const unused = await this.invites.unused(by.familyId);
-      const invite = found(unused.find(({ id }) => id === inviteId));
+      const invite = await this.findUnused(by, inviteId);
       if (invite.accessUntil && invite.accessUntil <= this.clock.now()) {
         throw new Refusal('invite_expired');
       }
@@ -82,16 +111,11 @@ export class InvitesService {
   }
 
   cancel(admin: Member, inviteId: string): Promise<void> {
-    return this.members.actAs(admin, 'manage', async ({ familyId, userId }) => {
-      if (!(await this.invites.removeUnused(familyId, 'id', inviteId))) {
+    return this.members.actAs(admin, 'manage', async by => {
+      if (!(await this.invites.removeUnused(by.familyId, 'id', inviteId))) {
         throw new Refusal('not_found');
       }
-      await this.activity.record({
-        familyId,
-        userId,
-        action: 'invite_cancelled',
-      });
-      this.events.listChanged(familyId, 'invites');
+      await this.tell(by, 'invite_cancelled');
     });
   }
 
@@ -106,26 +130,35 @@ export class InvitesService {
 
     const token = randomToken();
     const inAWeek = later(this.clock.now(), LIMITS.inviteLifeMs);
-    const { accessUntil, email } = draft;
+    const { email } = draft;
     await this.invites.removeUnused(familyId, 'email', email);
     const row = await this.invites.insert({
       ...draft,
       familyId,
       invitedBy: userId,
       tokenHash: sha256(token),
-      expiresAt: accessUntil && accessUntil < inAWeek ? accessUntil : inAWeek,
+      expiresAt: withinAccess(inAWeek, draft),
     });
     const url = `${this.settings.PUBLIC_URL}/invite/${token}`;
     const letter = invitationMail({ ...row, inviterName: by.displayName }, url);
     await this.mail.send(email, letter, { familyId, userId });
-    await this.activity.record({
-      familyId,
-      userId,
-      action: 'invite_sent',
-      details: accessOf(row),
-    });
-    this.events.listChanged(familyId, 'invites');
+    await this.tell(by, 'invite_sent', row);
     return asInvite(row);
+  }
+
+  private async findUnused({ familyId }: Member, inviteId: string) {
+    const unused = await this.invites.unused(familyId);
+    return found(unused.find(({ id }) => id === inviteId));
+  }
+
+  private async tell(
+    { familyId, userId }: Member,
+    action: ActivityAction,
+    invite?: InviteRow,
+  ): Promise<void> {
+    const details = invite && accessOf(invite);
+    await this.activity.record({ familyId, userId, action, details });
+    this.events.listChanged(familyId, 'invites');
   }
 
   private async demandRoom(

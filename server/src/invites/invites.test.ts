@@ -79,6 +79,31 @@ describe('an invitation', () => {
     }
   });
 
+  it('grants, by the same link, what an edit has left', async () => {
+    const family = await newFamily(server);
+    const granted = { canSeeLocation: true, isEmergencyContact: true };
+    const sam = await newInvitee(server, family, granted);
+    const edit = () =>
+      family.admin.patch(sam.invitation.path, { canSeeLocation: false });
+    const left = { ...granted, canSeeLocation: false };
+
+    expect(await ok(edit())).toMatchObject(left);
+    expect(await ok(sam.accept())).toMatchObject(left);
+    expect(await codeOf(edit())).toBe('not_found');
+  });
+
+  it('goes with the admin who last edited it', async () => {
+    const family = await newFamily(server);
+    const other = await addMember(server, family, { role: 'admin' });
+    await ok(
+      other.patch((await invite(server, family)).path, { role: 'admin' }),
+    );
+
+    await ok(family.admin.delete(`${family.path}/members/${other.id}`));
+
+    expect(await pending(family)).toEqual([]);
+  });
+
   it('works once, even when accepted twice at once', async () => {
     const family = await newFamily(server);
     const sam = await newInvitee(server, family);

@@ -24,6 +24,7 @@ export const activity: typeof fr.activity = {
     watch_paired: '{{name}} paired a watch',
     watch_unpaired: '{{name}} unpaired a watch',
     invite_sent: '{{name}} sent an invitation',
+    invite_changed: '{{name}} changed an invitation',
     invite_cancelled: '{{name}} cancelled an invitation',
     member_joined: '{{member}} joined the family',
     member_changed: '{{name}} changed {{member}}’s access',

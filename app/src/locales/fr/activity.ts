@@ -22,6 +22,7 @@ export const activity = {
     watch_paired: '{{name}} a jumelé une montre',
     watch_unpaired: '{{name}} a dissocié une montre',
     invite_sent: '{{name}} a envoyé une invitation',
+    invite_changed: '{{name}} a modifié une invitation',
     invite_cancelled: '{{name}} a annulé une invitation',
     member_joined: '{{member}} a rejoint la famille',
     member_changed: '{{name}} a modifié l’accès {{member, de}}',

@@ -32,6 +32,7 @@ const LOOKS: Partial<Record<ActivityAction, Look>> = {
   member_changed: GRANT,
   member_promoted: GRANT,
   member_demoted: GRANT,
+  invite_changed: GRANT,
   invite_cancelled: PARTING,
   member_removed: PARTING,
   member_left: PARTING,

@@ -20,6 +20,10 @@ export const routes = {
     allow: ADMIN,
     body: () => inviteForm(),
   },
+  'PATCH /families/:familyId/invites/:inviteId': {
+    allow: ADMIN,
+    body: () => ({ canSeeLocation: true }),
+  },
   'POST /families/:familyId/invites/:inviteId/resend': { allow: ADMIN },
   'DELETE /families/:familyId/invites/:inviteId': { allow: ADMIN },
   'GET /invite/:token': {
