@@ -18,6 +18,8 @@ export interface QueueOptions<Data> {
   timeoutMs?: number;
   retryEveryMs?: number;
   retryForMs?: number;
+  /** A slower pace for the jobs that have long been failing. */
+  slowRetry?: { when: (data: Data) => boolean; everyMs: number };
   /** The pause after finding a few jobs, so that those that follow share their queries. */
   gatherMs?: number;
   /** Runs on the connections kept for SOS. */
@@ -157,11 +159,21 @@ export class Queue<Data extends object> {
     if (gatherMs && isTrickle) await sleep(gatherMs);
   }
 
+  private async slowDown(id: string, data: Data): Promise<void> {
+    const { name, slowRetry } = this.options;
+    if (!slowRetry?.when(data)) return;
+    await sql`
+      update pgboss.job set retry_delay = ${Math.ceil(slowRetry.everyMs / SECOND)}
+      where name = ${name} and id = ${id}
+    `.execute(this.db.query);
+  }
+
   private async run({ id, name, data }: PgBoss.Job<Data>): Promise<void> {
     try {
       await this.options.handle(data);
     } catch (error) {
       logFailure(`A ${name} job`, error);
+      await this.slowDown(id, data);
       await this.boss.fail(name, id, {}, this.connection);
       return;
     }

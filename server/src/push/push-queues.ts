@@ -1,10 +1,9 @@
-import { may, MINUTE, SECOND, type Right } from '@mitaine/contract';
+import { HOUR, may, MINUTE, SECOND, type Right } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../config/clock';
 import { Batcher } from '../database/batcher';
 import { Jobs } from '../jobs/jobs';
 import type { Queue } from '../jobs/queue';
-import { logFailure } from '../logging/unattended';
 import { Metrics } from '../metrics/metrics';
 import { RELAY_TIMEOUT_MS } from './gorush-gateway';
 import { PushGateway, type Phone, type PushContent } from './push-gateway';
@@ -31,9 +30,6 @@ const PACE = {
   retryEveryMs: 2 * SECOND,
 };
 
-/** In a long outage, thousands of everyday pushes must not keep the database busy. */
-const SLOW_RETRY = { afterMs: MINUTE, everyMs: 30 * SECOND };
-
 @Injectable()
 export class PushQueues {
   private readonly urgent: Queue<PushJob>;
@@ -53,13 +49,15 @@ export class PushQueues {
       ...PACE,
       name: 'sos-push',
       urgent: true,
+      slowRetry: this.slowerAfter(HOUR),
       handle: job => this.deliverUrgent(job),
     });
     this.everyday = jobs.define({
       ...PACE,
       name: 'push',
       gatherMs: 50,
-      handle: job => this.deliverEveryday(job),
+      slowRetry: this.slowerAfter(MINUTE),
+      handle: async job => this.deliver(job, await this.lookups.add(job)),
     });
   }
 
@@ -84,15 +82,12 @@ export class PushQueues {
     await this.deliver(job, phone);
   }
 
-  private async deliverEveryday(job: PushJob): Promise<void> {
-    try {
-      await this.deliver(job, await this.lookups.add(job));
-    } catch (error) {
-      const now = this.clock.now().getTime();
-      if (now - job.queuedAt < SLOW_RETRY.afterMs) throw error;
-      logFailure('A push job', error);
-      await this.everyday.enqueue([job], new Date(now + SLOW_RETRY.everyMs));
-    }
+  /** Neither a long outage nor a token that is always refused may keep the database busy. */
+  private slowerAfter(ms: number) {
+    return {
+      when: (job: PushJob) => this.clock.now().getTime() - job.queuedAt >= ms,
+      everyMs: 30 * SECOND,
+    };
   }
 
   private async deliver(job: PushJob, phone?: Phone): Promise<void> {

@@ -240,6 +240,26 @@ describe('faults', () => {
     expect(await messagesTo(family.admin)).toEqual(['left school']);
   });
 
+  test('a push that is replaced during a late try does not come back', async () => {
+    const family = await newFamily(server);
+    server.relay.behave('down');
+    await push(family, { ...saying('has not arrived'), collapseKey: 'school' });
+    await server.advance(5 * MINUTE);
+    server.relay.behave('hang');
+    const trying = server.advance(30 * SECOND);
+    await expect
+      .poll(() => server.relay.hanging.size, { timeout: 5000 })
+      .toBe(1);
+
+    server.relay.behave('ok');
+    await push(family, { ...saying('made it'), collapseKey: 'school' });
+    for (const response of server.relay.hanging) response.destroy();
+    await trying;
+    await server.advance(30 * SECOND);
+
+    expect(await messagesTo(family.admin)).toEqual(['made it']);
+  });
+
   test('a job that a dead server took 6 s ago is freed and sent', async () => {
     const family = await newFamily(server);
     const db = server.get(Database);
