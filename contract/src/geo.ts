@@ -25,6 +25,7 @@ const spelledPoint = rule(
       ? (latitude.check(value.lat) ?? longitude.check(value.lng))
       : 'invalid',
   value => {
+    if (value === '') return undefined;
     const [, lat, lng] =
       (typeof value === 'string' && /^(-?[\d.]+), ?(-?[\d.]+)$/.exec(value)) ||
       [];

@@ -132,6 +132,7 @@ describe('search', () => {
         expect((await search(q)).status).toBe(q.trim() ? 200 : 400);
       }),
     );
+    expect((await search('laval', '')).status).toBe(200);
     expect((await search('laval', '95,0')).body.fields).toEqual({
       near: 'out_of_range',
     });
