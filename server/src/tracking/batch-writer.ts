@@ -21,9 +21,8 @@ export interface Report {
 /** Why a report was refused, if it was. */
 export type Verdict = FrameErrorCode | undefined;
 
-function admit(report: Report, track: Track | undefined, now: Date): Verdict {
+function admit(track: Track | undefined, now: Date): Verdict {
   if (!track) return 'not_paired';
-  if (!report.position) return undefined;
   const quota = spendQuota(track.memory.quota, now.getTime());
   if (!quota) return 'rate_limited';
   track.memory.quota = quota;
@@ -49,7 +48,7 @@ export class BatchWriter {
       const trackOf = new Map(tracks.map(track => [track.watchId, track]));
       const now = this.clock.now();
       const verdicts = reports.map(report =>
-        admit(report, trackOf.get(report.watchId), now),
+        admit(trackOf.get(report.watchId), now),
       );
 
       const admitted = reports.filter((_, index) => !verdicts[index]);

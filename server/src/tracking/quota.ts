@@ -8,7 +8,7 @@ export interface Quota {
   count: number;
 }
 
-/** The quota after one more fix, or undefined if that would make 30,000 in the hour. */
+/** The quota after one more fix or status, or undefined if that would make 30,000 in the hour. */
 export function spendQuota(
   quota: Quota | undefined,
   nowMs: number,

@@ -130,6 +130,9 @@ it('takes a seven-day backlog sent all at once, and refuses 30,000 in an hour', 
   );
   expect(answers.pop()).toMatchObject({ code: 'rate_limited', retry: true });
   expect(await stored()).toHaveLength(29_999);
+  expect((await link.send('status', { battery: 50 })).code).toBe(
+    'rate_limited',
+  );
   await server.advance(HOUR);
   expect((await link.sendFix()).type).toBe('ack');
 });

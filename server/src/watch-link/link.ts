@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Writable } from 'node:stream';
-import { LIMITS, SECOND, type ServerFrame } from '@mitaine/contract';
+import {
+  LIMITS,
+  SECOND,
+  type HelloAckFrame,
+  type ServerFrame,
+} from '@mitaine/contract';
 import type { WebSocket } from 'ws';
 import type { Clock } from '../config/clock';
 import {
@@ -24,9 +29,10 @@ const PAUSE_AT_UNANSWERED = 2 * LIMITS.framesUnanswered;
 const MAX_UNREAD_BYTES = 16 * LIMITS.bodyBytes;
 const CLOSE_WAIT_MS = 2 * SECOND;
 
+type Greeting = Omit<HelloAckFrame, 'type' | 'id'>;
+
 interface LinkHandlers {
-  /** Answers the fields that the hello's ack adds. */
-  greet: (link: Link, hello: Frame) => Promise<object>;
+  greet: (link: Link, hello: Frame) => Promise<Greeting>;
   greeted: (link: Link) => void;
   dispatch: (link: Link, frame: Frame) => Promise<unknown>;
 }
@@ -41,6 +47,7 @@ export class Link {
 
   private stage: 'new' | 'greeting' | 'open' = 'new';
   private closing?: CloseReason;
+  private helloAck?: HelloAckFrame;
   private readonly behindHello: Frame[] = [];
   private readonly helloTimer: NodeJS.Timeout;
   private unanswered = 0;
@@ -78,6 +85,12 @@ export class Link {
     if (!this.isOpen) return;
     if (this.unanswered > 1) this.gatherWrites();
     this.socket.send(JSON.stringify(frame));
+  }
+
+  /** Calls back as soon as the connection has room for more frames. */
+  onceDrained(next: () => void): void {
+    if (this.wire.writableNeedDrain) this.wire.once('drain', next);
+    else next();
   }
 
   /** Cuts the link if nothing has been heard since the ping before. */
@@ -139,7 +152,8 @@ export class Link {
     clearTimeout(this.helloTimer);
     try {
       const greeting = await this.handlers.greet(this, hello);
-      this.send({ type: 'ack', id: hello.id, ...greeting });
+      this.helloAck = { type: 'ack', id: hello.id, ...greeting };
+      this.send(this.helloAck);
       this.stage = 'open';
       this.handlers.greeted(this);
       for (const frame of this.behindHello.splice(0)) void this.handle(frame);
@@ -150,6 +164,10 @@ export class Link {
   }
 
   private async handle(frame: Frame): Promise<void> {
+    if (frame.type === 'hello' && frame.id === this.helloAck?.id) {
+      const serverTime = this.clock.now().toISOString();
+      return this.send({ ...this.helloAck, serverTime });
+    }
     this.unanswered++;
     try {
       await this.handlers.dispatch(this, frame);

@@ -30,6 +30,14 @@ it('handles frames sent right behind the hello', async () => {
   ).toMatchObject([{ type: 'ack' }, { type: 'ack' }]);
 });
 
+it('acknowledges again a hello that is sent again', async () => {
+  const { id: pairingId, imei, secret } = (await newFamily(server)).watch;
+  const link = await connectWatch(server, { imei, secret });
+  expect(
+    await link.send('hello', { id: link.hello.id, imei, secret }),
+  ).toMatchObject({ type: 'ack', pairingId });
+});
+
 it('answers an unreadable frame with an error, and goes on', async () => {
   const link = await connectWatch(server, (await newFamily(server)).watch);
   const longId = JSON.stringify({ id: 'x'.repeat(65), type: 'status' });
