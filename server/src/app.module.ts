@@ -24,7 +24,9 @@ import { ErrorFilter } from './http/error.filter';
 import { IdempotencyInterceptor } from './http/idempotency.interceptor';
 import { InvitesModule } from './invites/invites.module';
 import { Stragglers } from './http/stragglers';
+import { WriteRateInterceptor } from './limits/write-rate.interceptor';
 import { logOptions } from './logging/log-options';
+import { UploadBudget } from './media/upload-budget';
 import { MessagesModule } from './messages/messages.module';
 import { MetricsModule } from './metrics/metrics.module';
 import { PairingModule } from './pairing/pairing.module';
@@ -79,6 +81,8 @@ import { ZonesModule } from './zones/zones.module';
     Stragglers,
     { provide: APP_GUARD, useClass: SignedInGuard },
     { provide: APP_GUARD, useClass: FamilyGuard },
+    { provide: APP_INTERCEPTOR, useClass: WriteRateInterceptor },
+    { provide: APP_INTERCEPTOR, useClass: UploadBudget },
     { provide: APP_INTERCEPTOR, useClass: IdempotencyInterceptor },
     // After it, so that a repeated write is logged once.
     { provide: APP_INTERCEPTOR, useClass: ActivityInterceptor },

@@ -5,14 +5,12 @@ import {
   type NestInterceptor,
 } from '@nestjs/common';
 import { from, lastValueFrom, tap, type Observable } from 'rxjs';
-import { requestOf } from '../auth/caller';
+import { isWrite, patternOf, requestOf } from '../auth/caller';
 import { Database } from '../database/database';
 import { ActivityLog } from './activity-log';
 import { entryForWrite, subjectOf } from './logged-writes';
 import { Looks } from './looks';
 import { holdsSighting } from './sighting';
-
-const READS = ['GET', 'HEAD'];
 
 /** For every route under a family, logs the change that it made and the position that it gave. */
 @Injectable()
@@ -29,7 +27,7 @@ export class ActivityInterceptor implements NestInterceptor {
     if (!member) return next.handle();
 
     const { method, params } = request;
-    const subject = subjectOf((request.route as { path: string }).path);
+    const subject = subjectOf(patternOf(request));
     const answer = () =>
       next.handle().pipe(
         tap((given: unknown) => {
@@ -38,7 +36,7 @@ export class ActivityInterceptor implements NestInterceptor {
         }),
       );
     const entry =
-      !READS.includes(method) && entryForWrite(method, subject, request.body);
+      isWrite(request) && entryForWrite(method, subject, request.body);
     if (!entry) return answer();
 
     const { familyId, userId } = member;

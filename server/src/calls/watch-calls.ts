@@ -5,8 +5,6 @@ import {
   HangUpDto,
   type CallWatchFrames,
   type DtoClass,
-  type ErrorCode,
-  type FrameErrorCode,
 } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
@@ -15,23 +13,12 @@ import { Refusal } from '../http/refusal';
 import { fieldsOf, FrameRefusal, type PairedWatch } from '../watch-link/frame';
 import { FrameRoutes } from '../watch-link/frame-routes';
 import { HandledFrames } from '../watch-link/handled-frames';
+import { refuseAsFrame } from '../watch-link/refuse-as-frame';
 import { WatchLinks, type Addressed } from '../watch-link/watch-links';
 import { CallAnnouncer } from './call-announcer';
 import type { Party } from './call-rules';
 import { CallsRepository } from './calls.repository';
 import { CallsService } from './calls.service';
-
-const FRAME_CODES: Partial<Record<ErrorCode, FrameErrorCode>> = {
-  not_found: 'call_not_allowed',
-  forbidden: 'call_not_allowed',
-  watch_busy: 'watch_busy',
-  wrong_call_state: 'wrong_call_state',
-};
-
-function refuseAsFrame(error: unknown): never {
-  const code = error instanceof Refusal && FRAME_CODES[error.code];
-  throw code ? new FrameRefusal(code) : error;
-}
 
 /** A call's frames on the watch link. */
 @Injectable()
@@ -73,7 +60,7 @@ export class WatchCalls {
       body: CallWatchFrames[Type],
     ) => Promise<unknown>,
   ): void {
-    this.routes.on(type, 'inTurn', async ({ imei, watchId }, frame) => {
+    this.routes.on(type, 'counted', async ({ imei, watchId }, frame) => {
       const body = fieldsOf(frame, Dto);
       await this.db
         .atomically(async () => {
@@ -82,7 +69,7 @@ export class WatchCalls {
           ]);
           if (isNew) await handle({ side: 'watch', watchId }, body);
         })
-        .catch(refuseAsFrame);
+        .catch(refuseAsFrame('call_not_allowed'));
     });
   }
 

@@ -7,7 +7,7 @@ import {
   type RawBodyRequest,
 } from '@nestjs/common';
 import { from, lastValueFrom, type Observable } from 'rxjs';
-import type { SignedRequest } from '../auth/caller';
+import { isWrite, type SignedRequest } from '../auth/caller';
 import { Clock } from '../config/clock';
 import { InjectSettings, type Settings } from '../config/settings';
 import { keyedDigest } from '../crypto/digests';
@@ -35,7 +35,7 @@ export class IdempotencyInterceptor implements NestInterceptor {
     const request = context.switchToHttp().getRequest<Write>();
     const key = request.get(HEADER);
     // An upload would hold a connection while it trickles in. Each is harmless to repeat by itself.
-    const exempt = request.method === 'GET' || request.is('multipart');
+    const exempt = !isWrite(request) || request.is('multipart');
     if (!key || !request.user || exempt) return next.handle();
 
     const fault = keyRule.check(key);

@@ -26,6 +26,11 @@ export class RateLimits {
     throw new Refusal('rate_limited');
   }
 
+  /** Each kind has its own count, so a flood of messages stops no call and no acknowledgement. */
+  spendWrite(sender: string, kind: string): Promise<void> {
+    return this.spend('writesPerSenderAndKind', `${sender} ${kind}`);
+  }
+
   /**
    * Counts a guess only if it finds nothing. It is charged first and refunded
    * after, so that guesses sent all at once cannot outrun the count.

@@ -14,6 +14,9 @@ export const RATES = {
   wrongResetCodes: { count: 5, perMs: LIMITS.resetCodeLifeMs },
   wrongPairingCodesPerAccount: { count: 10, perMs: HOUR },
   wrongPairingCodesPerImei: { count: 20, perMs: HOUR },
+  // These two stop only a runaway program from filling the database.
+  writesPerSenderAndKind: { count: 100_000, perMs: DAY },
+  uploadsPerSender: { count: 2000, perMs: DAY },
 };
 
 export type RateName = keyof typeof RATES;

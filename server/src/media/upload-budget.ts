@@ -6,12 +6,15 @@ import {
   type NestInterceptor,
 } from '@nestjs/common';
 import { catchError, finalize, type Observable } from 'rxjs';
-import { requestOf } from '../auth/caller';
+import { requestOf, senderOf } from '../auth/caller';
 import { Refusal } from '../http/refusal';
 
 const LARGEST_BYTES = LIMITS.photoBytes + LIMITS.bodyBytes;
 const BYTES_PER_SENDER = 3 * LARGEST_BYTES;
 const BYTES_PER_SERVER = 12 * LARGEST_BYTES;
+
+/** A small file can hold a huge picture, so it counts as this much against its sender. */
+const SMALLEST_BYTES = LARGEST_BYTES / 20;
 
 /** Uploads are held in memory. This refuses, before it is read, one that there is no room for. */
 @Injectable()
@@ -21,9 +24,11 @@ export class UploadBudget implements NestInterceptor {
   intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
     const request = requestOf(context);
     if (!request.is('multipart')) return next.handle();
+    // It was cut off while its sender was being checked: the parser would wait for it for ever.
+    if (request.readableAborted) throw new Refusal('malformed_body');
 
     const upload = {
-      sender: request.get('Authorization'),
+      sender: senderOf(request),
       bytes: Number(request.get('Content-Length') ?? LARGEST_BYTES),
     };
     if (upload.bytes > LARGEST_BYTES) throw new Refusal('too_large');
@@ -31,7 +36,7 @@ export class UploadBudget implements NestInterceptor {
     let [all, own] = [upload.bytes, upload.bytes];
     for (const { sender, bytes } of this.underWay) {
       all += bytes;
-      if (sender === upload.sender) own += bytes;
+      if (sender === upload.sender) own += Math.max(bytes, SMALLEST_BYTES);
     }
     if (own > BYTES_PER_SENDER || all > BYTES_PER_SERVER) {
       throw new Refusal('rate_limited');

@@ -9,14 +9,12 @@ import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiConsumes } from '@nestjs/swagger';
 import { found } from '../http/refusal';
 import { MEDIA_TYPES, type Media } from '../media/formats';
-import { UploadBudget } from '../media/upload-budget';
 
 /** For a route that takes a text as JSON, and a clip or a photo as multipart. */
 export const TakesMessage = () =>
   applyDecorators(
     ApiConsumes('application/json', 'multipart/form-data'),
     UseInterceptors(
-      UploadBudget,
       FileInterceptor(MEDIA_FIELD, {
         limits: {
           fileSize: LIMITS.photoBytes,

@@ -9,6 +9,7 @@ import { ThreadNotes } from './thread-notes';
 import { ThreadsController } from './threads.controller';
 import { ThreadsRepository } from './threads.repository';
 import { WatchDelivery } from './watch-delivery';
+import { WatchMessageFrames } from './watch-message-frames';
 import { WatchMessagesController } from './watch-messages.controller';
 
 @Global()
@@ -23,6 +24,7 @@ import { WatchMessagesController } from './watch-messages.controller';
     ThreadNotes,
     ThreadsRepository,
     WatchDelivery,
+    WatchMessageFrames,
   ],
   exports: [MessagesRepository, ThreadNotes, ThreadsRepository, WatchDelivery],
 })

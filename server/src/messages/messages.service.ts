@@ -3,6 +3,7 @@ import {
   type Message,
   type SentMessage,
   type Thread,
+  type WatchMessageDto,
 } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
@@ -11,6 +12,7 @@ import { found } from '../http/refusal';
 import { LiveEvents } from '../realtime/live-events';
 import { PhoneRequests } from '../realtime/phone-requests';
 import { ClassMode } from '../schedules/class-mode';
+import type { PairedWatch } from '../watch-link/frame';
 import { contentOf, type Content } from './content';
 import { MessagePushes } from './message-pushes';
 import { MessagesRepository, type Sender } from './messages.repository';
@@ -48,6 +50,17 @@ export class MessagesService {
     this.delivery.wake(seat.watchId);
     const until = await this.classMode.until(seat.watchId);
     return { ...message, heldUntil: until?.toISOString() ?? null };
+  }
+
+  async sendAsWatch(
+    { familyId, watchId }: PairedWatch,
+    form: WatchMessageDto,
+    upload?: Buffer,
+  ): Promise<Message> {
+    const seat = found(
+      await this.threads.seatWithChild({ familyId, watchId, userId: form.to }),
+    );
+    return this.post(seat, null, await contentOf(form, upload));
   }
 
   /** Stores a message and tells the phones in its thread, once however often it is sent. */

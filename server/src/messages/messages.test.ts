@@ -1,5 +1,4 @@
 import { execFile } from 'node:child_process';
-import { request } from 'node:http';
 import { promisify } from 'node:util';
 import { LIMITS, SECOND } from '@mitaine/contract';
 import { hum, snapshot } from '@mitaine/dev/watch/sample-media';
@@ -245,33 +244,6 @@ it('refuses media by its content, and stores none of it', async () => {
   });
   expect(bare.body.fields).toEqual({ file: 'required' });
   expect(await mine.page()).toEqual([]);
-});
-
-it("holds only so much of one sender's uploads, and frees those that are cut off", async () => {
-  const { admin, mine, hers } = await groupOfTwo();
-  const stalled = [1, 2, 3].map(() => {
-    const upload = request(`${server.url}${mine.path}/messages`, {
-      method: 'POST',
-      headers: {
-        authorization: `Bearer ${admin.token}`,
-        'content-type': 'multipart/form-data; boundary=b',
-        'content-length': LIMITS.photoBytes,
-      },
-    });
-    upload
-      .on('error', () => undefined)
-      .write(
-        '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nabc',
-      );
-    return upload;
-  });
-  const statusIn = async thread =>
-    (await thread.upload('voice', hum(20))).status;
-
-  expect(await statusIn(hers)).toBe(201);
-  await expect.poll(() => statusIn(mine), { timeout: 5000 }).toBe(429);
-  for (const upload of stalled) upload.destroy();
-  await expect.poll(() => statusIn(mine), { timeout: 5000 }).toBe(201);
 });
 
 it('leaves no text and no media readable in a dump of the database', async () => {

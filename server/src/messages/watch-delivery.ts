@@ -10,8 +10,9 @@ import { SosHooks } from '../sos/sos-hooks';
 import type { Link } from '../watch-link/link';
 import { WatchLinks } from '../watch-link/watch-links';
 import { MessagesRepository } from './messages.repository';
+import { ThreadsRepository } from './threads.repository';
 
-/** More follow as the watch confirms these, so a backlog never floods its link. */
+/** More follow once the link has taken these, whether or not the watch confirms them. */
 const AT_ONCE_PER_THREAD = 20;
 
 /** What has been done on one link. A new link starts again from what the watch has confirmed. */
@@ -33,6 +34,9 @@ export class WatchDelivery {
 
   private readonly progress = new WeakMap<Link, Progress>();
   private readonly classEnds: Queue<{ watchId: string }>;
+  private readonly woken = new Batcher((watchIds: string[]) =>
+    this.deliver(watchIds),
+  );
 
   constructor(
     bus: Bus,
@@ -41,12 +45,12 @@ export class WatchDelivery {
     settings: SettingsSync,
     private readonly links: WatchLinks,
     private readonly messages: MessagesRepository,
+    private readonly threads: ThreadsRepository,
     private readonly classMode: ClassMode,
   ) {
-    const woken = new Batcher((watchIds: string[]) => this.deliver(watchIds));
-    this.wake = bus.topic('watch-messages', (watchId: string) => {
-      if (links.of(watchId)) links.insist(() => woken.add(watchId));
-    });
+    this.wake = bus.topic('watch-messages', (watchId: string) =>
+      this.wakeHere(watchId),
+    );
     const recheck = async (watch: { watchId: string }) =>
       this.wake(watch.watchId);
     this.classEnds = jobs.define({
@@ -56,10 +60,16 @@ export class WatchDelivery {
     sos.afterSos(recheck);
     settings.onChange('classMode', recheck);
     settings.onChange('clock', recheck);
+    settings.onChange('contacts', recheck);
     links.catchUp(async watches => {
       await this.deliver(watches.map(({ watchId }) => watchId));
       return [];
     });
+  }
+
+  private wakeHere(watchId: string): void {
+    if (!this.links.of(watchId)) return;
+    this.links.insist(() => this.woken.add(watchId));
   }
 
   private async deliver(watchIds: string[]): Promise<void> {
@@ -75,15 +85,30 @@ export class WatchDelivery {
       AT_ONCE_PER_THREAD,
     );
     for (const { watchId, link, progress } of targets) {
-      const own = waiting.filter(([id]) => id === watchId);
+      const own = await this.stillAllowed(
+        watchId,
+        waiting.flatMap(([id, message]) => (id === watchId ? message : [])),
+      );
       if (own.length === 0 || (await this.holds(watchId, progress))) continue;
-      for (const [, message] of own) {
+      for (const message of own) {
         const { threadId, sequence } = message;
         if (sequence <= (progress.sentThrough.get(threadId) ?? 0)) continue;
         progress.sentThrough.set(threadId, sequence);
         link.send({ type: 'message.new', ...asSeenByWatch(message) });
       }
+      if (own.length >= AT_ONCE_PER_THREAD) {
+        link.onceDrained(() => this.wakeHere(watchId));
+      }
     }
+  }
+
+  /** Nothing reaches the child from someone who lost the right while their message waited. */
+  private async stillAllowed(watchId: string, messages: Message[]) {
+    if (messages.length === 0) return [];
+    const seats = await this.threads.seats({ watchId });
+    return messages.filter(({ threadId }) =>
+      seats.some(seat => seat.threadId === threadId),
+    );
   }
 
   /** Whether the child is in class. If so, a job wakes this when it ends. */

@@ -5,16 +5,12 @@ import {
   type CanActivate,
   type ExecutionContext,
 } from '@nestjs/common';
-import type { Request } from 'express';
+import { requestOf } from '../auth/caller';
 import { Refusal } from '../http/refusal';
 import { WatchCredentials } from '../watch-link/credentials';
-import type { PairedWatch } from '../watch-link/frame';
-
-const watchRequestOf = (context: ExecutionContext) =>
-  context.switchToHttp().getRequest<Request & { watch?: PairedWatch }>();
 
 export const AsWatch = createParamDecorator(
-  (_: unknown, context) => watchRequestOf(context).watch,
+  (_: unknown, context) => requestOf(context).watch,
 );
 
 /** Admits a paired watch by HTTP Basic authentication, with its IMEI and its secret. */
@@ -23,7 +19,7 @@ export class WatchGuard implements CanActivate {
   constructor(private readonly credentials: WatchCredentials) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    const request = watchRequestOf(context);
+    const request = requestOf(context);
     const [, encoded = ''] =
       /^Basic (.+)$/i.exec(request.get('Authorization') ?? '') ?? [];
     const [imei, ...secret] = Buffer.from(encoded, 'base64')

@@ -4,17 +4,16 @@ import type { Socket } from 'socket.io';
 import type { Caller } from '../auth/caller';
 import { asRefusal } from '../http/error.filter';
 import { found, Refusal, validated } from '../http/refusal';
+import { RateLimits } from '../limits/rate-limits';
 
-export interface SocketCaller extends Caller {
-  socketId: string;
-}
-
-type Handler<Body> = (caller: SocketCaller, body: Body) => Promise<object>;
+type Handler<Body> = (caller: Caller, body: Body) => Promise<object>;
 
 /** The events that phones send. Each is acknowledged with its record, or with an error. */
 @Injectable()
 export class PhoneRequests {
   private readonly handlers = new Map<unknown, Handler<unknown>>();
+
+  constructor(private readonly limits: RateLimits) {}
 
   get eventNames(): unknown[] {
     return [...this.handlers.keys()];
@@ -26,14 +25,15 @@ export class PhoneRequests {
     Dto: DtoClass<Body>,
     handle: Handler<Body>,
   ): void {
-    this.handlers.set(event, (caller, body) =>
-      handle(caller, validated(Dto, body)),
-    );
+    this.handlers.set(event, async (caller, sent) => {
+      const body = validated(Dto, sent);
+      await this.limits.spendWrite(caller.userId, event);
+      return handle(caller, body);
+    });
   }
 
   /** Handles one socket's events one at a time, so that they take effect in the order sent. */
   serve(socket: Socket, caller: Caller): void {
-    const sender = { ...caller, socketId: socket.id };
     let previous: Promise<unknown> = Promise.resolve();
     let unanswered = 0;
 
@@ -46,7 +46,7 @@ export class PhoneRequests {
       }
       unanswered++;
       previous = previous
-        .then(() => found(this.handlers.get(event))(sender, args[0]))
+        .then(() => found(this.handlers.get(event))(caller, args[0]))
         .catch((error: unknown) => asRefusal(error).body)
         .then(answer => {
           unanswered--;

@@ -1,14 +1,17 @@
 import type { WatchFrameType } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
+import { RateLimits } from '../limits/rate-limits';
 import { FrameRefusal, requireId, type Frame, type PairedWatch } from './frame';
 import type { Link } from './link';
+import { refuseAsFrame } from './refuse-as-frame';
 
 /**
  * - `inTurn`: after the watch's earlier `inTurn` frames are done.
+ * - `counted`: in turn, and within the watch's rate. For frames that each leave a row.
  * - `atOnce`: as it is read, for a handler that keeps its own order.
  * - `urgent`: as it is read, and even with no valid id.
  */
-type Pace = 'inTurn' | 'atOnce' | 'urgent';
+type Pace = 'inTurn' | 'counted' | 'atOnce' | 'urgent';
 
 interface Route {
   pace: Pace;
@@ -19,6 +22,8 @@ interface Route {
 @Injectable()
 export class FrameRoutes {
   private readonly routes = new Map<unknown, Route>();
+
+  constructor(private readonly limits: RateLimits) {}
 
   get frameTypes(): unknown[] {
     return [...this.routes.keys()];
@@ -45,7 +50,7 @@ export class FrameRoutes {
     handle: (imei: string, frame: Frame) => Promise<unknown>,
   ): void {
     this.routes.set(type, {
-      pace: 'inTurn',
+      pace: 'counted',
       handle: ({ imei }, frame) => handle(imei, frame),
     });
   }
@@ -54,8 +59,15 @@ export class FrameRoutes {
     const route = this.routes.get(frame.type);
     if (route?.pace !== 'urgent') requireId(frame);
     if (!route) throw new FrameRefusal('unknown_type');
-    return route.pace === 'inTurn'
-      ? link.inTurn(() => route.handle(link, frame))
-      : route.handle(link, frame);
+    const { pace, handle } = route;
+    if (pace === 'atOnce' || pace === 'urgent') return handle(link, frame);
+    return link.inTurn(async () => {
+      if (pace === 'counted') {
+        await this.limits
+          .spendWrite(link.imei, String(frame.type))
+          .catch(refuseAsFrame('rate_limited'));
+      }
+      return handle(link, frame);
+    });
   }
 }
