@@ -15,7 +15,7 @@ import {
 
 async function openThread(phone) {
   await openTab(phone, 'Chats');
-  await press(phone, /^Léa, /);
+  await press(phone, /^Léa /);
 }
 
 async function write(phone, text) {

@@ -1,4 +1,4 @@
-import { TextInput, View } from 'react-native';
+import { Text, TextInput, View } from 'react-native';
 import type { Device } from '../src/device/device';
 import { createTestCalls } from './calls';
 
@@ -23,6 +23,7 @@ export function createTestDevice() {
     DateTimeInput: ({ label, value, onChange }) => (
       <TextInput aria-label={label} value={value} onChangeText={onChange} />
     ),
+    text: { Text, useScale: () => 1 },
     secureStorage: {
       read: async key => keychain.get(key) ?? null,
       write: async (key, value) => void keychain.set(key, value),

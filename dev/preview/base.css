@@ -23,3 +23,8 @@ dd {
   font: inherit;
   list-style: none;
 }
+
+.large-text :is(input, textarea):not([aria-hidden]) {
+  font-size: 32px;
+  line-height: 46px;
+}

@@ -6,7 +6,7 @@ import type { Family } from './families';
 /** Invites an address for the first time, and answers the link in its mail. */
 export async function invite(
   demo: Demo,
-  { admin, path }: Family,
+  { admin, path }: Pick<Family, 'admin' | 'path'>,
   email: string,
   details?: Partial<InviteDto>,
 ): Promise<string> {

@@ -29,8 +29,8 @@ export interface PhoneOptions {
   language?: Language;
   width?: keyof typeof HEIGHT_BY_WIDTH;
   settings?: Partial<PhoneSettings>;
-  /** Text at 200%. */
-  largeText?: boolean;
+  /** Runs before the app starts, as to hold back its requests. */
+  prepare?: (phone: Page) => Promise<unknown>;
   /** The link that starts the app. */
   link?: string;
 }

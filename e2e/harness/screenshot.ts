@@ -3,8 +3,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 
 const FOLDER = new URL('../../screenshots/', import.meta.url);
-const STILL_FOR_MS = 400;
-const MOST_TRIES = 10;
+const STILL_FOR_MS = 150;
+const MOST_TRIES = 5;
 
 /** Saves `screenshots/NAME.png`, once the screen has stopped changing. */
 export async function screenshot(page: Page, name: string) {
@@ -12,13 +12,15 @@ export async function screenshot(page: Page, name: string) {
     .locator('[data-map-drawn="false"]')
     .first()
     .waitFor({ state: 'hidden' });
-  let picture = await page.screenshot();
+  const take = () => page.screenshot({ animations: 'disabled' });
+  let picture = await take();
   for (let tries = 0; tries < MOST_TRIES; tries++) {
     const before = picture;
     await pause(STILL_FOR_MS);
-    picture = await page.screenshot();
+    picture = await take();
     if (picture.equals(before)) break;
   }
-  await mkdir(FOLDER, { recursive: true });
-  await writeFile(new URL(`${name}.png`, FOLDER), picture);
+  const file = new URL(`${name}.png`, FOLDER);
+  await mkdir(new URL('.', file), { recursive: true });
+  await writeFile(file, picture);
 }

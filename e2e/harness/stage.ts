@@ -68,15 +68,12 @@ export class Stage {
   }
 
   async openPhone(options: PhoneOptions = {}) {
-    const { link, largeText } = options;
-    const phone = await this.open(
+    const { link, prepare } = options;
+    return this.open(
       FRAMED_PHONE_PATH + (link ? `?link=${encodeURIComponent(link)}` : ''),
       await phoneContext(this.demo.url, options),
+      prepare,
     );
-    if (largeText) {
-      await phone.addStyleTag({ content: 'body { text-size-adjust: 200% }' });
-    }
-    return phone;
   }
 
   /** The whole page of `npm run dev`: a phone beside the watches and the mailbox. */
@@ -102,12 +99,17 @@ export class Stage {
     return this.cleanup.run();
   }
 
-  private async open(path: string, options: BrowserContextOptions) {
+  private async open(
+    path: string,
+    options: BrowserContextOptions,
+    prepare?: PhoneOptions['prepare'],
+  ) {
     const context = this.cleanup.own(await this.browser.newContext(options));
     this.cleanup.add(() => context.unrouteAll({ behavior: 'ignoreErrors' }));
     context.setDefaultTimeout(20_000);
     context.on('weberror', thrown => this.crashes.push(thrown.error()));
     const page = await context.newPage();
+    await prepare?.(page);
     await page.goto(path);
     return page;
   }

@@ -1,10 +1,20 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, type TextProps } from 'react-native';
+import { useDevice } from '../contexts/DeviceContext';
 import {
   colors,
+  textGrowth,
   typeScale,
   type ColorName,
   type TextVariant,
 } from '../styles/theme';
+
+const MostGrowth = createContext<number>(textGrowth.most);
+
+/** Text in here grows less, since it takes its room from what scrolls. */
+export function Pinned({ children }: { children: ReactNode }) {
+  return <MostGrowth value={textGrowth.pinned}>{children}</MostGrowth>;
+}
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -21,9 +31,15 @@ export function AppText({
   style,
   ...text
 }: Props) {
+  const { Text } = useDevice().text;
+  const toLargest = Math.max(
+    1,
+    textGrowth.largest / typeScale[variant].fontSize,
+  );
   return (
     <Text
       role={heading ? 'heading' : undefined}
+      maxFontSizeMultiplier={Math.min(use(MostGrowth), toLargest)}
       style={[
         typeScale[variant],
         { color: colors[color] },

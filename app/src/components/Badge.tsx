@@ -4,14 +4,20 @@ import { AppText } from './AppText';
 
 interface Props {
   count: number;
+  /** Without it, screen readers skip the badge: put the count in the label of its control. */
+  spokenAs?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Hidden from screen readers: put the count in the label of its control. */
-export function Badge({ count, style }: Props) {
+export function Badge({ count, spokenAs, style }: Props) {
   if (count <= 0) return null;
   return (
-    <View aria-hidden style={[styles.badge, style]}>
+    <View
+      role="img"
+      aria-label={spokenAs}
+      aria-hidden={!spokenAs}
+      style={[styles.badge, style]}
+    >
       <AppText variant="tiny" color="onColor" allowFontScaling={false}>
         {count > 99 ? '99+' : count}
       </AppText>

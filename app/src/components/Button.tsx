@@ -68,7 +68,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: space.sm },
+  stack: { maxWidth: '100%', gap: space.sm },
   button: {
     minHeight: sizes.control,
     flexDirection: 'row',

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, sizes, space } from '../styles/theme';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
+import { useIsCramped } from './useIsCramped';
 
 interface Props {
   icon: IconName;
@@ -15,7 +16,7 @@ interface Props {
 
 export function GradientTile({ icon, title, detail, onPress }: Props) {
   // Half the screen is too narrow for a word in large text.
-  const isWide = useWindowDimensions().fontScale > 1.3;
+  const isWide = useIsCramped();
   return (
     <Tappable
       onPress={() => onPress()}

@@ -4,7 +4,7 @@ import {
   View,
   type SectionListProps,
 } from 'react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { colors, space } from '../styles/theme';
 import { Card } from './Card';
 import { SectionHeading } from './SectionHeading';
@@ -15,16 +15,22 @@ export interface RowGroup {
   data: ReactElement[];
 }
 
+export type GroupedListRef = RefObject<SectionList<
+  ReactElement,
+  RowGroup
+> | null>;
+
 type Props = Pick<
   SectionListProps<ReactElement, RowGroup>,
   'sections' | 'onEndReached' | 'ListHeaderComponent' | 'ListFooterComponent'
->;
+> & { ref?: GroupedListRef };
 
 /** Looks like a `ListGroup` for each section, but draws only the rows near the screen. */
 export function GroupedList(list: Props) {
   return (
     <SectionList
       {...list}
+      tabIndex={0}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section }) => (
         <SectionHeading title={section.title} />

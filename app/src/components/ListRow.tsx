@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Tappable } from './Tappable';
 import { ToggleTrack } from './Toggle';
+import { useIsCramped } from './useIsCramped';
 
 export interface RowProps {
   title: string;
@@ -33,25 +34,51 @@ function RowContent({
   trailing,
   children,
 }: RowProps) {
+  const isCramped = useIsCramped();
+  const texts = (
+    <>
+      <AppText variant="strong" color={destructive ? 'danger' : 'text'}>
+        {title}
+      </AppText>
+      {!!detail && (
+        <AppText variant="detail" color="textSecondary">
+          {detail}
+        </AppText>
+      )}
+      {children}
+    </>
+  );
+  const valueText = !!value && (
+    <AppText
+      variant="detail"
+      color="textSecondary"
+      style={!isCramped && styles.value}
+    >
+      {value}
+    </AppText>
+  );
+
+  // Large text needs the whole width: the icon, which only decorates, goes, and the rest stacks.
+  if (isCramped) {
+    return (
+      <View style={styles.stacked}>
+        {!!leading && (
+          <View style={styles.marks}>
+            {leading}
+            {trailing}
+          </View>
+        )}
+        {texts}
+        {valueText}
+        {!leading && trailing}
+      </View>
+    );
+  }
   return (
     <>
       {icon ? <IconTile icon={icon} tint={tint} /> : leading}
-      <View style={styles.texts}>
-        <AppText variant="strong" color={destructive ? 'danger' : 'text'}>
-          {title}
-        </AppText>
-        {!!detail && (
-          <AppText variant="detail" color="textSecondary">
-            {detail}
-          </AppText>
-        )}
-        {children}
-      </View>
-      {!!value && (
-        <AppText variant="detail" color="textSecondary" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      <View style={styles.texts}>{texts}</View>
+      {valueText}
       {trailing}
     </>
   );
@@ -71,9 +98,10 @@ export function ListRow({
   spokenAction,
   ...row
 }: ListRowProps) {
+  const style = [styles.row, useIsCramped() && styles.tight];
   if (!onPress) {
     return (
-      <View style={styles.row}>
+      <View style={style}>
         <RowContent {...row} />
       </View>
     );
@@ -85,7 +113,7 @@ export function ListRow({
         spokenAction && [{ name: 'gesture', label: spokenAction.label }]
       }
       onAccessibilityAction={spokenAction?.onPress}
-      style={styles.row}
+      style={style}
     >
       <RowContent {...row} />
       {chevron && !row.destructive && (
@@ -109,13 +137,14 @@ export function ToggleRow({
   disabledReason,
   ...row
 }: ToggleRowProps) {
+  const isCramped = useIsCramped();
   return (
     <Tappable
       role="switch"
       aria-checked={checked}
       disabled={!!disabledReason}
       onPress={() => onChange(!checked)}
-      style={styles.row}
+      style={[styles.row, isCramped && [styles.tight, styles.wrapped]]}
     >
       <RowContent {...row} detail={disabledReason ?? row.detail} />
       <ToggleTrack checked={checked} disabled={!!disabledReason} />
@@ -129,12 +158,13 @@ interface RadioRowProps extends RowProps {
 }
 
 export function RadioRow({ checked, onPress, ...row }: RadioRowProps) {
+  const isCramped = useIsCramped();
   return (
     <Tappable
       role="radio"
       aria-checked={checked}
       onPress={() => onPress()}
-      style={styles.row}
+      style={[styles.row, isCramped && styles.tight]}
     >
       <RowContent {...row} />
       <Icon
@@ -154,6 +184,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  tight: { gap: space.xs, paddingHorizontal: space.md },
+  wrapped: { flexWrap: 'wrap' },
   texts: { flex: 1 },
+  stacked: { flexGrow: 1, flexShrink: 1 },
+  marks: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: space.xs,
+  },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

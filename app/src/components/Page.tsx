@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { colors, space } from '../styles/theme';
 import { AppBanners } from './AppBanners';
+import { Pinned } from './AppText';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { useClearance } from './useClearance';
 import { Wash } from './Wash';
@@ -46,6 +47,7 @@ export function Page({
         <AppBanners />
         {scroll ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, end]}
           >
@@ -56,7 +58,7 @@ export function Page({
         )}
         {!!footer && (
           <View style={[styles.footer, { paddingBottom: clearance.bottom }]}>
-            {footer}
+            <Pinned>{footer}</Pinned>
           </View>
         )}
       </KeyboardAvoidingView>

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCovered } from '../contexts/CoveredContext';
 import { useBackButton } from '../hooks/useBackButton';
 import { sizes, space } from '../styles/theme';
-import { AppText } from './AppText';
+import { AppText, Pinned } from './AppText';
 import { IconButton } from './IconButton';
 
 export interface PageHeaderProps {
@@ -55,15 +55,17 @@ export function PageHeader({
       )}
       <View style={styles.title}>
         {!!title && (
-          <AppText
-            heading
-            variant={large ? 'largeTitle' : 'title'}
-            color="primary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </AppText>
+          <Pinned>
+            <AppText
+              heading
+              variant={large ? 'largeTitle' : 'title'}
+              color="primary"
+              numberOfLines={large ? 1 : 2}
+              adjustsFontSizeToFit={large}
+            >
+              {title}
+            </AppText>
+          </Pinned>
         )}
       </View>
       {action}

@@ -2,7 +2,13 @@ import { AppText } from './AppText';
 
 export function SectionHeading({ title }: { title: string }) {
   return (
-    <AppText heading aria-level={2} variant="overline" color="textSoft">
+    <AppText
+      maxFontSizeMultiplier={1.6}
+      heading
+      aria-level={2}
+      variant="overline"
+      color="textSoft"
+    >
       {title}
     </AppText>
   );

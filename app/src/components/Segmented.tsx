@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '../styles/theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
+import { useIsCramped } from './useIsCramped';
 
 export interface ChoiceProps<Value extends string> {
   label: string;
@@ -17,8 +18,13 @@ export function Segmented<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>) {
+  const isCramped = useIsCramped();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, !isCramped && styles.across]}
+    >
       {options.map(option => {
         const checked = option.value === value;
         return (
@@ -27,7 +33,11 @@ export function Segmented<Value extends string>({
             role="radio"
             aria-checked={checked}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, checked && styles.checked]}
+            style={[
+              styles.segment,
+              !isCramped && styles.share,
+              checked && styles.checked,
+            ]}
           >
             <AppText
               variant="strong"
@@ -45,15 +55,15 @@ export function Segmented<Value extends string>({
 
 const styles = StyleSheet.create({
   group: {
-    flexDirection: 'row',
     padding: space.xs,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  across: { flexDirection: 'row' },
+  share: { flex: 1 },
   segment: {
-    flex: 1,
     minHeight: sizes.target,
     justifyContent: 'center',
     padding: space.xs,

@@ -10,7 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCovered } from '../contexts/CoveredContext';
 import { colors, radius, space } from '../styles/theme';
-import { AppText } from './AppText';
+import { AppText, Pinned } from './AppText';
 import { IconButton } from './IconButton';
 
 interface Props {
@@ -46,17 +46,20 @@ export function Sheet({ visible, title, onClose, children }: Props) {
         />
         <View style={styles.sheet}>
           <View style={styles.header}>
-            <AppText
-              heading
-              variant="title"
-              color="primary"
-              style={styles.title}
-            >
-              {title}
-            </AppText>
+            <Pinned>
+              <AppText
+                heading
+                variant="title"
+                color="primary"
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+            </Pinned>
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../styles/theme';
-import { AppText } from './AppText';
+import { AppText, Pinned } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -26,7 +26,7 @@ export function Shortcut({ icon, label, onPress, active, busy }: Props) {
     >
       <View style={[styles.square, active && styles.active]}>
         {busy ? (
-          <ActivityIndicator color={ink} />
+          <ActivityIndicator aria-hidden color={ink} />
         ) : (
           <Icon name={icon} size={22} color={ink} />
         )}
@@ -40,7 +40,11 @@ export function Shortcut({ icon, label, onPress, active, busy }: Props) {
 
 export function ShortcutRow({ children }: { children?: ReactNode }) {
   if (Children.toArray(children).length === 0) return null;
-  return <View style={styles.row}>{children}</View>;
+  return (
+    <View style={styles.row}>
+      <Pinned>{children}</Pinned>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type NativeSyntheticEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { colors, radius, sizes } from '../styles/theme';
 
@@ -7,6 +7,14 @@ const THUMB = 26;
 /** A finger that goes this far sideways is sliding, and not scrolling the page. */
 const SLIDE_FROM = 4;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const STEPS_BY_KEY: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  Home: -Infinity,
+  End: Infinity,
+};
 
 interface Props {
   label: string;
@@ -39,6 +47,17 @@ export function Slider({
   const follow = ({ x }: { x: number }) =>
     choose(min + ((x - THUMB / 2) / travel) * (max - min));
 
+  // React Native's types do not list `onKeyDown` yet.
+  const keyboard = {
+    focusable: true,
+    onKeyDown(event: NativeSyntheticEvent<{ key: string }>) {
+      const steps = STEPS_BY_KEY[event.nativeEvent.key];
+      if (!steps) return;
+      event.preventDefault();
+      choose(value + steps * step);
+    },
+  };
+
   const slide = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SLIDE_FROM, SLIDE_FROM])
@@ -66,6 +85,7 @@ export function Slider({
         }
         onLayout={event => setTravel(event.nativeEvent.layout.width - THUMB)}
         style={styles.target}
+        {...keyboard}
       >
         <View style={styles.track}>
           <View style={[styles.filled, { width: offset + THUMB / 2 }]} />

@@ -12,6 +12,7 @@ import type {
   Sharing,
 } from './parts';
 import type { PushGateway } from './push';
+import type { SizedText } from './text';
 
 /** What only a phone can do. `index.ts` hands the real parts to `App`. */
 export interface Device {
@@ -27,4 +28,5 @@ export interface Device {
   dialogs: Dialogs;
   files: Files;
   links: Links;
+  text: SizedText;
 }

@@ -3,13 +3,16 @@ import type {
   BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Gradient } from '../components/Gradient';
 import { Tappable } from '../components/Tappable';
 import { useClearance } from '../components/useClearance';
 import { colors, radius, shadows, sizes, space } from '../styles/theme';
+
+/** Five labels fill a screen this wide, so they grow only on a wider one. */
+const FILLED_WIDTH = 340;
 
 interface TabProps {
   options?: BottomTabNavigationOptions;
@@ -20,6 +23,7 @@ interface TabProps {
 function TabButton({ options = {}, focused, onPress }: TabProps) {
   const { t } = useTranslation();
   const { title = '', tabBarIcon, tabBarBadge = 0 } = options;
+  const { width } = useWindowDimensions();
   const unread = Number(tabBarBadge);
   const icon = tabBarIcon?.({
     focused,
@@ -48,7 +52,8 @@ function TabButton({ options = {}, focused, onPress }: TabProps) {
             color="textSecondary"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={Math.max(1, width / FILLED_WIDTH)}
+            style={width < FILLED_WIDTH && styles.narrow}
           >
             {title}
           </AppText>
@@ -100,6 +105,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  narrow: { fontSize: 10 },
   tile: {
     width: 42,
     height: 42,

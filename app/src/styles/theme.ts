@@ -128,3 +128,12 @@ export const typeScale = {
   },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typeScale;
+
+/** How far text follows the phone's text size. */
+export const textGrowth = {
+  most: 2,
+  /** For what stays on screen while the rest scrolls. */
+  pinned: 1.3,
+  /** In points. Titles are large already, and past this a word outgrows a small phone. */
+  largest: 32,
+} as const;

@@ -6,6 +6,7 @@ import { expectArrivals } from './expect-arrivals';
 import { foundFamily } from './found-family';
 import { inviteRelatives } from './invite-relatives';
 import { loadAddresses } from './load-addresses';
+import { readAlerts } from './read-alerts';
 import { sendWeek } from './send-week';
 import { setUpWatches } from './set-up-watches';
 
@@ -17,6 +18,7 @@ const STEPS: SeedStep[] = [
   // Whatever the week's fixes are judged against goes before them.
   drawZones,
   sendWeek,
+  readAlerts,
   expectArrivals,
 ];
 

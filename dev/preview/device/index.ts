@@ -11,6 +11,7 @@ import { push } from './push';
 import { scanner } from './scanner';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { text } from './text';
 
 export const browserDevice: Device = {
   MapView: SchematicMap,
@@ -24,5 +25,6 @@ export const browserDevice: Device = {
   push,
   scanner,
   sharing,
+  text,
   secureStorage,
 };

@@ -9,6 +9,7 @@ const LABELS: Record<keyof PhoneSettings, string> = {
   tilesLoad: 'Map tiles load',
   notificationsAllowed: 'Allow notifications',
   sosOverridesSilence: 'SOS overrides silence',
+  largeText: 'Text at 200%',
 };
 
 // Each host has its own storage, so each is a phone that keeps its own sign-in, cache and outbox.

@@ -18,6 +18,7 @@ export const DEFAULT_SETTINGS = {
   tilesLoad: true,
   notificationsAllowed: true,
   sosOverridesSilence: true,
+  largeText: false,
 };
 export type PhoneSettings = typeof DEFAULT_SETTINGS;
 

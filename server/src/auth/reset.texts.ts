@@ -13,7 +13,7 @@ export const resetMail = (language: Language, code: string): Letter => ({
         `Saisissez ce code dans Mitaine. Il sert une seule fois et expire dans ${minutes} minutes.`,
       ],
       footnote:
-        'Vous n’avez rien demandé? Ignorez ce courriel : votre mot de passe reste le même.',
+        'Vous n’avez rien demandé? Ignorez ce courriel\u00A0: votre mot de passe reste le même.',
     },
     en: {
       title: 'Your code to reset your password',

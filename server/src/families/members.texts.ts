@@ -70,7 +70,7 @@ const TEXTS = {
   fr: {
     news: inFrench,
     takeOver:
-      'Il ne restait aucun contact d’urgence permanent : les admins reçoivent maintenant les SOS.',
+      'Il ne restait aucun contact d’urgence permanent\u00A0: les admins reçoivent maintenant les SOS.',
     footnote:
       'Chaque admin reçoit cet avis. La liste est dans Mitaine, sous Montre, puis Membres de la famille.',
   },

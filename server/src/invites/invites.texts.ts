@@ -27,7 +27,7 @@ const TEXTS = {
     receiveSos: 'recevoir les SOS',
     manage: 'gérer les montres et les membres',
     onYourPhone:
-      'Ouvrez ce courriel sur le téléphone où Mitaine est installée.',
+      'Ouvrez ce courriel sur le téléphone où se trouve l’application Mitaine.',
     signIn:
       'Dans l’application, connectez-vous ou créez votre compte avec l’adresse qui a reçu l’invitation.',
     see: 'Voir l’invitation',

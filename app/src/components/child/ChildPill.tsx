@@ -1,7 +1,14 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Child } from '../../hooks/useWatches';
-import { colors, radius, shadows, sizes, space } from '../../styles/theme';
+import {
+  colors,
+  radius,
+  shadows,
+  sizes,
+  space,
+  textGrowth,
+} from '../../styles/theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Tappable } from '../Tappable';
@@ -25,7 +32,7 @@ export function ChildPill({ child, filled, icon, ...control }: Props) {
         variant="strong"
         color={filled ? 'onColor' : 'text'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={textGrowth.pinned}
         style={styles.name}
       >
         {child.childName}

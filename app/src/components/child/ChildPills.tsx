@@ -1,16 +1,28 @@
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
-import { space } from '../../styles/theme';
+import { sizes, space } from '../../styles/theme';
 import { ChildPill } from './ChildPill';
 
 /** The child picker over the map. With one child there is nothing to pick. */
 export function ChildPills() {
   const { t } = useTranslation();
   const { watch: chosen, watches, choose } = useChosenChild();
+  const strip = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Record<string, number>>({});
+  const chosenStart = chosen && starts[chosen.id];
+
+  // The pill before stays partly in view, to show that the strip scrolls.
+  useEffect(() => {
+    if (chosenStart)
+      strip.current?.scrollTo({ x: Math.max(0, chosenStart - sizes.row) });
+  }, [chosenStart]);
+
   if (watches.length < 2) return null;
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="radiogroup"
       aria-label={t('common.chooseChild')}
@@ -25,6 +37,9 @@ export function ChildPills() {
           aria-checked={child.id === chosen?.id}
           child={child}
           filled={child.id === chosen?.id}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setStarts(known => ({ ...known, [child.id]: layout.x }))
+          }
           onPress={() => choose(child.id)}
         />
       ))}

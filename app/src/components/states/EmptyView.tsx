@@ -37,7 +37,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xl,
-    padding: space.xl,
+    paddingVertical: space.xl,
+    paddingHorizontal: space.sm,
   },
   disc: {
     padding: 24,

@@ -47,7 +47,9 @@ export function TimedCard({
       <View style={styles.body}>
         <View style={styles.header}>
           <Tappable
-            aria-label={editable ? t('watchList.edit', { name }) : name}
+            accessibilityHint={
+              editable ? t('watchList.edit', { name }) : undefined
+            }
             disabled={!editable}
             onPress={() => onOpen()}
             style={styles.opener}
@@ -74,11 +76,13 @@ export function TimedCard({
             onChange={enabled => onChange({ enabled })}
           />
         </View>
-        <WeekdayPicker
-          label={t('watchList.days')}
-          weekdays={item.weekdays}
-          onChange={editable ? changeDays : undefined}
-        />
+        <View style={styles.days}>
+          <WeekdayPicker
+            label={t('watchList.days')}
+            weekdays={item.weekdays}
+            onChange={editable ? changeDays : undefined}
+          />
+        </View>
       </View>
       <ItemSync item={item} />
     </Card>
@@ -96,4 +100,6 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   texts: { flex: 1 },
+  // Into the card's padding, so that seven targets fit on a phone of 360.
+  days: { marginHorizontal: -10 },
 });

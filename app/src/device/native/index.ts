@@ -11,6 +11,7 @@ import { scanner } from './scanner';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { SystemDateTimeInput } from './SystemDateTimeInput';
+import { text } from './text';
 
 export const nativeDevice: Device = {
   MapView: GoogleMap,
@@ -18,6 +19,7 @@ export const nativeDevice: Device = {
   secureStorage,
   scanner,
   sharing,
+  text,
   photoPicker,
   push,
   audio,

@@ -22,7 +22,7 @@ export const about: typeof fr.about = {
         'The position is not recent. The watch may be off, out of battery or out of coverage. It catches up when it reconnects.',
     },
     noAlerts: {
-      question: 'Why do I get no alerts?',
+      question: 'Why am I not getting alerts?',
       answer:
         'Check that your phone allows Mitaine’s notifications. For an SOS, the family’s admin must also make you an emergency contact.',
     },

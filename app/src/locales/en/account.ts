@@ -1,7 +1,7 @@
 import type * as fr from '../fr/account';
 
 export const account: typeof fr.account = {
-  name: 'Name',
+  name: 'First name',
   unconfirmed: {
     title: 'Confirm your email',
     detail:
@@ -29,7 +29,7 @@ export const account: typeof fr.account = {
     title: 'Signed-in phones',
     current: 'This phone',
     others: 'Other phones',
-    unnamed: 'Unnamed device',
+    unnamed: 'Unnamed phone',
     since: 'Signed in: {{when}}',
     end: 'Sign out {{name}}',
     endTitle: 'Sign out {{name}}?',

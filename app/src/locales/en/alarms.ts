@@ -3,11 +3,10 @@ import type * as fr from '../fr/alarms';
 export const alarms: typeof fr.alarms = {
   title: 'Alarms',
   titleOf: '{{name}}’s alarms',
-  next: 'Next: {{label}} {{when}}',
+  next: 'Next: {{label}}, {{when}}',
   allOff: 'No alarm is on',
   none: 'No alarms yet',
-  noneHelp:
-    'With an alarm, the watch gives a reminder of a meal, homework or an activity.',
+  noneHelp: 'An alarm reminds your child of a meal, homework or an activity.',
   add: 'Add an alarm',
   new: 'New alarm',
   edit: 'Edit alarm',

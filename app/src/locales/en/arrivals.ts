@@ -18,7 +18,7 @@ export const arrivals: typeof fr.arrivals = {
   edit: 'Edit arrival',
   deleteMessage: 'Your family will no longer be alerted if it is missed.',
   zone: 'Zone',
-  zoneWaiting: 'A new zone shows here once the server has received it.',
+  zoneWaiting: 'A new zone shows here as soon as it is saved.',
   time: 'Expected by',
   timeHint: 'A visit in the hour before also counts.',
   goWithZone_one: 'This expected arrival goes with it: {{list}}.',

@@ -11,7 +11,7 @@ export const auth: typeof fr = {
   },
   signIn: {
     title: 'Sign in',
-    intro: 'Sign in to be back with your family.',
+    intro: 'Sign in to see your family.',
     submit: 'Sign in',
     forgot: 'Forgot your password?',
     newcomer: 'New to Mitaine?',
@@ -25,19 +25,19 @@ export const auth: typeof fr = {
     submit: 'Create my account',
   },
   reset: {
-    title: 'Forgotten password',
+    title: 'Reset your password',
     intro:
       'Enter your account’s email. We will send you a code to choose a new password.',
     send: 'Send the code',
     codeTitle: 'Check your email',
     codeIntro:
-      'If {{email}} has an account, we have just sent it a code of {{digits}} digits.',
+      'If {{email}} has an account, we have just sent it a code with {{digits}} digits.',
     code: 'Code',
     codeHint: 'It works for {{minutes}} minutes. Check your junk folder too.',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',
     passwordTitle: 'Choose a password',
-    passwordIntro: 'Your other devices will be signed out.',
+    passwordIntro: 'Your other phones will be signed out.',
     password: 'New password',
     submit: 'Change the password',
     done: 'Your password has been changed. Use it to sign in.',

@@ -18,7 +18,7 @@ export const contacts: typeof fr.contacts = {
   noLink: 'None: a plain phone number',
   name: 'Name on the watch',
   phone: 'Phone number',
-  relation: 'Relation to the child',
+  relation: 'Relationship to the child',
   relations: {
     parent: 'Parent',
     grandparent: 'Grandparent',

@@ -7,7 +7,7 @@ export const errors: typeof fr.errors = {
   malformed_body: 'The request could not be read. Try again.',
   not_a_clip: 'This recording is empty or incomplete.',
   clip_too_long: `A voice message lasts at most ${LIMITS.voiceSeconds} seconds.`,
-  not_a_photo: 'This file is not a whole JPEG, PNG or WebP photo.',
+  not_a_photo: 'This file is not a complete JPEG, PNG or WebP photo.',
   unauthorized: 'You were signed out. Sign in again.',
   wrong_credentials: 'The email or the password is incorrect.',
   forbidden: 'You are not allowed to do this. Ask the family’s admin.',

@@ -6,7 +6,7 @@ export const push: typeof fr = {
     call: 'Calls',
     alert: 'Safety alerts',
     notice: 'Messages and battery',
-    silent: 'Notices without sound',
+    silent: 'Silent notices',
   },
   thisPhone: 'This phone',
   allow: 'Turn on',

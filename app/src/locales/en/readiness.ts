@@ -44,7 +44,7 @@ export const readiness: typeof fr.readiness = {
   noPhone: {
     title: 'No phone registered',
     advice:
-      'An SOS would come by email only. Mitaine must be signed in on a phone.',
+      'An SOS would come by email only. They need to sign in to Mitaine on a phone.',
   },
   denied: {
     title: 'Notifications are off',

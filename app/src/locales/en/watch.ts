@@ -10,7 +10,6 @@ export const watch: typeof fr = {
   about: 'About',
   lastSignal: 'last signal {{when}}',
   imei: 'IMEI',
-  timeZone: 'Time zone',
   add: 'Add a watch',
   addDetail: 'For another child',
   none: {

@@ -32,7 +32,7 @@ export const setUp: typeof fr.setUp = {
   title: 'Finish setting up',
   contact: 'Add yourself as a contact, to call',
   zone: 'Add a safe zone',
-  invite: 'Invite someone close',
+  invite: 'Invite someone',
   done: '{{step}}: done',
 };
 
@@ -42,20 +42,4 @@ export const calendar: typeof fr.calendar = {
   date: '{{month}} {{day}}',
   range: '{{first}} to {{last}}',
   rangeInMonth: '{{month}} {{day}} to {{last}}',
-};
-
-export const timeZones: typeof fr.timeZones = {
-  effect:
-    'The watch’s clock, class mode, alarms, expected arrivals and the days of its history follow this zone.',
-  names: {
-    St_Johns: 'Newfoundland (St. John’s)',
-    Halifax: 'Atlantic (Halifax)',
-    'Blanc-Sablon': 'Lower North Shore',
-    Toronto: 'Eastern (Montréal, Toronto)',
-    Winnipeg: 'Manitoba',
-    Regina: 'Saskatchewan',
-    Edmonton: 'Alberta',
-    Whitehorse: 'Yukon',
-    Vancouver: 'Pacific (Vancouver)',
-  },
 };

@@ -46,7 +46,7 @@ export const deleteAccount: typeof fr.deleteAccount = {
   leaves:
     'You will leave this family, which goes on without you. You will no longer be a contact on its watches.',
   yours: 'Deleted with your account',
-  account: 'Your name, e-mail address, password and preferences',
+  account: 'Your name, email address, password and preferences',
   messages: 'Your messages, photos, voice messages and calls, for every member',
   phones: 'Your activity and your sign-ins, on all your phones',
   password: 'Your password, to confirm',

@@ -14,17 +14,17 @@ export const about = {
     call: 'Nous appeler',
     write: 'Nous écrire',
     cannotOpen:
-      'Ce téléphone n’a pas pu l’ouvrir. Essayez d’une autre application ou d’un autre appareil.',
+      'Ce téléphone n’a pas pu l’ouvrir. Essayez avec une autre application ou un autre appareil.',
     questions: 'Questions courantes',
     oldPosition: {
       question: 'Pourquoi le repère est-il gris?',
       answer:
-        'La position n’est pas récente. La montre est peut-être éteinte, à plat ou sans réseau. Elle se met à jour dès qu’elle se reconnecte.',
+        'La position n’est pas récente. La montre est peut-être éteinte, déchargée ou sans réseau. Elle se met à jour dès qu’elle se reconnecte.',
     },
     noAlerts: {
-      question: 'Pourquoi je ne reçois pas d’alertes?',
+      question: 'Pourquoi est-ce que je ne reçois pas d’alertes?',
       answer:
-        'Vérifiez que votre téléphone autorise les notifications de Mitaine. Pour un SOS, l’admin de la famille doit aussi vous nommer contact d’urgence.',
+        'Vérifiez que votre téléphone autorise les notifications de Mitaine. Pour un SOS, un admin de la famille doit aussi vous nommer contact d’urgence.',
     },
     lostPhone: {
       question: 'Et si je perds mon téléphone?',
@@ -66,15 +66,15 @@ export const privacyInfo = {
     'Aucune publicité, aucun traceur. Vous décidez qui voit votre enfant.',
   collected: {
     title: 'Ce que nous recueillons, et pourquoi',
-    you: 'Sur vous\u00A0: votre nom, votre courriel, votre langue, vos choix et le nom de vos téléphones, pour tenir votre compte et vous alerter. L’application ne lit jamais la position ni le carnet d’adresses de votre téléphone.',
+    you: 'Sur vous\u00A0: votre nom, votre courriel, votre langue, vos choix et le nom de vos téléphones, pour gérer votre compte et vous alerter. L’application ne lit jamais la position ni le carnet d’adresses de votre téléphone.',
     child:
-      'Sur votre enfant, avec le consentement d’un parent ou d’un tuteur\u00A0: prénom, année de naissance, photo facultative, ainsi que le numéro, les positions, la pile et les SOS de la montre, pour que la famille puisse le retrouver.',
+      'Sur votre enfant, avec le consentement d’un parent ou d’un tuteur\u00A0: prénom, année de naissance, photo facultative, ainsi que le numéro, les positions, la pile et les SOS de la montre, pour que la famille sache où se trouve votre enfant.',
     family:
       'Sur votre famille\u00A0: ses membres, zones, contacts, horaires, alarmes et messages, et la liste des appels. Les appels ne sont jamais enregistrés, et personne ne peut écouter par la montre sans que l’enfant réponde.',
   },
   kept: {
     title: 'Combien de temps nous le gardons',
-    places: `Les positions et les arrêts sont gardés ${LIMITS.historyMs / DAY} jours; les alertes, ${LIMITS.alertLifeMs / DAY} jours; le journal des gestes de chacun, ${LIMITS.activityMs / DAY} jours. Ils sont ensuite effacés.`,
+    places: `Les positions et les arrêts sont gardés ${LIMITS.historyMs / DAY} jours; les alertes, ${LIMITS.alertLifeMs / DAY} jours; le journal d’activité, ${LIMITS.activityMs / DAY} jours. Ils sont ensuite effacés.`,
     rest: 'Les messages et les réglages restent jusqu’à la dissociation de la montre ou à la suppression du compte, qui les effacent aussitôt.',
   },
   seen: {

@@ -1,5 +1,5 @@
 export const account = {
-  name: 'Nom',
+  name: 'Prénom',
   unconfirmed: {
     title: 'Confirmez votre courriel',
     detail:
@@ -7,7 +7,7 @@ export const account = {
     resend: 'Renvoyer',
     correct: 'Corriger',
     resent:
-      'Un nouveau lien est en route. Regardez aussi dans vos indésirables.',
+      'Un nouveau lien est en route. Vérifiez aussi vos courriels indésirables.',
   },
   email: {
     title: 'Changer de courriel',
@@ -29,7 +29,7 @@ export const account = {
     title: 'Téléphones connectés',
     current: 'Ce téléphone',
     others: 'Autres téléphones',
-    unnamed: 'Appareil sans nom',
+    unnamed: 'Téléphone sans nom',
     since: 'Connexion\u00A0: {{when}}',
     end: 'Déconnecter {{name}}',
     endTitle: 'Déconnecter {{name}}?',
@@ -48,9 +48,9 @@ export const account = {
     sos: 'SOS et appels',
     sosDetail: 'Impossible de les désactiver dans Mitaine.',
     sosNotContact:
-      'Vous ne recevez le SOS d’un enfant que si l’admin de sa famille vous nomme contact d’urgence.',
+      'Vous ne recevez le SOS d’un enfant que si un admin de sa famille vous nomme contact d’urgence.',
     zoneEnter: 'Arrivée dans une zone',
-    zoneExit: 'Sortie d’une zone',
+    zoneExit: 'Départ d’une zone',
     notArrived: 'Arrivée manquée',
     watchSilent: 'Montre sans signal',
     lowBattery: 'Pile faible',
@@ -65,7 +65,7 @@ export const account = {
 export const childProfile = {
   title: 'Profil de l’enfant',
   detail: 'Prénom, photo, fuseau, jumelage',
-  readOnly: 'Gérée par l’admin de la famille',
+  readOnly: 'Montre gérée par un admin',
   timeZone: 'Fuseau horaire',
   timeZoneHint:
     'Les alarmes, le mode classe et l’historique suivent cette heure.',

@@ -40,11 +40,11 @@ export const sos = {
   call911: 'Appeler le 911',
   cannotDial:
     'Cet appareil ne peut pas appeler. Composez le 911 sur un téléphone.',
-  share: 'Partager le lieu',
+  share: 'Partager la position',
   cannotShare: 'Le partage a échoué. Copiez les coordonnées ci-dessus.',
   shared:
     'SOS {{name, de}}. Position\u00A0: {{coordinates}} (±\u00A0{{distance}}), {{when}}.',
   gone: 'Ce SOS n’est plus accessible',
   goneHelp:
-    'Une alerte est effacée après 30 jours, ou lorsque la montre est retirée de la famille.',
+    'Une alerte est effacée après 30 jours, ou lorsque la montre est dissociée.',
 };

@@ -16,9 +16,9 @@ export const arrivals = {
   edit: 'Modifier l’arrivée',
   deleteMessage: 'Votre famille ne sera plus alertée en cas de retard.',
   zone: 'Zone',
-  zoneWaiting: 'Une nouvelle zone s’affiche ici dès que le serveur l’a reçue.',
+  zoneWaiting: 'Une nouvelle zone s’affiche ici dès qu’elle est enregistrée.',
   time: 'Heure limite',
-  timeHint: 'Une visite dans l’heure qui précède compte aussi.',
+  timeHint: 'Un passage dans l’heure qui précède compte aussi.',
   goWithZone_one: 'Cette arrivée prévue sera aussi supprimée\u00A0: {{list}}.',
   goWithZone_other:
     'Ces arrivées prévues seront aussi supprimées\u00A0: {{list}}.',

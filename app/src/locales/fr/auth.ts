@@ -32,13 +32,13 @@ export const auth = {
       'Si un compte existe pour {{email}}, nous venons d’y envoyer un code de {{digits}} chiffres.',
     code: 'Code',
     codeHint:
-      'Il est valide {{minutes}} minutes. Pensez à vérifier vos indésirables.',
+      'Il est valide {{minutes}} minutes. Vérifiez aussi vos courriels indésirables.',
     resend: 'Envoyer un nouveau code',
     resent: 'Un nouveau code est en route.',
     passwordTitle: 'Choisir un mot de passe',
-    passwordIntro: 'Vos autres appareils seront déconnectés.',
+    passwordIntro: 'Vos autres téléphones seront déconnectés.',
     password: 'Nouveau mot de passe',
     submit: 'Changer le mot de passe',
-    done: 'Votre mot de passe est changé. Utilisez-le pour vous connecter.',
+    done: 'Votre mot de passe a été changé. Utilisez-le pour vous connecter.',
   },
 };

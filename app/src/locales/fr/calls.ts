@@ -28,7 +28,7 @@ export const calls = {
   outcome: {
     ended: 'Appel terminé',
     elsewhere: 'Appel pris sur un autre téléphone',
-    unavailable: 'Montre non disponible',
+    unavailable: 'Montre indisponible',
     declined: 'Appel refusé',
     busy: 'La montre est occupée',
     inClass: 'La montre est en mode classe',
@@ -40,13 +40,13 @@ export const calls = {
   },
   advice: {
     unavailable:
-      'Personne n’a répondu. La montre est peut-être éteinte ou hors réseau.',
+      'Personne n’a répondu. La montre est peut-être éteinte ou sans réseau.',
     declined: 'Rappelez un peu plus tard ou laissez un message.',
     busy: 'Un autre appel est en cours. Réessayez dans un instant.',
     inClass:
-      'Seuls les contacts d’urgence peuvent appeler pendant les cours. Un message sera remis après la classe.',
+      'Seuls les contacts d’urgence peuvent appeler pendant la classe. Un message sera remis ensuite.',
     notAllowed:
-      'Un administrateur de la famille peut vous autoriser dans les contacts de la montre.',
+      'Un admin de la famille peut vous autoriser dans les contacts de la montre.',
     lost: 'Votre téléphone ou la montre a perdu le réseau.',
     offline: 'Vérifiez le Wi-Fi ou les données mobiles, puis rappelez.',
     failed: 'Un problème est survenu de notre côté. Réessayez.',

@@ -4,7 +4,7 @@ export const classMode = {
   effect: 'Seuls le SOS et les contacts d’urgence passent.',
   until: 'En classe jusqu’à {{time}}',
   next: 'Prochain\u00A0: {{when}}',
-  lifted: 'Levé par un SOS jusqu’à {{time}}',
+  lifted: 'Suspendu par un SOS jusqu’à {{time}}',
   off: 'Désactivé',
   noneActive: 'Aucun horaire actif',
   schedules: 'Horaires',

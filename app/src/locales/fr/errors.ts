@@ -11,11 +11,11 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   unauthorized: 'Votre session est terminée. Reconnectez-vous.',
   wrong_credentials: 'Le courriel ou le mot de passe est incorrect.',
   forbidden:
-    'Vous n’avez pas ce droit. Adressez-vous à la personne qui administre la famille.',
+    'Vous n’avez pas cette autorisation. Adressez-vous à un admin de la famille.',
   not_found: 'Cet élément n’existe plus.',
   already_member: 'Cette personne fait déjà partie de la famille.',
   already_invited:
-    'Cette adresse a déjà une invitation. Vous pouvez la renvoyer depuis la liste.',
+    'Cette adresse a déjà une invitation. Vous pouvez la renvoyer à partir de la liste.',
   unknown_invite:
     'Cette invitation n’est plus valide. Cherchez un courriel plus récent, ou demandez-en une nouvelle.',
   wrong_account:
@@ -44,7 +44,7 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   watch_busy:
     'Un autre appel est en cours sur la montre. Réessayez dans un instant.',
   wrong_call_state: 'Cet appel est terminé ou a déjà été pris.',
-  in_class: 'La montre est en mode classe. Réessayez après les cours.',
+  in_class: 'La montre est en mode classe. Réessayez après la classe.',
   watch_limit: `Une famille peut avoir au plus ${LIMITS.watchesPerFamily} montres.`,
   zone_limit: `Une famille peut avoir au plus ${LIMITS.zonesPerFamily} zones. Supprimez-en une d’abord.`,
   idempotency_mismatch:
@@ -65,7 +65,7 @@ export const fields: Record<FieldCode, string> = {
   name_too_long: `Utilisez au plus ${LIMITS.nameLength} caractères.`,
   already_member: 'Cette personne fait déjà partie de la famille.',
   already_invited:
-    'Cette adresse a déjà une invitation. Vous pouvez la renvoyer depuis la liste.',
+    'Cette adresse a déjà une invitation. Vous pouvez la renvoyer à partir de la liste.',
   invalid_invite_link: 'Collez le lien complet du courriel d’invitation.',
   in_the_past: 'Choisissez un moment à venir.',
   invalid_email: 'Saisissez un courriel comme nom@exemple.ca.',
@@ -73,7 +73,7 @@ export const fields: Record<FieldCode, string> = {
   password_too_short: `Utilisez au moins ${LIMITS.passwordMinLength} caractères.`,
   password_too_long: `Utilisez au plus ${LIMITS.passwordMaxLength} caractères.`,
   wrong_password: 'Ce mot de passe est incorrect.',
-  same_email: 'C’est déjà votre adresse.',
+  same_email: 'C’est déjà votre courriel.',
   wrong_code: 'Ce code est incorrect ou expiré.',
   wrong_name: 'Ce n’est pas le prénom de cet enfant.',
   invalid_imei: 'Vérifiez les 15 chiffres de l’IMEI.',

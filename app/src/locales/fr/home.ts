@@ -3,7 +3,7 @@ export const home = {
   waiting: 'En attente de la première position',
   waitingHelp: 'Allumez la montre et placez-la dehors ou près d’une fenêtre.',
   hidden: 'La position n’est pas partagée avec vous',
-  hiddenHelp: 'La personne qui administre la famille peut vous y donner accès.',
+  hiddenHelp: 'Un admin de la famille peut vous y donner accès.',
   fresh: 'Position de {{time}}',
   stale: 'Dernière position\u00A0: {{when}}',
   battery: 'Pile à {{percent}}',

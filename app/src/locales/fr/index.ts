@@ -20,7 +20,7 @@ export { push } from './push';
 export { settings } from './settings';
 export { tabs } from './tabs';
 export { watch } from './watch';
-export { calendar, ring, setUp, timeZones, watchList } from './watchSettings';
+export { calendar, ring, setUp, watchList } from './watchSettings';
 export { dataExport, deleteAccount, unpair } from './yourData';
 export { zones } from './zones';
 export { geo } from './geo';

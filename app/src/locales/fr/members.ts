@@ -41,7 +41,7 @@ export const members = {
     sos: 'Contact d’urgence',
     sosDetail: 'Reçoit les SOS.',
     temporary: 'Accès temporaire',
-    temporaryDetail: 'Prend fin tout seul.',
+    temporaryDetail: 'Prend fin automatiquement.',
     end: { date: 'Dernier jour', time: 'Heure de fin' },
     send: 'Envoyer l’invitation',
   },

@@ -52,7 +52,7 @@ export const readiness = {
   silenced: {
     title: 'Pourrait rester muet en mode silencieux',
     advice:
-      'Mieux vaut laisser les SOS ignorer le mode Ne pas déranger, ou garder la sonnerie active.',
+      'Mieux vaut laisser les SOS ignorer le mode Ne pas déranger, ou garder la sonnerie activée.',
   },
   no_contact: {
     title: 'Ne peut pas appeler {{name}}',
@@ -63,7 +63,7 @@ export const readiness = {
     advice: 'Un admin doit autoriser ses appels vocaux.',
   },
   not_synced: {
-    title: 'Contact pas à jour sur la montre {{name, de}}',
+    title: 'Contact à mettre à jour sur la montre {{name, de}}',
     advice: 'La montre doit être allumée et avoir du réseau.',
   },
 };

@@ -8,7 +8,6 @@ export const watch = {
   about: 'À propos',
   lastSignal: 'dernier signal\u00A0: {{when}}',
   imei: 'IMEI',
-  timeZone: 'Fuseau horaire',
   add: 'Ajouter une montre',
   addDetail: 'Pour un autre enfant',
   none: {

@@ -1,6 +1,5 @@
 export const watchList = {
-  readOnly:
-    'Seule une personne qui administre la famille peut modifier ces réglages.',
+  readOnly: 'Seuls les admins peuvent modifier ces réglages.',
   setByAdmin: 'En lecture seule',
   watchGone: 'Cette montre n’est plus jumelée à votre famille.',
   days: 'Jours',
@@ -9,7 +8,7 @@ export const watchList = {
   pending: 'Une modification est en route vers la montre.',
   failed: 'Une modification n’est pas encore sur la montre.',
   failedDetail: 'La montre la recevra à sa prochaine connexion.',
-  removing: 'Retrait de la montre en cours',
+  removing: 'Suppression en cours sur la montre',
   stillThere: 'Supprimé, mais encore sur la montre',
   summary: {
     synced: 'tout est à jour',
@@ -29,7 +28,7 @@ export const ring = {
 
 export const setUp = {
   title: 'Terminez la configuration',
-  contact: 'Vous ajouter aux contacts, pour appeler',
+  contact: 'Vous ajouter aux contacts pour appeler',
   zone: 'Ajouter une zone de sécurité',
   invite: 'Inviter un proche',
   done: '{{step}}\u00A0: fait',
@@ -41,20 +40,4 @@ export const calendar = {
   date: '{{day}} {{month}}',
   range: 'Du {{first}} au {{last}}',
   rangeInMonth: 'Du {{day}} au {{last}} {{month}}',
-};
-
-export const timeZones = {
-  effect:
-    'L’heure de la montre, le mode classe, les alarmes, les arrivées prévues et les journées de l’historique suivent ce fuseau.',
-  names: {
-    St_Johns: 'Terre-Neuve (St. John’s)',
-    Halifax: 'Atlantique (Halifax)',
-    'Blanc-Sablon': 'Basse-Côte-Nord',
-    Toronto: 'Est (Montréal, Toronto)',
-    Winnipeg: 'Manitoba',
-    Regina: 'Saskatchewan',
-    Edmonton: 'Alberta',
-    Whitehorse: 'Yukon',
-    Vancouver: 'Pacifique (Vancouver)',
-  },
 };

@@ -6,8 +6,7 @@ export const zones = {
   empty: 'Aucune zone de sécurité',
   emptyHelp:
     'Ajoutez la maison ou l’école pour savoir quand votre enfant y arrive et en repart.',
-  readOnly:
-    'Seules les personnes qui administrent la famille peuvent ajouter ou modifier des zones.',
+  readOnly: 'Seuls les admins peuvent ajouter ou modifier des zones.',
   alerts: {
     both: 'Arrivée et départ',
     enter: 'Arrivée seulement',

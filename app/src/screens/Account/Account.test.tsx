@@ -49,7 +49,7 @@ test('two notifications turned off offline both stay off', async () => {
 });
 
 test('a new name is saved, and shows in Settings', async () => {
-  const { world } = await openSetting(/^Name$/);
+  const { world } = await openSetting(/^First name$/);
   await fill('Your first name', '  Marie-Ève ');
   await press('Save');
   await expectText('Marie-Ève');

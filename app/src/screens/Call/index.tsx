@@ -61,7 +61,7 @@ function Correspondent(shown: ShownCall) {
     view: { outcome },
   } = shown;
   return (
-    <ScrollView contentContainerStyle={styles.correspondent}>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.correspondent}>
       {child && (
         <View style={styles.halo}>
           <ChildPortrait child={child} size={112} />
@@ -115,7 +115,7 @@ export function CallScreen(shown: ShownCall) {
             {isFilming(shown) ? (
               <Heading {...shown} compact />
             ) : (
-              <AppText {...TEXT} variant="detail" numberOfLines={1}>
+              <AppText {...TEXT} variant="detail">
                 {t('calls.private')}
               </AppText>
             )}

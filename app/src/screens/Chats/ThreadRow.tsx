@@ -13,6 +13,7 @@ import { refOf, unreadIn, withUnsent } from '../../services/threads';
 import { space } from '../../styles/theme';
 import { gistOf } from '../../utils/messageWording';
 import { useFormat } from '../../utils/useFormat';
+import { useIsCramped } from '../../components/useIsCramped';
 
 /** The last message in a line, and its time or, until it is sent, its state. */
 function useLastLine(thread: Thread) {
@@ -47,16 +48,15 @@ export function ThreadRow({ thread, name, face }: Props) {
   const navigation = useNavigation();
   const { line, when, failed } = useLastLine(thread);
   const { familyId, watchId } = thread;
+  const isCramped = useIsCramped();
   const count = unreadIn(thread);
-  const spoken = [name, count && t('messages.unread', { count }), line, when];
 
   return (
     <Tappable
-      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Thread', { familyId, watchId })}
       style={styles.row}
     >
-      {face}
+      {!isCramped && face}
       <View style={styles.grow}>
         <View style={styles.line}>
           <AppText variant="strong" numberOfLines={1} style={styles.grow}>
@@ -79,7 +79,7 @@ export function ThreadRow({ thread, name, face }: Props) {
           >
             {line}
           </AppText>
-          <Badge count={count} />
+          <Badge count={count} spokenAs={t('messages.unread', { count })} />
         </View>
       </View>
     </Tappable>

@@ -1,9 +1,10 @@
 import type { LocalDay } from '@mitaine/contract';
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GroupedList } from '../../components/GroupedList';
+import { GroupedList, type GroupedListRef } from '../../components/GroupedList';
 import { LoadingView } from '../../components/states/LoadingView';
+import { useIsCramped } from '../../components/useIsCramped';
 import type { Child } from '../../hooks/useWatches';
 import type { ShownDay } from '../../services/api/history';
 import { space } from '../../styles/theme';
@@ -37,6 +38,24 @@ export const DayView = memo(function DayView({
     count: history.stops.length,
     distance: format.distance(lengthM(history.route)),
   });
+  // Large text needs the map's room, so the map then scrolls away with the list.
+  const mapScrolls = useIsCramped();
+  const list: GroupedListRef = useRef(null);
+  const map = (
+    <DayMap
+      blank={loading}
+      history={history}
+      chosenId={chosenId}
+      onChoose={setChosenId}
+    />
+  );
+
+  function showOnMap(stopId?: string) {
+    setChosenId(stopId);
+    if (stopId && mapScrolls)
+      list.current?.getScrollResponder()?.scrollTo({ y: 0 });
+  }
+
   const rows = timelineOf(history).map(entry =>
     'stop' in entry ? (
       <StopRow
@@ -45,7 +64,7 @@ export const DayView = memo(function DayView({
         familyId={child.familyId}
         wording={wording}
         chosen={entry.stop.id === chosenId}
-        onChoose={setChosenId}
+        onChoose={showOnMap}
       />
     ) : (
       <SilenceRow key={entry.from} label={wording.silence(entry)} />
@@ -54,12 +73,7 @@ export const DayView = memo(function DayView({
 
   return (
     <>
-      <DayMap
-        blank={loading}
-        history={history}
-        chosenId={chosenId}
-        onChoose={setChosenId}
-      />
+      {!mapScrolls && map}
       {loading ? (
         <View style={styles.waiting}>
           <LoadingView />
@@ -67,6 +81,10 @@ export const DayView = memo(function DayView({
       ) : (
         <GroupedList
           key={`${child.id} ${day}`}
+          ref={list}
+          ListHeaderComponent={
+            mapScrolls ? <View style={styles.listedMap}>{map}</View> : null
+          }
           sections={[{ title: summary, data: rows }]}
         />
       )}
@@ -74,4 +92,7 @@ export const DayView = memo(function DayView({
   );
 });
 
-const styles = StyleSheet.create({ waiting: { flex: 1 } });
+const styles = StyleSheet.create({
+  waiting: { flex: 1 },
+  listedMap: { height: 190 },
+});

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText, Pinned } from '../../components/AppText';
 import { colors, radius, tints } from '../../styles/theme';
 
 interface Props {
@@ -11,9 +11,11 @@ interface Props {
 export function StopNumber({ numbers, chosen }: Props) {
   return (
     <View style={[styles.disc, chosen && styles.chosen]}>
-      <AppText variant="chip" color="onColor" numberOfLines={1}>
-        {numbers.join(' · ')}
-      </AppText>
+      <Pinned>
+        <AppText variant="chip" color="onColor" numberOfLines={1}>
+          {numbers.join(' · ')}
+        </AppText>
+      </Pinned>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { may, type LocalDay } from '@mitaine/contract';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChildDropdown } from '../../components/child/ChildDropdown';
 import { NoChildPage } from '../../components/child/NoChildPage';
@@ -10,6 +10,7 @@ import { QueryView } from '../../components/states/QueryView';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useHistory, useHistoryDays } from '../../hooks/useHistory';
 import type { Child } from '../../hooks/useWatches';
+import type { ShownDay } from '../../services/api/history';
 import { DayPicker } from './DayPicker';
 import { DayView } from './DayView';
 
@@ -18,26 +19,32 @@ export function HistoryScreen() {
   const { watch: child, membership } = useChosenChild();
   if (!child) return <NoChildPage title={t('history.title')} />;
 
-  const seesLocation = may(membership, 'seeLocation');
+  if (may(membership, 'seeLocation')) return <Week child={child} />;
+  return (
+    <HistoryPage>
+      <EmptyView
+        icon="eye-off"
+        title={t('home.hidden')}
+        message={t('home.hiddenHelp')}
+      />
+    </HistoryPage>
+  );
+}
+
+function HistoryPage(page: { scroll?: boolean; children: ReactNode }) {
+  const { t } = useTranslation();
   return (
     <Page
       variant="tab"
-      scroll={!seesLocation}
       title={t('history.title')}
       action={<ChildDropdown />}
-    >
-      {seesLocation ? (
-        <Week child={child} />
-      ) : (
-        <EmptyView
-          icon="eye-off"
-          title={t('home.hidden')}
-          message={t('home.hiddenHelp')}
-        />
-      )}
-    </Page>
+      {...page}
+    />
   );
 }
+
+const hasMovement = (history?: ShownDay) =>
+  !!history?.hasFixes && history.stops.length + history.route.length > 0;
 
 function Week({ child }: { child: Child }) {
   const { t } = useTranslation();
@@ -48,14 +55,11 @@ function Week({ child }: { child: Child }) {
   const loading = query.isPlaceholderData;
 
   return (
-    <>
+    <HistoryPage scroll={!hasMovement(query.data)}>
       <DayPicker days={days} value={day} onChange={setChosenDay} />
       <QueryView query={query}>
         {history => {
-          if (
-            history.hasFixes &&
-            history.stops.length + history.route.length > 0
-          ) {
+          if (hasMovement(history)) {
             return <DayView {...{ child, day, history, loading }} />;
           }
           return loading ? (
@@ -69,6 +73,6 @@ function Week({ child }: { child: Child }) {
           );
         }}
       </QueryView>
-    </>
+    </HistoryPage>
   );
 }

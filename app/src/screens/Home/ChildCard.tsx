@@ -1,7 +1,7 @@
 import { may } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText, Pinned } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { WatchNow } from '../../components/child/useWatchNow';
 import { IconButton } from '../../components/IconButton';
@@ -48,12 +48,14 @@ export function ChildCard({ child, watch }: Props) {
           />
         )}
       </View>
-      <StatusChips child={child} watch={watch} />
-      <RefreshOutcome
-        state={state}
-        failure={failure}
-        watchOffline={watchOffline}
-      />
+      <Pinned>
+        <StatusChips child={child} watch={watch} />
+        <RefreshOutcome
+          state={state}
+          failure={failure}
+          watchOffline={watchOffline}
+        />
+      </Pinned>
       <ChildShortcuts />
     </Card>
   );

@@ -10,6 +10,7 @@ import { HomeMap } from './HomeMap';
 import { NoPosition } from './NoPosition';
 import { SetUpCard } from './SetUpCard';
 import { TopBar } from './TopBar';
+import { Pinned } from '../../components/AppText';
 
 /** Lays Home out: the map, what floats at its top, and the cards at its foot. */
 export function ChildOnMap({ child }: { child: Child }) {
@@ -48,7 +49,9 @@ export function ChildOnMap({ child }: { child: Child }) {
         onLayout={event => setCardsHeight(event.nativeEvent.layout.height)}
       >
         <ChildCard key={child.id} child={child} watch={watch} />
-        <SetUpCard child={child} />
+        <Pinned>
+          <SetUpCard child={child} />
+        </Pinned>
       </ScrollView>
     </View>
   );

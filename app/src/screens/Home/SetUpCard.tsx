@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
+    paddingVertical: space.xs,
   },
   label: { flex: 1 },
 });

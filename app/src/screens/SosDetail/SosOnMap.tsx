@@ -16,6 +16,7 @@ import { SosActions } from './SosActions';
 import { SosHeader } from './SosHeader';
 import { SosMap } from './SosMap';
 import { SosPlace } from './SosPlace';
+import { Pinned } from '../../components/AppText';
 
 /** Lays SOS detail out: the map, the red header over it, and the card at its foot. */
 export function SosOnMap({ sos, child }: { sos: KnownAlert; child: Child }) {
@@ -61,11 +62,13 @@ export function SosOnMap({ sos, child }: { sos: KnownAlert; child: Child }) {
         ]}
         onLayout={event => setBottom(event.nativeEvent.layout.height)}
       >
-        <Card variant="floating">
-          <SosPlace sos={sos} latest={latest} now={now} />
-          <SosActions sos={sos} now={now} />
-          <EmergencyServices name={sos.childName} latest={latest} now={now} />
-        </Card>
+        <Pinned>
+          <Card variant="floating">
+            <SosPlace sos={sos} latest={latest} now={now} />
+            <SosActions sos={sos} now={now} />
+            <EmergencyServices name={sos.childName} latest={latest} now={now} />
+          </Card>
+        </Pinned>
       </ScrollView>
     </View>
   );

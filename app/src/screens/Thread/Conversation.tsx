@@ -31,7 +31,7 @@ export function Conversation({ thread, child }: Props) {
           older={query}
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.blank}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.blank}>
           <QueryView query={query}>
             {() => (
               <EmptyView

@@ -1,7 +1,7 @@
 import { LIMITS } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText, Pinned } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { colors, sizes, space } from '../../styles/theme';
@@ -31,19 +31,21 @@ export function RecordingStrip({ stage, seconds, onCancel }: Props) {
         ) : (
           <Icon name="check" size={18} color={colors.success} />
         )}
-        <View style={styles.texts}>
-          <AppText role="timer" variant="label" style={styles.timer}>
-            {`${clipLength(seconds)} / ${clipLength(LIMITS.voiceSeconds)}`}
-          </AppText>
-          <AppText
-            aria-live="polite"
-            variant="tiny"
-            color="textSoft"
-            numberOfLines={1}
-          >
-            {t(`messages.voice.${stage}`)}
-          </AppText>
-        </View>
+        <Pinned>
+          <View style={styles.texts}>
+            <AppText role="timer" variant="label" style={styles.timer}>
+              {`${clipLength(seconds)} / ${clipLength(LIMITS.voiceSeconds)}`}
+            </AppText>
+            <AppText
+              aria-live="polite"
+              variant="tiny"
+              color="textSoft"
+              numberOfLines={1}
+            >
+              {t(`messages.voice.${stage}`)}
+            </AppText>
+          </View>
+        </Pinned>
       </View>
     </>
   );

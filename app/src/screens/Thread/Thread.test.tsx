@@ -12,7 +12,7 @@ async function openThread() {
   const phone = await setUpPhone();
   phone.launch();
   await press('Chats', 'tab');
-  await press(/^Léa, /);
+  await press(/^Léa/);
   return phone;
 }
 
@@ -28,7 +28,7 @@ test('a message counts on the tab until its thread is opened', async () => {
   await server.play(['message.new', addMessage(world, { body: 'Allô' })]);
   await screen.findByRole('tab', { name: 'Chats, 1 unread' });
 
-  await press(/^Léa, 1 unread message, Allô/);
+  await press(/1 unread message/);
 
   await waitFor(() => expect(threadsIn(world)[0].readThrough).toBe(1));
   expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { TimeZoneRow } from '../../components/child/TimeZoneRow';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import type { Child } from '../../hooks/useWatches';
-import { TimeZoneRow } from './TimeZoneRow';
+import { useChildEdits, type Child } from '../../hooks/useWatches';
 
 export function WatchFacts({
   child,
@@ -12,9 +12,14 @@ export function WatchFacts({
   editable: boolean;
 }) {
   const { t } = useTranslation();
+  const { update } = useChildEdits(child);
   return (
     <ListGroup title={t('watch.about')}>
-      <TimeZoneRow child={child} editable={editable} />
+      <TimeZoneRow
+        key={child.id}
+        value={child.timeZone}
+        onChange={editable ? timeZone => void update({ timeZone }) : undefined}
+      />
       <ListRow
         icon="hash"
         tint="slate"
