@@ -1,0 +1,42 @@
+import { allowCalls, sendFix } from '../../harness';
+import { LONG_NAME, type Scene } from '../visit';
+
+/** An SOS and calls, from a child with the longest name, on a phone that refuses notifications. */
+export const emergency: Scene = async (visit, stage) => {
+  const family = await stage.newFamily({ child: { childName: LONG_NAME } });
+  const { admin, watch } = family;
+  const { calls, sos } = watch.features;
+  await Promise.all([allowCalls(family), sendFix(watch, { battery: 64 })]);
+  await visit.open({ as: admin, settings: { notificationsAllowed: false } });
+  await visit.see('home-no-notifications', 'push.denied.title');
+
+  sos.act({ type: 'press' });
+  await visit.see('home-sos', 'alerts.types.sos');
+  await visit.peek('alerts.title', 'alerts-sos');
+  await visit.tap('alerts.types.sos');
+  await visit.see('sos', 'sos.no911');
+  await visit.tap('sos.acknowledge');
+  await visit.see('sos-acknowledged', 'sos.acknowledgedBy');
+
+  await visit.tap('calls.callChild');
+  await visit.see('call-ringing', 'calls.stage.ringing');
+  await visit.tap('calls.minimize');
+  await visit.see('call-minimized');
+  await visit.phone
+    .getByRole('button', { name: visit.text('calls.return') })
+    .click();
+  calls.act({ type: 'hangUp' });
+  await visit.see('call-declined', 'calls.outcome.declined');
+  await visit.tap('common.close');
+
+  calls.act({
+    type: 'dial',
+    to: admin.user.id,
+    media: 'video',
+    pageId: 'scene',
+  });
+  await visit.see('call-incoming', 'calls.incoming.video');
+  await visit.tap('calls.answer');
+  await visit.see('call-video', 'calls.flip');
+  await visit.tap('calls.hangUp');
+};
