@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsCovered } from '../contexts/CoveredContext';
 import { colors, radius, space } from '../styles/theme';
 import { AppText, Pinned } from './AppText';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 
 interface Props {
   visible: boolean;
@@ -23,17 +22,8 @@ interface Props {
 export function Sheet({ visible, title, onClose, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isCovered = useIsCovered();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      visible={visible && !isCovered}
-      onRequestClose={onClose}
-    >
+    <Overlay visible={visible} title={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + space.xxl }]}
@@ -70,7 +60,7 @@ export function Sheet({ visible, title, onClose, children }: Props) {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

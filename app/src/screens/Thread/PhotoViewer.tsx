@@ -1,11 +1,11 @@
 import { MINUTE, type Message } from '@mitaine/contract';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { Image, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { Overlay } from '../../components/Overlay';
 import { useClearance } from '../../components/useClearance';
-import { useIsCovered } from '../../contexts/CoveredContext';
 import { useNow } from '../../hooks/useNow';
 import { gradients, space } from '../../styles/theme';
 import { useFormat } from '../../utils/useFormat';
@@ -21,17 +21,9 @@ export function PhotoViewer({ message, uri, onClose }: Props) {
   const format = useFormat();
   const now = useNow(MINUTE);
   const { top, bottom } = useClearance();
-  const isCovered = useIsCovered();
   const title = t('messages.photo.of', { name: message.senderName });
   return (
-    <Modal
-      visible={!isCovered}
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay visible title={title} onClose={onClose}>
       <StatusBar style="light" />
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={styles.top}>
@@ -60,7 +52,7 @@ export function PhotoViewer({ message, uri, onClose }: Props) {
           />
         </ScrollView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 
