@@ -1,5 +1,8 @@
 /** Only what the user changed is sent, so that another admin's edit of the rest stands. */
-export const changesFrom = <Dto extends object>(before: Dto, after: Dto) =>
+export const changesFrom = <Dto extends object>(
+  before: Partial<Record<keyof NoInfer<Dto>, unknown>>,
+  after: Dto,
+) =>
   Object.fromEntries(
     Object.entries(after).filter(
       ([field, value]) =>

@@ -121,9 +121,9 @@ export function ItemEditor<Dto extends object>(props: Props<Dto>) {
   const { subject, list, itemId } = props;
   const title = t(itemId ? `${subject}.edit` : `${subject}.new`);
   // The item as it was when opened: what is being typed outlives any change to the list.
-  const [item] = useState(() =>
-    itemId ? (list.find(itemId) as (Identified & Dto) | undefined) : undefined,
-  );
+  const found = itemId ? (list.find(itemId) as Identified & Dto) : undefined;
+  const [item, setItem] = useState(found);
+  if (found && !item) setItem(found);
 
   if (editable && (item || (!itemId && list.status === 'ready'))) {
     return <ItemForm {...props} title={title} item={item} />;

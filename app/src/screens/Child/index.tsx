@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
+import { AdminsOnly } from '../../components/access/AdminsOnly';
 import { forWatch, useManagedWatch } from '../../components/watchList/forWatch';
 import { ChildForm } from './ChildForm';
 
 function ChildProfile() {
   const { t } = useTranslation();
-  const { child, editable } = useManagedWatch();
-  if (editable) return <ChildForm child={child} />;
+  const { child } = useManagedWatch();
   return (
-    <Page title={t('childProfile.title')}>
-      <Notice message={t('errors.forbidden')} />
-    </Page>
+    <AdminsOnly familyId={child.familyId} title={t('childProfile.title')}>
+      <ChildForm child={child} />
+    </AdminsOnly>
   );
 }
 

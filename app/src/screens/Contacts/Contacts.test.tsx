@@ -1,3 +1,4 @@
+import { aWatch } from '@mitaine/dev/canned/records';
 import { screen, waitFor } from '@testing-library/react-native';
 import { expectText, fill, press, setUpPhone } from '../../../test/phone';
 
@@ -69,4 +70,30 @@ test('is read-only for a member', async () => {
   for (const name of [/Marc/, 'Retry', 'Add a contact']) {
     expect(screen.queryByRole('button', { name })).toBeNull();
   }
+});
+
+test('an editor that opens before its list has loaded still finds its item', async () => {
+  const { world, launch } = await setUpPhone();
+  const family = `/families/${world.familyId}`;
+  const noah = aWatch(world.familyId, { childName: 'Noah' });
+  world.list(`${family}/watches`).push(noah);
+  world.list(`${family}/watches/${noah.id}/contacts`).push(MARC);
+  world.list(`${family}/sos-readiness`).push({
+    userId: 'marc',
+    displayName: 'Marc',
+    calls: [
+      {
+        watchId: noah.id,
+        childName: 'Noah',
+        contactId: MARC.id,
+        obstacle: 'voice_off',
+      },
+    ],
+  });
+  launch();
+  await press('Watch', 'tab');
+  await press(/Family members/);
+  await press(/SOS readiness/);
+  await press(/^Fix/);
+  expect(await screen.findByDisplayValue('Marc')).toBeOnTheScreen();
 });

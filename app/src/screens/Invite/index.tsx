@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { AccessFields } from '../../components/access/AccessFields';
+import { AdminsOnly } from '../../components/access/AdminsOnly';
 import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormError } from '../../components/form/FormError';
@@ -57,28 +58,30 @@ export function InviteScreen({
 
   return (
     <FormikProvider value={form}>
-      <Page title={t('members.invite')}>
-        <EmailField
-          ref={emailInput}
-          autoComplete="off"
-          textContentType="none"
-          hint={t('members.form.emailHint')}
-        />
-        <ChoiceField
-          segmented
-          name="language"
-          label={t('members.form.language')}
-          options={LANGUAGE_OPTIONS}
-        />
-        <AccessFields proposalFor={proposalFor} />
-        <FormError code={hasFaults ? 'invalid_input' : failure} />
-        <Button
-          icon="send"
-          label={t('members.form.send')}
-          busy={form.isSubmitting}
-          onPress={submit}
-        />
-      </Page>
+      <AdminsOnly familyId={route.params.familyId} title={t('members.invite')}>
+        <Page title={t('members.invite')}>
+          <EmailField
+            ref={emailInput}
+            autoComplete="off"
+            textContentType="none"
+            hint={t('members.form.emailHint')}
+          />
+          <ChoiceField
+            segmented
+            name="language"
+            label={t('members.form.language')}
+            options={LANGUAGE_OPTIONS}
+          />
+          <AccessFields proposalFor={proposalFor} />
+          <FormError code={hasFaults ? 'invalid_input' : failure} />
+          <Button
+            icon="send"
+            label={t('members.form.send')}
+            busy={form.isSubmitting}
+            onPress={submit}
+          />
+        </Page>
+      </AdminsOnly>
     </FormikProvider>
   );
 }

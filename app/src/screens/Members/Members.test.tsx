@@ -92,3 +92,26 @@ test('a member only reads the list, and can leave', async () => {
   await expectText('I was invited');
   await expectNoText(/Léa/);
 });
+
+test('saving a member does not undo what another admin changed meanwhile', async () => {
+  const { world } = await openMembers();
+  const [sam] = world.accounts[1].user.memberships;
+  await press(/Sam 1/);
+  await press('Grandparent', 'radio');
+  sam.isEmergencyContact = true;
+  await press('Save');
+  await expectText('Camille (you)');
+  expect(sam).toMatchObject({
+    relation: 'grandparent',
+    isEmergencyContact: true,
+  });
+});
+
+test('an admin who is demoted while inviting loses the form', async () => {
+  const { server, world } = await openMembers();
+  await press('Invite someone');
+  await expectText('Send the invitation');
+  world.membership.role = 'member';
+  await server.play(['rights.changed', { familyId: world.familyId }]);
+  await expectNoText('Send the invitation');
+});

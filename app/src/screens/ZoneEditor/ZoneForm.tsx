@@ -4,6 +4,7 @@ import { FormikProvider } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { changesFrom } from '../../components/form/changesFrom';
 import { FormError } from '../../components/form/FormError';
 import { TextField } from '../../components/form/TextField';
 import { ToggleField } from '../../components/form/ToggleField';
@@ -45,7 +46,8 @@ export function ZoneForm({ title, familyId, zones, zone, start }: Props) {
     dto: ZoneDto,
     initialValues,
     async onSubmit(draft) {
-      if (zone) await zones.update(zone.id, draft, draft.name);
+      const changes = changesFrom(initialValues, draft);
+      if (zone) await zones.update(zone.id, changes, draft.name);
       else await zones.create(draft, draft.name, { familyId, enabled: true });
       navigation.goBack();
     },

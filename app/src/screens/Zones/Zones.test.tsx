@@ -91,3 +91,13 @@ test('with 10 zones, Add says why not until one is deleted', async () => {
   await waitFor(() => expect(zones).toHaveLength(9));
   expect(screen.getByRole('button', { name: 'Add a zone' })).toBeEnabled();
 });
+
+test('renaming a zone does not undo another admin’s edit of it', async () => {
+  const { zones } = await openList(['Park']);
+  await press(/Park/);
+  await fill('Name', 'Rink');
+  zones[0].radiusM = 500;
+  await press('Save');
+  await waitFor(() => expect(zones[0].name).toBe('Rink'));
+  expect(zones[0].radiusM).toBe(500);
+});
