@@ -96,8 +96,8 @@ export const fill = async (label, text) => {
   await act(async () => fireEvent.changeText(field, text));
 };
 
-export const expectText = async text =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
+export const expectText = text =>
+  waitFor(() => expect(screen.getByText(text)).toBeOnTheScreen());
 
 export const expectNoText = text =>
   waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));

@@ -1,3 +1,4 @@
+const CACHES = 'mitaine.cache.v1.';
 const OUTBOXES = 'mitaine.outbox.v1.';
 
 /**
@@ -10,7 +11,8 @@ export const STORAGE_KEYS = {
   clockOffset: 'mitaine.clock-offset.v1',
   pushAsked: 'mitaine.push-asked.v1',
   silenceRead: (userId: string) => `mitaine.silence-read.v1.${userId}`,
-  cache: (userId: string) => `mitaine.cache.v1.${userId}`,
+  anyCachePrefix: CACHES,
+  cache: (userId: string) => `${CACHES}${userId}`,
   chosenChild: (userId: string) => `mitaine.chosen-child.v1.${userId}`,
   anyOutboxPrefix: OUTBOXES,
   outboxPrefix: (userId: string) => `${OUTBOXES}${userId}.`,
@@ -19,5 +21,6 @@ export const STORAGE_KEYS = {
 /** The same, for the keychain. */
 export const SECURE_KEYS = {
   signIn: 'mitaine.sign-in.v1',
+  invitation: 'mitaine.invitation.v1',
   tokensToRevoke: 'mitaine.tokens-to-revoke.v1',
 };

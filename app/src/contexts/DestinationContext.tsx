@@ -3,6 +3,7 @@ import { destinationOf } from '../navigation/links';
 import type { Destination } from '../navigation/types';
 import { useDevice } from './DeviceContext';
 import { requiredContext } from './requiredContext';
+import { useServices } from './ServicesContext';
 
 interface PendingDestination {
   /** Where a link asked to go. It waits here until someone is signed in. */
@@ -16,7 +17,17 @@ export { useDestination };
 
 export function DestinationProvider({ children }: PropsWithChildren) {
   const { links } = useDevice();
-  const [destination, setDestination] = useState<Destination | null>(null);
+  const { invitation } = useServices();
+  const [destination, setDestination] = useState<Destination | null>(() => {
+    const token = invitation.restored;
+    return token ? { screen: 'Invitation', params: { token } } : null;
+  });
+
+  useEffect(() => {
+    if (destination?.screen === 'Invitation' && destination.params) {
+      invitation.keep(destination.params.token);
+    }
+  }, [destination, invitation]);
 
   useEffect(() => {
     function follow(url: string | null) {

@@ -51,9 +51,11 @@ export function useInviteOffer(token: string) {
 export function useAcceptInvite() {
   const { cache } = useSession();
   const { choose } = useChosenChild();
+  const { invitation } = useServices();
   // One attempt, so that if any answer is lost, trying again finds no used invitation.
   return useOnlineWrite(async (http, token: string, key) => {
     const { familyId } = await api.acceptInvite(http, token, key);
+    invitation.forget();
     const [me, [child]] = await Promise.all([
       fetchMe(http),
       fetchList<Watch>(http, familyCollection(familyId, 'watches').path),

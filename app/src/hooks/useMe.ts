@@ -1,40 +1,23 @@
-import { may, RIGHTS, type Me, type MeChangesDto } from '@mitaine/contract';
+import type { MeChangesDto } from '@mitaine/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
-import { changeMe, fetchMe } from '../services/api/accounts';
+import { checkAccess } from '../services/access';
+import { changeMe } from '../services/api/accounts';
 import { keys } from '../services/cache/keys';
 import { withEdits } from '../services/outbox/effects';
 import { useConnection } from './useConnection';
 import { useOutboxItems } from './useOutbox';
 
-function familiesWithLostRights(before: Me | undefined, now: Me) {
-  return (before?.memberships ?? [])
-    .filter(was => {
-      const is = now.memberships.find(
-        ({ familyId }) => familyId === was.familyId,
-      );
-      return RIGHTS.some(right => may(was, right) && !may(is, right));
-    })
-    .map(({ familyId }) => familyId);
-}
-
 /** Loads the signed-in user. Screens read the result from `useAccount`. */
 export function useMe() {
-  const { http } = useServices();
+  const services = useServices();
   const { cache } = useSession();
   const edits = useOutboxItems(keys.me);
   const { data, error, refetch } = useQuery({
     queryKey: keys.me,
-    async queryFn({ client }) {
-      const me = await fetchMe(http);
-      // `rights.changed` never reaches a phone that was away.
-      familiesWithLostRights(client.getQueryData(keys.me), me).forEach(id =>
-        cache.dropFamily(id),
-      );
-      return me;
-    },
+    queryFn: () => checkAccess(services, cache),
   });
   const me = useMemo(() => data && withEdits([data], edits)[0], [data, edits]);
   return { me, error, reload: () => void refetch() };

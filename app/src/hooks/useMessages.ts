@@ -1,7 +1,6 @@
 import type { MediaKind, Message, Thread } from '@mitaine/contract';
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
@@ -18,6 +17,7 @@ import {
   withUnsent,
   type ShownMessage,
 } from '../services/threads';
+import { useIsSeen } from './useIsSeen';
 import { useOutboxItems } from './useOutbox';
 
 /** A thread's messages, newest first, with those that are still in the outbox. */
@@ -85,17 +85,14 @@ export function useSendMessage(thread: Thread) {
 export function useMarkRead(thread: Thread, messages: ShownMessage[]) {
   const { outbox, userId } = useSession();
   const { familyId, id: threadId, readThrough } = thread;
-  const isOnTop = useIsFocused();
-  const isAppInFront = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isSeen = useIsSeen();
   const hasUnread = messages.some(
     ({ senderId, sequence }) => senderId !== userId && sequence > readThrough,
   );
   const sequence = messages.find(({ item }) => !item)?.sequence;
 
   useEffect(() => {
-    if (!isOnTop || !isAppInFront || !hasUnread || !sequence) return;
+    if (!isSeen || !hasUnread || !sequence) return;
     outbox
       .add({
         label: null,
@@ -110,7 +107,7 @@ export function useMarkRead(thread: Thread, messages: ShownMessage[]) {
       })
       // On a full disk the thread just stays unread.
       .catch(() => undefined);
-  }, [isOnTop, isAppInFront, hasUnread, sequence, outbox, familyId, threadId]);
+  }, [isSeen, hasUnread, sequence, outbox, familyId, threadId]);
 }
 
 /** What was typed and not sent. It is kept with the cache, so it outlives the screen but not the sign-in. */

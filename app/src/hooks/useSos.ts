@@ -13,13 +13,20 @@ import { useOnlineWrite } from './useOnlineWrite';
 export function useSos(ref: api.AlertRef) {
   const { http } = useServices();
   const { data: listed = [] } = useAlertFeed(ref.familyId, { enabled: false });
-  const known = [...useOpenSos(), ...listed];
-  return useQuery({
+  const known = [...useOpenSos(), ...listed].find(
+    ({ id }) => id === ref.alertId,
+  );
+  // Not as `initialData`, which a reset of the family's cache would bring back.
+  const {
+    data = known,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: alertKeys.sos(ref),
     queryFn: () => api.fetchAlert(http, ref),
-    initialData: () => known.find(({ id }) => id === ref.alertId),
     refetchOnMount: 'always',
   });
+  return { data, error, refetch };
 }
 
 /**

@@ -37,7 +37,7 @@ export function useThreads() {
   }, [saved, lists, items]);
 
   const refetch = () => lists.forEach(list => cache.refresh(list.queryKey));
-  return { data, error, refetch, isPaused: false };
+  return { data, error, refetch };
 }
 
 export function useUnreadTotal(): number {

@@ -37,6 +37,12 @@ type Live = WatchStatus & Pick<Watch, 'lastPosition'>;
 /** A watch less what changes by the minute, so that a fix redraws only what shows it. */
 export type Child = Shown<Omit<Watch, keyof Live>>;
 
+/** Enough of a child to draw them. */
+export type ChildFace = Pick<
+  Child,
+  'id' | 'familyId' | 'childName' | 'photoUrl'
+>;
+
 export interface Children {
   watches: Child[];
   status: LoadStatus;
@@ -95,7 +101,7 @@ export function useChildren(): Children {
 }
 
 /** Renders again only when what `pick` takes has changed. */
-function useLive<Part>(child: Child, pick: (live: Live) => Part): Part {
+function useLive<Part>(child: api.WatchRef, pick: (live: Live) => Part): Part {
   const { data = pick(SILENT) } = useQuery({
     ...listQuery<Watch>(useServices().http, watchesOf(child.familyId)),
     select: watches =>
@@ -104,21 +110,21 @@ function useLive<Part>(child: Child, pick: (live: Live) => Part): Part {
   return data;
 }
 
-export const useLastPosition = (child: Child) =>
+export const useLastPosition = (child: api.WatchRef) =>
   useLive(child, live => live.lastPosition);
 
-/** While `restored`, it comes from the disk, so `online` tells only what was true when the app last ran. */
+/** Unless `confirmed`, `online` tells only what was true when the phone last heard. */
 export function useWatchStatus(child: Child) {
   const { cache } = useSession();
-  const restored = useSyncExternalStore(cache.subscribe, () =>
-    cache.isRestored(watchesOf(child.familyId).queryKey),
+  const confirmed = useSyncExternalStore(cache.subscribe, () =>
+    cache.isConfirmed(watchesOf(child.familyId).queryKey),
   );
   const status = useLive(child, ({ online, battery, lastSeenAt }) => ({
     online,
     battery,
     lastSeenAt,
   }));
-  return { ...status, restored };
+  return { ...status, confirmed };
 }
 
 export function useChildEdits(child: Child) {
@@ -129,12 +135,11 @@ export function useChildEdits(child: Child) {
   return {
     update: (changes: WatchChangesDto) =>
       update(child.id, changes, child.childName),
-    setPhoto: (file: LocalFile) => outbox.add(photoEdit(child, file)),
-    removePhoto: () => outbox.add(photoEdit(child, null)),
+    setPhoto: (file?: LocalFile) => outbox.add(photoEdit(child, file)),
   };
 }
 
-const photoEdit = (child: Child, file: LocalFile | null): Edit => ({
+const photoEdit = (child: Child, file?: LocalFile): Edit => ({
   label: child.childName,
   write: file ? api.putPhoto(child, file) : api.deletePhoto(child),
   effect: {

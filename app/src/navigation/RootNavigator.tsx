@@ -26,6 +26,7 @@ import { RefusedEdit } from './RefusedEdit';
 import { SetupNavigator } from './SetupNavigator';
 import { SosBanners } from './SosBanners';
 import type { Flow, RootStackParams } from './types';
+import { UnsavedEdit } from './UnsavedEdit';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -59,6 +60,7 @@ function SignedInFlows() {
                   <SosBanners />
                   <CallBar />
                   <RefusedEdit />
+                  <UnsavedEdit />
                   <LostFamily />
                   <LostWatch />
                 </>

@@ -1,5 +1,6 @@
 import type { SignedIn } from '@mitaine/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { STORAGE_KEYS } from '../config/storage';
 import type { Device } from '../device/device';
 import type { Files } from '../device/parts';
 import { bearer, createClient, type Http } from './api/client';
@@ -9,10 +10,18 @@ import { Connection } from './connection';
 import { Credentials } from './credentials';
 import { restoreLanguage } from './language';
 import { waitingFiles } from './outbox/savedQueue';
+import { PendingInvitation } from './pendingInvitation';
 import { followPhoneState, onWake } from './phoneState';
 import { ServerClock } from './serverClock';
 import { openSession, type Session, type SessionParts } from './session';
 import { Store } from './store';
+
+async function eraseRows(goes: (key: string) => boolean) {
+  const rows = await AsyncStorage.getAllKeys();
+  await Promise.allSettled(
+    rows.filter(goes).map(key => AsyncStorage.removeItem(key)),
+  );
+}
 
 /** What runs for as long as the app does, and opens a session for each sign-in. */
 export class Services implements SessionParts {
@@ -25,6 +34,7 @@ export class Services implements SessionParts {
   readonly wasDeleted = new Store(false);
   readonly http: Http;
   readonly files: Files;
+  readonly invitation: PendingInvitation;
   private readonly credentials: Credentials;
 
   constructor(
@@ -32,6 +42,7 @@ export class Services implements SessionParts {
     readonly serverUrl: string,
   ) {
     this.files = device.files;
+    this.invitation = new PendingInvitation(device.secureStorage);
     this.credentials = new Credentials(device.secureStorage, this.clock);
     this.http = createClient({
       serverUrl,
@@ -61,6 +72,8 @@ export class Services implements SessionParts {
   }
 
   async beginSession({ token, user }: SignedIn) {
+    // Two forms can be answered in turn, and the first user's outbox must not get the second's token.
+    if (this.session.get()) await this.signOut();
     await this.credentials.keep(user.id, token);
     const session = await openSession(user.id, this);
     session.cache.client.setQueryData(keys.me, user);
@@ -82,12 +95,7 @@ export class Services implements SessionParts {
     this.wasSignedOut.set(false);
     this.wasDeleted.set(true);
     await this.endSession();
-    const rows = await AsyncStorage.getAllKeys();
-    await Promise.allSettled(
-      rows
-        .filter(key => key.includes(userId))
-        .map(key => AsyncStorage.removeItem(key)),
-    );
+    await eraseRows(key => key.includes(userId));
     await this.discardStrayFiles();
   }
 
@@ -104,11 +112,13 @@ export class Services implements SessionParts {
     const [userId] = await Promise.all([
       this.credentials.restore(),
       this.clock.restore(),
+      this.invitation.restore(),
       restoreLanguage(),
       // An export holds positions, which must not linger on the phone.
       this.files.clearShared().catch(() => undefined),
       this.discardStrayFiles(),
     ]);
+    if (!userId) await this.eraseStrayCaches();
     const session = userId ? await openSession(userId, this) : null;
     if (stopped.aborted) return session?.close();
     this.session.set(session);
@@ -125,6 +135,14 @@ export class Services implements SessionParts {
       session?.cache.eraseDisk(),
       this.device.push.clearShown(),
       this.discardStrayFiles(),
+    ]);
+  }
+
+  /** A sign-out that was cut short, or a lost keychain, leaves a cache that nobody would open again. */
+  private eraseStrayCaches() {
+    return Promise.allSettled([
+      eraseRows(key => key.startsWith(STORAGE_KEYS.anyCachePrefix)),
+      this.files.clearDownloads(),
     ]);
   }
 

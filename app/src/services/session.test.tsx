@@ -1,8 +1,11 @@
 import { DAY } from '@mitaine/contract';
-import { aPosition } from '@mitaine/dev/canned/records';
+import { aPosition, aUser } from '@mitaine/dev/canned/records';
+import { waitFor } from '@testing-library/react-native';
 import { expectNoText, expectText, setUpPhone } from '../../test/phone';
 import { savedCache, untilCached } from '../../test/steps';
 import { SECURE_KEYS } from '../config/storage';
+import { useServices } from '../contexts/ServicesContext';
+import { useChangeMe } from '../hooks/useMe';
 
 async function openHome(options) {
   const phone = await setUpPhone(options);
@@ -48,3 +51,47 @@ test.each(['online', 'offline'])(
     expect(await savedCache(world.me)).not.toMatch(/Léa|45\.53/);
   },
 );
+
+test('a temporary access ends on a phone that stays offline', async () => {
+  const { world, launch, setOnline } = await setUpPhone();
+  world.membership.accessUntil = new Date(Date.now() - DAY).toISOString();
+  launch();
+  await untilCached(world.me, 'Léa');
+
+  await setOnline(false);
+
+  await untilCached(world.me, '"memberships":[]');
+  expect(await savedCache(world.me)).not.toContain('Léa');
+});
+
+test('a sign-out that was cut short is finished at the next start', async () => {
+  const { world, device, restart } = await openHome();
+  await device.secureStorage.remove(SECURE_KEYS.signIn);
+  await restart();
+  await expectText('Get started');
+  expect(await savedCache(world.me)).toBe('');
+});
+
+test('a second sign-in ends the first, whose outbox never gets the new token', async () => {
+  const { world, server, device, mount } = await setUpPhone();
+  const { current } = await mount(function useBoth() {
+    return { services: useServices(), changeMe: useChangeMe() };
+  });
+  const other = aUser({ email: 'alex@example.ca' });
+  const { write } = device.secureStorage;
+  device.secureStorage.write = async (key, value) => {
+    if (key === SECURE_KEYS.signIn) {
+      await current.changeMe({ language: 'fr' }, 'Language');
+      await current.services.http.get('/me');
+    }
+    await write(key, value);
+  };
+
+  await current.services.beginSession({
+    user: other,
+    token: world.issueToken(other),
+  });
+
+  expect(server.received('PATCH /me')).toEqual([]);
+  await waitFor(() => expect([...world.tokens.values()]).toEqual([other]));
+});

@@ -62,6 +62,7 @@ export async function openSession(
   );
 
   const stops = [
+    onWake(cache.doubt),
     onWake(link.wake),
     onWake(outbox.flush),
     connection.state.subscribe(() => {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { Child } from '../../hooks/useWatches';
+import type { ChildFace } from '../../hooks/useWatches';
 import { colors, radius, shadows } from '../../styles/theme';
 import { ChildPortrait } from './ChildPortrait';
 
@@ -10,7 +10,7 @@ const STATE_COLORS = {
 };
 
 interface Props {
-  child: Child;
+  child: ChildFace;
   state: keyof typeof STATE_COLORS;
 }
 

@@ -1,6 +1,6 @@
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useProtectedImage } from '../../hooks/useProtectedImage';
-import type { Child } from '../../hooks/useWatches';
+import type { ChildFace } from '../../hooks/useWatches';
 import { tints } from '../../styles/theme';
 import { Portrait } from '../Portrait';
 
@@ -15,7 +15,7 @@ const CHILD_COLORS = [
 ];
 
 interface Props {
-  child: Child;
+  child: ChildFace;
   size?: number;
   /** In place of the child's own colour. */
   color?: string;

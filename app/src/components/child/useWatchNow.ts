@@ -8,9 +8,9 @@ import {
 } from '../../hooks/useWatches';
 
 export function useWatchLink(child: Child) {
-  const { online, restored, battery, lastSeenAt } = useWatchStatus(child);
+  const { online, confirmed, battery, lastSeenAt } = useWatchStatus(child);
   // A phone cut off from the server only remembers that the watch was online.
-  const isKnown = useConnection() === 'online' && !restored;
+  const isKnown = useConnection() === 'online' && confirmed;
   const reported = online ? 'online' : 'offline';
   return { battery, lastSeenAt, link: isKnown ? reported : 'unknown' } as const;
 }

@@ -17,6 +17,7 @@ export const settings: typeof fr = {
   },
   refused: {
     message: '{{label}}: change not saved',
+    noRoom: 'Free some space on the phone, then try again.',
     dismiss: 'Discard',
   },
 };

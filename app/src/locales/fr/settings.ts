@@ -15,6 +15,7 @@ export const settings = {
   },
   refused: {
     message: '{{label}}\u00A0: modification non enregistrée',
+    noRoom: 'Libérez de l’espace sur le téléphone, puis réessayez.',
     dismiss: 'Abandonner',
   },
 };

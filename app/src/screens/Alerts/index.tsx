@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayFeed } from '../../components/DayFeed';
@@ -11,6 +9,7 @@ import {
   useMarkAlertsRead,
   useUnreadAlerts,
 } from '../../hooks/useAlerts';
+import { useIsSeen } from '../../hooks/useIsSeen';
 import type { FamilyScreenProps } from '../../navigation/types';
 import { AlertRow } from './AlertRow';
 
@@ -20,12 +19,11 @@ export function AlertsScreen({ route }: FamilyScreenProps<'Alerts'>) {
   const feed = useAlertFeed(familyId);
   const unread = useUnreadAlerts(familyId);
   const markRead = useMarkAlertsRead();
-  const isCurrent = useIsFocused() && feed.isSuccess && !feed.isFetching;
+  const isSeen = useIsSeen() && feed.isSuccess && !feed.isFetching;
 
   useEffect(() => {
-    const isSeen = isCurrent && focusManager.isFocused();
     if (isSeen && unread > 0) markRead(familyId);
-  }, [isCurrent, unread, familyId, markRead]);
+  }, [isSeen, unread, familyId, markRead]);
 
   return (
     <Page title={t('alerts.title')} scroll={!feed.data?.length}>

@@ -1,15 +1,11 @@
 import { WatchChangesDto } from '@mitaine/contract';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changesFrom } from '../../components/form/changesFrom';
-import { FormError } from '../../components/form/FormError';
 import { FormPage } from '../../components/form/FormPage';
 import { ListGroup } from '../../components/ListGroup';
 import { useProtectedImage } from '../../hooks/useProtectedImage';
 import { useChildEdits, type Child } from '../../hooks/useWatches';
-import type { LocalFile } from '../../device/parts';
-import { failureCode } from '../../services/api/failure';
 import { PhotoChooser } from '../PairWatch/PhotoChooser';
 import { UnpairRow } from '../Unpair/UnpairRow';
 import { ChildFields } from './ChildFields';
@@ -19,10 +15,6 @@ export function ChildForm({ child }: { child: Child }) {
   const { t } = useTranslation();
   const edits = useChildEdits(child);
   const photo = useProtectedImage(child.photoUrl);
-  const { mutate: changePhoto, error } = useMutation({
-    mutationFn: (file: LocalFile | undefined) =>
-      file ? edits.setPhoto(file) : edits.removePhoto(),
-  });
   const { childName, birthYear, timeZone } = child;
   const [opened] = useState<WatchChangesDto>({
     childName,
@@ -42,9 +34,8 @@ export function ChildForm({ child }: { child: Child }) {
           <PhotoChooser
             name={child.childName}
             photo={photo}
-            onChange={file => changePhoto(file)}
+            onChange={file => void edits.setPhoto(file)}
           />
-          {error && <FormError code={failureCode(error)} />}
           <ChildFields onDone={submit} />
           <TimeZoneField />
           <ListGroup>

@@ -1,12 +1,14 @@
 import { DAY, LIMITS, MINUTE, SECOND } from '@mitaine/contract';
 import { aPosition, aWatch } from '@mitaine/dev/canned/records';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   expectNoText,
   expectText,
   press,
   setUpPhone,
 } from '../../../test/phone';
+import { untilCached } from '../../../test/steps';
 
 const LOCATE = 'POST /families/:familyId/watches/:watchId/locate';
 
@@ -61,6 +63,29 @@ test('an offline phone keeps the position, but no longer says Online', async () 
 
   await press('Refresh');
   await expectText(/^This needs a connection/);
+});
+
+test('back from the background, Online waits for the server, whatever event comes first', async () => {
+  const { server, world } = await homeWithFix();
+  await expectText('Online');
+  await waitFor(() => expect(server.io.sockets.sockets.size).toBe(1));
+  await untilCached(world.me, 'Léa');
+  let answer;
+  server.intercept(
+    'GET /families/:familyId/watches',
+    handle => new Promise(resolve => (answer = () => resolve(handle()))),
+  );
+
+  await act(async () => {
+    focusManager.setFocused(false);
+    focusManager.setFocused(true);
+  });
+  await server.play(['watch.status', { watchId: world.watch.id, battery: 9 }]);
+  await expectText('9%');
+  expect(screen.queryAllByText('Online').length).toBe(0);
+
+  await waitFor(() => answer());
+  await expectText('Online');
 });
 
 test('the position is given as text while the tiles fail', async () => {

@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/states/EmptyView';
 import { useAccount } from '../../contexts/AccountContext';
 import { useDestination } from '../../contexts/DestinationContext';
+import { useServices } from '../../contexts/ServicesContext';
 import { failureCode } from '../../services/api/failure';
 
 const REASONS = [
@@ -26,6 +28,8 @@ export function DeadEnd({ reason, token, onGiveUp }: Props) {
   const { t } = useTranslation();
   const { me, signOut } = useAccount();
   const { setDestination } = useDestination();
+  const { invitation } = useServices();
+  useEffect(() => invitation.forget(), [invitation]);
 
   async function switchAccount() {
     await signOut();

@@ -1,3 +1,4 @@
+import { aMembership } from '@mitaine/dev/canned/records';
 import { Refusal } from '@mitaine/dev/canned/routing';
 import { expectText, fill, press, setUpPhone } from '../../../test/phone';
 import { signInAs } from '../../../test/steps';
@@ -42,4 +43,27 @@ test('a link survives signing in and switching accounts, and asks for no camera'
   await signInAs(world.me);
   await expectText('This invitation is for another account');
   expect(device.scanner.requestAccess).not.toHaveBeenCalled();
+});
+
+test('a link outlives the app, before and after signing in, until it is answered', async () => {
+  const offer = { ...aMembership('nobody'), inviterName: 'Alex' };
+  const { world, device, launch, restart } = await setUpPhone({
+    signedIn: false,
+    routes: { 'POST /invites/check': () => offer },
+  });
+  world.me.memberships = [];
+  device.links.initial.mockResolvedValueOnce('mitaine://invite/abc-123');
+  launch();
+  await expectText(/An invitation is waiting for you/);
+
+  await restart();
+  await signInAs(world.me);
+  await expectText('Accept the invitation');
+  await restart();
+  await expectText('Accept the invitation');
+  expect(device.scanner.requestAccess).not.toHaveBeenCalled();
+
+  await press('Back');
+  await restart();
+  await expectText('I was invited');
 });

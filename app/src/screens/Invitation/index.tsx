@@ -7,6 +7,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
+import { useServices } from '../../contexts/ServicesContext';
 import type { AccountStackParams } from '../../navigation/types';
 import { LinkForm } from './LinkForm';
 import { Offer } from './Offer';
@@ -24,10 +25,14 @@ export function InvitationScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<AccountStackParams, 'Invitation'>>();
-  const leave = () =>
-    navigation.canGoBack()
-      ? navigation.goBack()
-      : navigation.dispatch(StackActions.replace('PairWatch'));
+  const { invitation } = useServices();
+
+  function leave() {
+    invitation.forget();
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.dispatch(StackActions.replace('PairWatch'));
+  }
+
   return (
     <Page wash title={t('invitation.title')} onBack={leave}>
       <InvitationSteps key={params?.token} linked={params?.token} />

@@ -2,7 +2,7 @@ import { may } from '@mitaine/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
-import { QueryView } from '../../components/states/QueryView';
+import { PendingView } from '../../components/states/QueryView';
 import { useMembers, useMembership } from '../../hooks/useMembers';
 import type { FamilyScreenProps } from '../../navigation/types';
 import { MemberForm } from './MemberForm';
@@ -33,7 +33,7 @@ export function MemberScreen({
   }
   return (
     <Page title={t('members.title')}>
-      <QueryView query={members}>{() => null}</QueryView>
+      <PendingView error={members.error} refetch={members.refetch} />
     </Page>
   );
 }

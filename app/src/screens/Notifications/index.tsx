@@ -3,10 +3,8 @@ import {
   NOTIFICATION_CATEGORIES,
   type NotificationChoices,
 } from '@mitaine/contract';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { FormError } from '../../components/form/FormError';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow, ToggleRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -14,7 +12,6 @@ import { Page } from '../../components/Page';
 import { WaitingMark } from '../../components/WaitingMark';
 import { useAccount } from '../../contexts/AccountContext';
 import { useChangeMe, useIsHeldUp } from '../../hooks/useMe';
-import { failureCode } from '../../services/api/failure';
 
 const LOOKS = {
   zoneEnter: { icon: 'log-in', tint: 'green' },
@@ -31,11 +28,9 @@ export function NotificationChoicesScreen() {
   const changeMe = useChangeMe();
   const isHeldUp = useIsHeldUp('notifications');
   const title = t('account.notifications.title');
-  const { mutate: choose, error } = useMutation({
-    // All of them, since a waiting edit is shown in place of the whole field.
-    mutationFn: (choice: Partial<NotificationChoices>) =>
-      changeMe({ notifications: { ...notifications, ...choice } }, title),
-  });
+  // All of them, since a waiting edit is shown in place of the whole field.
+  const choose = (choice: Partial<NotificationChoices>) =>
+    void changeMe({ notifications: { ...notifications, ...choice } }, title);
   const missesSos = memberships.some(one => !may(one, 'receiveSos'));
   const missesPlaces = memberships.some(one => !may(one, 'seeLocation'));
 
@@ -65,7 +60,6 @@ export function NotificationChoicesScreen() {
         ))}
       </ListGroup>
       {isHeldUp && <WaitingMark />}
-      {error && <FormError code={failureCode(error)} />}
       {missesPlaces && (
         <Notice message={t('account.notifications.needsLocation')} />
       )}

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
-import { ErrorView } from '../../components/states/ErrorView';
-import { LoadingView } from '../../components/states/LoadingView';
+import { PendingView } from '../../components/states/QueryView';
 import { useServices } from '../../contexts/ServicesContext';
-import { failureCode } from '../../services/api/failure';
 
 interface Props {
   error: Error | null;
@@ -29,11 +27,7 @@ export function OpeningScreen({ error, onRetry }: Props) {
         )
       }
     >
-      {error ? (
-        <ErrorView code={failureCode(error)} onRetry={onRetry} />
-      ) : (
-        <LoadingView />
-      )}
+      <PendingView error={error} refetch={onRetry} />
     </Page>
   );
 }

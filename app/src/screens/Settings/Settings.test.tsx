@@ -1,5 +1,6 @@
 import { aUser, PASSWORD } from '@mitaine/dev/canned/records';
 import { Refusal } from '@mitaine/dev/canned/routing';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import {
   expectNoText,
@@ -43,6 +44,17 @@ test('a refused change steps back, says so, and can be tried again', async () =>
   await press(/Try again|Retry/);
   await waitFor(() => expect(world.me.language).toBe('fr'));
   await expectText('Se déconnecter');
+});
+
+test('a change that the phone cannot store says so', async () => {
+  await openSettings();
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const working = setItem.getMockImplementation();
+  setItem.mockRejectedValue(new Error('disk full'));
+  await press('Français', 'radio').finally(() =>
+    setItem.mockImplementation(working),
+  );
+  await expectText(/Free some space/);
 });
 
 test('signing out offline wipes the phone, and revokes the token once it can', async () => {

@@ -8,7 +8,9 @@ export function SignOutRow() {
   const { t } = useTranslation();
   const { dialogs } = useDevice();
   const { signOut } = useAccount();
-  const count = useOutboxItems().filter(item => !item.refusal).length;
+  const count = useOutboxItems().filter(
+    item => !item.refusal && !item.expendable,
+  ).length;
 
   async function confirm() {
     const unsent = count > 0 ? [t('settings.signOut.unsent', { count })] : [];

@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@mitaine/contract';
-import { anAlert } from '@mitaine/dev/canned/records';
-import { act, screen } from '@testing-library/react-native';
+import { aMembership, anAlert, aWatch } from '@mitaine/dev/canned/records';
+import { Refusal } from '@mitaine/dev/canned/routing';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   expectNoText,
@@ -8,6 +9,7 @@ import {
   press,
   setUpPhone,
 } from '../../../test/phone';
+import { savedCache, untilCached } from '../../../test/steps';
 import { asKnown } from '../../services/api/alerts';
 import { readSnapshot } from '../../services/cache/snapshot';
 
@@ -76,4 +78,54 @@ test('the saved cache forgets an alert’s position after 7 days', () => {
     ...data,
     position: null,
   });
+});
+
+test('a new SOS closes the sheet that would hide its banner', async () => {
+  const { world, server, launch } = await setUpPhone();
+  const { familyId } = world;
+  world
+    .list(`/families/${familyId}/watches`)
+    .push(aWatch(familyId, { childName: 'Noah' }));
+  launch();
+  await press('Watch', 'tab');
+  await press('Léa');
+  await screen.findByRole('button', { name: 'Close' });
+
+  const sos = anAlert(world.watch);
+  world.list(`/families/${familyId}/alerts`).push(sos);
+  await server.play(['alert.new', sos]);
+
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText('Close').length).toBe(0),
+  );
+  await expectText('SOS from Léa');
+});
+
+test('an SOS from a second family opens and is answered, though its watches do not load', async () => {
+  const other = aWatch('cousins', { childName: 'Noah' });
+  const { world, launch } = await setUpPhone({
+    routes: {
+      'GET /families/:familyId/watches': call => {
+        if (call.path.includes('cousins')) throw new Refusal('server_error');
+        return call.world.list(call.path);
+      },
+    },
+  });
+  world.me.memberships.push(aMembership(world.me.id, { familyId: 'cousins' }));
+  world.list('/families/cousins/alerts').push(anAlert(other));
+  launch();
+
+  await press(/SOS from Noah/);
+  await expectText('45.53180, -73.58480');
+  await press('Acknowledge');
+  await expectText(/Acknowledged by Camille/);
+});
+
+test('a removed member keeps nothing of an SOS that they had opened', async () => {
+  const { server, world } = await openSos();
+  world.me.memberships = [];
+  await server.play(['rights.changed', { familyId: world.familyId }]);
+
+  await untilCached(world.me, '"memberships":[]');
+  expect(await savedCache(world.me)).not.toMatch(/Léa|45\.53/);
 });

@@ -7,12 +7,12 @@ import { RecentreButton } from '../../components/child/RecentreButton';
 import { useFollowingCamera } from '../../components/child/useFollowingCamera';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { MapMarker, MapViewProps } from '../../device/map';
-import type { Child } from '../../hooks/useWatches';
+import type { ChildFace } from '../../hooks/useWatches';
 import type { Sighting } from '../../services/api/alerts';
 import { colors, radius, space, translucent } from '../../styles/theme';
 
 interface Props extends Required<Pick<MapViewProps, 'covered' | 'onTiles'>> {
-  child: Child;
+  child: ChildFace;
   /** Where the button was pressed, if the watch knew. */
   origin: Sighting | null;
   sightings: Sighting[];

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { useClearance } from '../../components/useClearance';
 import { useNow } from '../../hooks/useNow';
 import { useSightings } from '../../hooks/useSos';
-import { useLastPosition, type Child } from '../../hooks/useWatches';
+import { useLastPosition, type ChildFace } from '../../hooks/useWatches';
 import type { KnownAlert } from '../../services/api/alerts';
 import { colors, sizes, space } from '../../styles/theme';
 import { EmergencyServices } from './EmergencyServices';
@@ -19,7 +19,13 @@ import { SosPlace } from './SosPlace';
 import { Pinned } from '../../components/AppText';
 
 /** Lays SOS detail out: the map, the red header over it, and the card at its foot. */
-export function SosOnMap({ sos, child }: { sos: KnownAlert; child: Child }) {
+export function SosOnMap({
+  sos,
+  child,
+}: {
+  sos: KnownAlert;
+  child: ChildFace;
+}) {
   const { t } = useTranslation();
   const clearance = useClearance();
   const now = useNow(SECOND);

@@ -1,29 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
 import { EmptyView } from '../../components/states/EmptyView';
-import { ErrorView } from '../../components/states/ErrorView';
-import { LoadingView } from '../../components/states/LoadingView';
+import { PendingView } from '../../components/states/QueryView';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useSos } from '../../hooks/useSos';
 import { useNoBannerFor } from '../../navigation/SosBanners';
 import type { FamilyScreenProps } from '../../navigation/types';
+import type { KnownAlert } from '../../services/api/alerts';
 import { failureCode } from '../../services/api/failure';
 import { SosOnMap } from './SosOnMap';
 
 export function SosDetailScreen({ route }: FamilyScreenProps<'SosDetail'>) {
   const { t } = useTranslation();
-  const { data: sos, error, refetch } = useSos(route.params);
-  const { watches, status, reload } = useChosenChild();
-  const child = watches.find(({ id }) => id === sos?.watchId);
-  const failure = error ? failureCode(error) : status === 'failed' && 'offline';
+  const query = useSos(route.params);
+  const { watches } = useChosenChild();
   useNoBannerFor(route.params.alertId);
 
-  function retry() {
-    reload();
-    void refetch();
-  }
+  // An SOS does not wait for the list of watches, which only adds the photo.
+  const childOf = ({ watchId, familyId, childName }: KnownAlert) =>
+    watches.find(({ id }) => id === watchId) ?? {
+      id: watchId,
+      familyId,
+      childName,
+      photoUrl: null,
+    };
 
-  if (failure === 'not_found') {
+  if (failureCode(query.error) === 'not_found') {
     return (
       <Page title={t('sos.title')}>
         <EmptyView
@@ -34,10 +36,11 @@ export function SosDetailScreen({ route }: FamilyScreenProps<'SosDetail'>) {
       </Page>
     );
   }
-  if (sos && child) return <SosOnMap key={sos.id} sos={sos} child={child} />;
+  const sos = query.data;
+  if (sos) return <SosOnMap key={sos.id} sos={sos} child={childOf(sos)} />;
   return (
     <Page title={t('sos.title')}>
-      {failure ? <ErrorView code={failure} onRetry={retry} /> : <LoadingView />}
+      <PendingView {...query} />
     </Page>
   );
 }

@@ -34,6 +34,17 @@ test('a message counts on the tab until its thread is opened', async () => {
   expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
 });
 
+test('a message whose thread has gone is not dropped without a word', async () => {
+  const { server, world } = await openThread();
+  server.intercept(SEND, () => {
+    threadsIn(world).shift();
+    throw new Refusal('not_found');
+  });
+  await write('See you at four');
+  await press('Back');
+  await expectText('Message: change not saved');
+});
+
 test('a refused message says why, blocks no other, and can be retried', async () => {
   const { server } = await openThread();
   server.intercept(SEND, () => {

@@ -2,6 +2,7 @@ import { LIMITS } from '@mitaine/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
+  hashKey,
   notifyManager,
   QueryClient,
   type QueryKey,
@@ -48,7 +49,7 @@ function createQueryClient() {
 export class ServerCache {
   readonly client = createQueryClient();
   private readonly persister: Persister;
-  private readonly openedAt = Date.now();
+  private readonly confirmed = new Set<string>();
   private stopSaving?: () => void;
 
   constructor(
@@ -67,6 +68,15 @@ export class ServerCache {
         setItem: (key, row) =>
           this.stopSaving && AsyncStorage.setItem(key, row),
       },
+    });
+    this.client.getQueryCache().subscribe(event => {
+      if (event.type !== 'updated') return;
+      const { action, query } = event;
+      if (action.type === 'success' && !action.manual) {
+        this.confirmed.add(query.queryHash);
+      } else if (query.state.status !== 'success') {
+        this.confirmed.delete(query.queryHash);
+      }
     });
   }
 
@@ -103,6 +113,12 @@ export class ServerCache {
     if (fetchStatus !== 'idle') query.promise?.then(apply, () => undefined);
   }
 
+  /** Stores what the server has just said, over the answer of any fetch under way. */
+  put<T>(queryKey: QueryKey, data: T) {
+    this.client.setQueryData(queryKey, data);
+    this.patch(queryKey, () => data);
+  }
+
   /** Refetches what is shown under this key, or everything; the rest when it is next shown. */
   refresh(queryKey?: QueryKey) {
     // Invalidating alone would settle for a first fetch that began before the change.
@@ -114,11 +130,13 @@ export class ServerCache {
   readonly subscribe = (listener: () => void) =>
     this.client.getQueryCache().subscribe(notifyManager.batchCalls(listener));
 
-  /** Whether a query has only what the disk held, and nothing yet from the server. */
-  isRestored(queryKey: QueryKey) {
-    const updatedAt = this.client.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
-    return updatedAt < this.openedAt;
+  /** Whether the server has answered this query since the app last woke, and not failed to since. */
+  isConfirmed(queryKey: QueryKey) {
+    return this.confirmed.has(hashKey(queryKey));
   }
+
+  /** Events were missed, so what is cached may be hours old. */
+  readonly doubt = () => this.confirmed.clear();
 
   /** The families of which something is cached, for an event that names none. */
   familyIds() {

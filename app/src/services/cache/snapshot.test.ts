@@ -39,19 +39,6 @@ test('nothing older than seven days comes back, even inside a recent answer', ()
   });
 });
 
-test('an old stop goes, and an old alert loses its position', () => {
-  const [old, recent] = [fixOf(7.1).recordedAt, fixOf(6.9).recordedAt];
-  const overnight = { arrivedAt: old, lastFixAt: recent };
-  const row = save([
-    ['stops', [{ arrivedAt: old, lastFixAt: old }, overnight]],
-    ['alerts', [{ id: 'sos', lat: 45, lng: -73, positionAt: old }]],
-  ]);
-  expect(restore(row)).toMatchObject({
-    stops: [overnight],
-    alerts: [{ id: 'sos', lat: null, lng: null }],
-  });
-});
-
 test('a cache too large for one Android row loses its largest queries', () => {
   const row = save([
     ['largest', '€'.repeat(500_000)],

@@ -38,28 +38,15 @@ export function writeSnapshot(client: PersistedClient): string {
 /** The saved cache, less the queries and the places that are too old to keep. */
 export function readSnapshot(row: string, now: number): PersistedClient {
   const oldest = now - LIMITS.historyMs;
-  const isOld = (at: unknown) =>
-    typeof at === 'string' && Date.parse(at) < oldest;
-  const isOldFixOrStop = (value: unknown) =>
-    isRecord(value) &&
-    isOld(value.recordedAt ?? (value.arrivedAt && value.lastFixAt));
+  // Whatever holds coordinates is cached with a `recordedAt`: see `asKnown` and `fetchDay`.
+  const isOld = (value: unknown) =>
+    isRecord(value) && Date.parse(String(value.recordedAt)) < oldest;
 
   const client = JSON.parse(
     row,
     function (this: unknown, _key, value: unknown) {
-      if (Array.isArray(value))
-        return value.filter(item => !isOldFixOrStop(item));
-      // An alert is kept longer than its position.
-      if (isRecord(value) && isOld(value.positionAt)) {
-        return {
-          ...value,
-          lat: null,
-          lng: null,
-          accuracyM: null,
-          positionAt: null,
-        };
-      }
-      return isOldFixOrStop(value) && !Array.isArray(this) ? null : value;
+      if (Array.isArray(value)) return value.filter(item => !isOld(item));
+      return isOld(value) && !Array.isArray(this) ? null : value;
     },
   ) as PersistedClient;
 

@@ -28,7 +28,7 @@ export interface SosTrail {
 export function learnAlert(cache: ServerCache, alert: KnownAlert) {
   const { familyId, id: alertId, watchId } = alert;
   if (alert.type === 'sos') {
-    cache.patch<KnownAlert>(alertKeys.sos({ familyId, alertId }), () => alert);
+    cache.put(alertKeys.sos({ familyId, alertId }), alert);
     cache.patch<KnownSummary>(alertKeys.summary(familyId), summary => ({
       ...summary,
       openSos: alert.acknowledgedAt

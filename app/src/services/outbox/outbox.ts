@@ -2,6 +2,7 @@ import type { LocalFile } from '../../device/parts';
 import { asFailure, isPassing, type Failure } from '../api/failure';
 import { Backoff } from '../backoff';
 import { newId } from '../ids';
+import { Store } from '../store';
 import type { Edit, OutboxItem } from './edit';
 import { isIdentified } from './effects';
 import { SavedQueue } from './savedQueue';
@@ -29,6 +30,9 @@ function nextToSend(items: OutboxItem[]) {
 
 /** One user's edits and messages. They wait on disk, and are sent in order, once. */
 export class Outbox {
+  /** The label of the last edit that could not be put on disk. */
+  readonly unsaved = new Store<string | null>(null);
+
   private readonly queue: SavedQueue;
   private readonly closing = new AbortController();
   private readonly serverIds = new Map<string, string>();
@@ -49,8 +53,8 @@ export class Outbox {
   }
 
   /** Resolves once the edit is on disk, and rejects if it could not be put there. */
-  async add(edit: Edit) {
-    await this.queue.change(items => [
+  add(edit: Edit) {
+    const saved = this.queue.change(items => [
       ...items,
       this.withServerId({
         ...edit,
@@ -59,7 +63,8 @@ export class Outbox {
         rank: (items.at(-1)?.rank ?? 0) + 1,
       }),
     ]);
-    this.flush();
+    saved.then(this.flush, () => this.unsaved.set(edit.label));
+    return saved;
   }
 
   async retry({ id, refusal, idempotencyKey }: OutboxItem) {
