@@ -1,4 +1,4 @@
-import type { Position } from '@mitaine/contract';
+import type { IsoTime, Position } from '@mitaine/contract';
 import type { RuleMemory } from './rule-memory';
 
 export interface NewFix {
@@ -11,7 +11,8 @@ export interface NewFix {
 export interface Track {
   watchId: string;
   familyId: string;
-  lastPosition: Position | null;
+  /** When the watch's newest fix was recorded. */
+  newestAt: IsoTime | null;
   lastSosAt: Date | null;
   battery: number | null;
   /** Steps change it in place, and the batch saves it. */
@@ -34,11 +35,10 @@ export function extend(
   battery: number | undefined,
 ): void {
   if (position) {
-    const newest = track.lastPosition?.recordedAt ?? '';
-    const isLate = position.recordedAt < newest;
+    const isLate = position.recordedAt < (track.newestAt ?? '');
     track.fixes.push({ position, isLate });
     if (isLate) return;
-    track.lastPosition = position;
+    track.newestAt = position.recordedAt;
   }
   if (battery !== undefined) {
     track.battery = battery;

@@ -1,4 +1,4 @@
-import type { Position } from '@mitaine/contract';
+import type { IsoTime, Position } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Database } from '../database/database';
@@ -13,14 +13,14 @@ export class TrackingRepository {
 
   async lockTracks(watchIds: string[]): Promise<Track[]> {
     const rows = await lockedWatches(this.db)
-      .select(['familyId', 'lastPosition', 'battery', 'ruleMemory'])
-      .select('lastSosAt')
+      .select(['familyId', 'lastSosAt', 'battery', 'ruleMemory'])
+      .select(sql<IsoTime | null>`last_position->>'recordedAt'`.as('newestAt'))
       .where('id', '=', anyId(watchIds))
       .execute();
     return rows.map(row => ({
       watchId: row.id,
       familyId: row.familyId,
-      lastPosition: row.lastPosition,
+      newestAt: row.newestAt,
       lastSosAt: row.lastSosAt,
       battery: row.battery,
       memory: row.ruleMemory,
@@ -47,20 +47,20 @@ export class TrackingRepository {
   }
 
   async saveTracks(tracks: Track[], seenAt: Date): Promise<void> {
-    const states = tracks.map(({ watchId, lastPosition, battery, memory }) => ({
+    const states = tracks.map(({ watchId, fixes, battery, memory }) => ({
       watchId,
-      lastPosition,
+      newest: fixes.findLast(({ isLate }) => !isLate)?.position,
       battery,
       memory,
     }));
     await sql`
       update watches set
-        last_position = track."lastPosition",
+        last_position = coalesce(track.newest, last_position),
         battery = track.battery,
         rule_memory = track.memory,
         last_seen_at = ${seenAt}
       from json_to_recordset(${json(states)}) as track (
-        "watchId" uuid, "lastPosition" json, battery integer, memory json
+        "watchId" uuid, newest json, battery integer, memory json
       )
       where id = track."watchId"
         and id = ${anyId(tracks.map(({ watchId }) => watchId))}

@@ -36,11 +36,13 @@ export class ActiveZones {
     }
     if (unseen.length === 0) return fenced;
 
-    const loaded = await this.zones.ofFamilies(unseen.map(one => one.familyId));
+    const familyIds = unseen.map(one => one.familyId);
+    const enabled = new Map(familyIds.map(id => [id, [] as PlacedZone[]]));
+    for (const zone of await this.zones.ofFamilies(familyIds)) {
+      if (zone.enabled) enabled.get(zone.familyId)?.push(zone);
+    }
     for (const track of unseen) {
-      const zones = loaded.filter(
-        ({ familyId, enabled }) => enabled && familyId === track.familyId,
-      );
+      const zones = enabled.get(track.familyId) ?? [];
       const memory = (track.memory.zones ??= {
         ...unknownSides(zones),
         edition: newEdition(),
