@@ -45,5 +45,3 @@ export async function startCannedServer(extraRoutes: Routes = {}) {
     },
   };
 }
-
-export type CannedServer = Awaited<ReturnType<typeof startCannedServer>>;

@@ -2,9 +2,9 @@ import { MINUTE, type IsoTime } from '@mitaine/contract';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../hooks/useFormat';
 import { useNow } from '../hooks/useNow';
 import { space } from '../styles/theme';
-import { useFormat } from '../utils/useFormat';
 import { Button } from './Button';
 import { GroupedList, type RowGroup } from './GroupedList';
 

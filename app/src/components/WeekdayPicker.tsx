@@ -1,8 +1,8 @@
 import { SCHOOL_WEEK, WEEK } from '@mitaine/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../hooks/useFormat';
 import { colors, radius, sizes } from '../styles/theme';
-import { useFormat } from '../utils/useFormat';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 

@@ -1,6 +1,6 @@
-import { allowsCall, CALL_MEDIA, may, type CallMedia } from '@mitaine/contract';
+import { allowsCall, CALL_MEDIA, type CallMedia } from '@mitaine/contract';
 import { useSwitchboard } from '../contexts/CallContext';
-import { useMembership } from './useMembers';
+import { useMay } from './useMembership';
 import type { Child } from './useWatches';
 import { useMyContact } from './useWatchLists';
 
@@ -8,7 +8,7 @@ import { useMyContact } from './useWatchLists';
 export function useCalling(child: Pick<Child, 'id' | 'familyId'>) {
   const switchboard = useSwitchboard();
   const { contact, status } = useMyContact(child);
-  const isAdmin = may(useMembership(child.familyId), 'manage');
+  const isAdmin = useMay(child.familyId, 'manage');
   return {
     /** Voice first. */
     allowed: CALL_MEDIA.filter(media => allowsCall(contact, media)),

@@ -1,4 +1,4 @@
-import { may, type Follow } from '@mitaine/contract';
+import type { Follow } from '@mitaine/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
@@ -7,7 +7,7 @@ import { fetchFollow, setFollow } from '../services/api/follow';
 import type { WatchRef } from '../services/api/watches';
 import { MEMORY_ONLY } from '../services/cache/serverCache';
 import { watchCollection } from '../services/collection';
-import { useMembership } from './useMembers';
+import { useMay } from './useMembership';
 import { useOnlineWrite } from './useOnlineWrite';
 
 const keyOf = (watch: WatchRef) => watchCollection(watch, 'follow').queryKey;
@@ -19,7 +19,7 @@ export function useFollow(watch: WatchRef) {
     ...MEMORY_ONLY,
     queryKey: keyOf(watch),
     queryFn: () => fetchFollow(http, watch),
-    enabled: may(useMembership(watch.familyId), 'seeLocation'),
+    enabled: useMay(watch.familyId, 'seeLocation'),
     gcTime: 0,
   });
   const untilMs = data?.until ? Date.parse(data.until) : 0;

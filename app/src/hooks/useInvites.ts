@@ -1,4 +1,4 @@
-import { may, type Invite, type Watch } from '@mitaine/contract';
+import type { Invite, Watch } from '@mitaine/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useChosenChild } from '../contexts/ChosenChildContext';
 import { useServices } from '../contexts/ServicesContext';
@@ -9,7 +9,7 @@ import * as api from '../services/api/members';
 import { keys } from '../services/cache/keys';
 import { MEMORY_ONLY } from '../services/cache/serverCache';
 import { familyCollection, listQuery } from '../services/collection';
-import { useMembership } from './useMembers';
+import { useMay } from './useMembership';
 import { useOnlineWrite } from './useOnlineWrite';
 
 const invitesOf = (familyId: string) => familyCollection(familyId, 'invites');
@@ -18,7 +18,7 @@ const invitesOf = (familyId: string) => familyCollection(familyId, 'invites');
 export const useInvites = (familyId: string) =>
   useQuery({
     ...listQuery<Invite>(useServices().http, invitesOf(familyId)),
-    enabled: may(useMembership(familyId), 'manage'),
+    enabled: useMay(familyId, 'manage'),
   });
 
 export function useInviteWrites(familyId: string) {

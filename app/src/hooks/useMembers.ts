@@ -1,6 +1,5 @@
 import type { FamilyMember } from '@mitaine/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
 import * as api from '../services/api/members';
@@ -12,10 +11,6 @@ const membersOf = (familyId: string) => familyCollection(familyId, 'members');
 
 export const useMembers = (familyId: string) =>
   useQuery(listQuery<FamilyMember>(useServices().http, membersOf(familyId)));
-
-/** The signed-in user's own place in a family. */
-export const useMembership = (familyId: string) =>
-  useAccount().me.memberships.find(one => one.familyId === familyId);
 
 export function useChangeMember(member: api.MemberRef) {
   const { cache } = useSession();

@@ -1,4 +1,4 @@
-import { isDuringSos, may, sosStartMs } from '@mitaine/contract';
+import { isDuringSos, sosStartMs } from '@mitaine/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
@@ -6,7 +6,7 @@ import * as api from '../services/api/alerts';
 import { MEMORY_ONLY } from '../services/cache/serverCache';
 import { alertKeys, learnAlert, type SosTrail } from '../services/live/alerts';
 import { useAlertFeed, useOpenSos } from './useAlerts';
-import { useMembership } from './useMembers';
+import { useMay } from './useMembership';
 import { useOnlineWrite } from './useOnlineWrite';
 
 /** It starts from what the banner or the feed knows, so it opens at once, and offline too. */
@@ -39,13 +39,13 @@ export function useSightings(
   now: number,
 ): api.Sighting[] {
   const { http } = useServices();
-  const membership = useMembership(sos.familyId);
+  const seesLocation = useMay(sos.familyId, 'seeLocation');
+  const receivesSos = useMay(sos.familyId, 'receiveSos');
   const { familyId, watchId, id: alertId } = sos;
   const startMs = sosStartMs(sos);
   // The phone's idea of the server's time can lag by a second.
   const recent = isDuringSos(startMs, Math.max(now, startMs));
-  const follows =
-    may(membership, 'seeLocation') || (recent && may(membership, 'receiveSos'));
+  const follows = seesLocation || (recent && receivesSos);
   const { data: trail } = useQuery({
     ...MEMORY_ONLY,
     queryKey: [...alertKeys.trails(familyId, watchId), alertId],

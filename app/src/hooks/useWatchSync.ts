@@ -1,16 +1,8 @@
-import {
-  LIMITS,
-  type CommandOutcome,
-  type SettingName,
-  type SettingSync,
-  type SyncState,
-} from '@mitaine/contract';
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import type { SettingName, SettingSync, SyncState } from '@mitaine/contract';
+import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
-import { retrySync, ringWatch, type WatchRef } from '../services/api/watches';
-import { keys } from '../services/cache/keys';
+import { retrySync, type WatchRef } from '../services/api/watches';
 import { listQuery, watchCollection } from '../services/collection';
 import { useOnlineWrite } from './useOnlineWrite';
 import { useOutboxItems } from './useOutbox';
@@ -38,33 +30,4 @@ export function useRetrySync(watch: WatchRef) {
     cache.refresh(watchCollection(watch, 'sync').queryKey),
   );
   return { retry: () => mutate(watch), failure: error?.code };
-}
-
-/** Ring, and what became of it. Only the watch's own ack says that it rings. */
-export function useRing(watch: WatchRef) {
-  const {
-    mutate,
-    reset,
-    data: command,
-    error,
-    isPending,
-  } = useOnlineWrite(ringWatch);
-  const { data: outcome } = useQuery<CommandOutcome>({
-    queryKey: keys.command(command?.id),
-    queryFn: skipToken,
-  });
-  const state = (outcome ?? command)?.state;
-
-  useEffect(() => {
-    if (state !== 'synced') return;
-    const timer = setTimeout(reset, LIMITS.findRingMs);
-    return () => clearTimeout(timer);
-  }, [state, reset]);
-
-  return {
-    state,
-    sending: isPending,
-    failure: error?.code,
-    ring: () => mutate(watch),
-  };
 }

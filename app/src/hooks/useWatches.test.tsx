@@ -4,13 +4,9 @@ import { useIsFetching } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 import { PHOTO } from '../../test/device';
 import { setUpPhone } from '../../test/phone';
-import {
-  useChildren,
-  useLastPosition,
-  useLocate,
-  usePairWatch,
-  useWatchStatus,
-} from './useWatches';
+import { useLocate } from './useLocate';
+import { usePairWatch } from './usePairWatch';
+import { useChildren, useLastPosition, useWatchStatus } from './useWatches';
 
 const WATCHES = '/families/:familyId/watches';
 const minutesAgo = minutes =>
@@ -99,6 +95,7 @@ test('a second child joins the family once, despite a lost answer, and the photo
   const { birthYear, timeZone } = world.watch;
   const noah = {
     ...SPARE_LABEL,
+    familyId: world.familyId,
     childName: 'Noah',
     birthYear,
     timeZone,

@@ -1,29 +1,25 @@
 import {
   LIMITS,
-  may,
   type Position,
   type Zone,
   type ZoneDto,
   type ZoneState,
 } from '@mitaine/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import { zoneStatesOf } from '../services/api/zones';
 import { familyCollection, listQuery } from '../services/collection';
 import { whereaboutsOf } from '../utils/whereabouts';
 import { useCollection } from './useCollection';
+import { useMay } from './useMembership';
 
 export function useZones(familyId: string) {
-  const membership = useAccount().me.memberships.find(
-    one => one.familyId === familyId,
-  );
   const zones = useCollection<Zone, ZoneDto>(
     familyCollection(familyId, 'zones'),
   );
   return {
     ...zones,
-    editable: may(membership, 'manage'),
+    editable: useMay(familyId, 'manage'),
     full: zones.records.length >= LIMITS.zonesPerFamily,
   };
 }

@@ -19,14 +19,14 @@ import type { Session } from '../services/session';
 import { navigationTheme } from '../styles/navigationTheme';
 import { AuthNavigator } from './AuthNavigator';
 import { FamilyNavigator } from './FamilyNavigator';
-import { LostFamily } from './LostFamily';
-import { LostWatch } from './LostWatch';
-import { NoticeFrame } from './NoticeFrame';
-import { RefusedEdit } from './RefusedEdit';
+import { LostFamily } from './notices/LostFamily';
+import { LostWatch } from './notices/LostWatch';
+import { NoticeFrame } from './notices/NoticeFrame';
+import { RefusedEdit } from './notices/RefusedEdit';
+import { SosBanners } from './notices/SosBanners';
+import { UnsavedEdit } from './notices/UnsavedEdit';
 import { SetupNavigator } from './SetupNavigator';
-import { SosBanners } from './SosBanners';
 import type { Flow, RootStackParams } from './types';
-import { UnsavedEdit } from './UnsavedEdit';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 

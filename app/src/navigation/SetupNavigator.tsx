@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useIsInvited } from '../hooks/useIsInvited';
 import { InvitationScreen } from '../screens/Invitation';
-import { useIsInvited } from '../screens/Invitation/useIsInvited';
 import { PairWatchScreen } from '../screens/PairWatch';
 import { SettingsScreen } from '../screens/Settings';
 import { accountScreens } from './accountScreens';

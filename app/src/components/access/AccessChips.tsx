@@ -1,9 +1,9 @@
 import { may, MINUTE, type Access } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../styles/theme';
-import { useFormat } from '../../utils/useFormat';
 import { Chip } from '../Chip';
 
 /** What someone sees and receives, and until when. */

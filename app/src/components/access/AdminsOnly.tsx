@@ -1,7 +1,6 @@
-import { may } from '@mitaine/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMembership } from '../../hooks/useMembers';
+import { useMay } from '../../hooks/useMembership';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
 
@@ -14,7 +13,7 @@ interface Props {
 /** Around a screen that only admins can open, for one who is demoted while it is. */
 export function AdminsOnly({ familyId, title, children }: Props) {
   const { t } = useTranslation();
-  if (may(useMembership(familyId), 'manage')) return children;
+  if (useMay(familyId, 'manage')) return children;
   return (
     <Page title={title}>
       <Notice icon="lock" message={t('errors.forbidden')} />

@@ -2,7 +2,7 @@ import { isLastToHold, type FamilyMember } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useAccount } from '../../contexts/AccountContext';
-import { useDevice } from '../../contexts/DeviceContext';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useRemoveMember } from '../../hooks/useMembers';
 import { colors } from '../../styles/theme';
 import { FormError } from '../form/FormError';
@@ -17,7 +17,7 @@ interface Props {
 /** Remove or, for the user's own membership, Leave. */
 export function RemovalRow({ member, everyone }: Props) {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const ask = useConfirm();
   const removal = useRemoveMember();
   const way = member.userId === useAccount().me.id ? 'leave' : 'remove';
   const title = t(`members.${way}.action`);
@@ -26,11 +26,10 @@ export function RemovalRow({ member, everyone }: Props) {
     const handOver = isLastToHold(everyone, member.userId, 'receiveSos')
       ? [t('members.adminsTakeOver')]
       : [];
-    const confirmed = await dialogs.confirm({
+    const confirmed = await ask({
       title: t(`members.${way}.title`, { name: member.displayName }),
       message: [t(`members.${way}.message`), ...handOver].join(' '),
       confirmLabel: t(`members.${way}.confirm`),
-      cancelLabel: t('common.cancel'),
       destructive: true,
     });
     if (confirmed) removal.mutate(member);

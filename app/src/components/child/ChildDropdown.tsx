@@ -9,7 +9,7 @@ import { ChildPortrait } from './ChildPortrait';
 /** The child picker of a page's header. With one child there is nothing to pick. */
 export function ChildDropdown() {
   const { t } = useTranslation();
-  const { watch: chosen, watches, choose } = useChosenChild();
+  const { child: chosen, watches, choose } = useChosenChild();
   const [open, setOpen] = useState(false);
   if (!chosen || watches.length < 2) return null;
   return (

@@ -8,7 +8,7 @@ import { ChildPill } from './ChildPill';
 /** The child picker over the map. With one child there is nothing to pick. */
 export function ChildPills() {
   const { t } = useTranslation();
-  const { watch: chosen, watches, choose } = useChosenChild();
+  const { child: chosen, watches, choose } = useChosenChild();
   const strip = useRef<ScrollView>(null);
   const [starts, setStarts] = useState<Record<string, number>>({});
   const chosenStart = chosen && starts[chosen.id];

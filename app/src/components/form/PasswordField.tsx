@@ -1,3 +1,4 @@
+import { LIMITS } from '@mitaine/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,6 +21,11 @@ export function PasswordField({ isNew, ...field }: Props) {
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete={isNew ? 'new-password' : 'current-password'}
+      hint={
+        isNew
+          ? t('auth.passwordHint', { length: LIMITS.passwordMinLength })
+          : undefined
+      }
       accessory={
         <Tappable
           aria-label={t(

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../contexts/DeviceContext';
+import { useConfirm } from '../../hooks/useConfirm';
 
 /**
  * Asks before the screen is left with unsaved text. A form that leaves once
@@ -8,18 +8,16 @@ import { useDevice } from '../../contexts/DeviceContext';
  */
 export function useLeaveGuard(unsaved: boolean) {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const ask = useConfirm();
   const navigation = useNavigation();
 
   usePreventRemove(unsaved, ({ data }) => {
-    void dialogs
-      .confirm({
-        title: t('common.leave.title'),
-        message: t('common.leave.message'),
-        confirmLabel: t('common.leave.confirm'),
-        cancelLabel: t('common.leave.cancel'),
-        destructive: true,
-      })
-      .then(confirmed => confirmed && navigation.dispatch(data.action));
+    void ask({
+      title: t('common.leave.title'),
+      message: t('common.leave.message'),
+      confirmLabel: t('common.leave.confirm'),
+      cancelLabel: t('common.leave.cancel'),
+      destructive: true,
+    }).then(confirmed => confirmed && navigation.dispatch(data.action));
   });
 }

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../contexts/DeviceContext';
 import type { useCollection } from '../../hooks/useCollection';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { Failure } from '../../services/api/failure';
 import type { Identified } from '../../services/outbox/effects';
@@ -48,7 +48,7 @@ function ItemForm<Dto extends object>({
   children,
 }: Props<Dto> & { title: string; item?: Identified & Dto }) {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const ask = useConfirm();
   const navigation = useNavigation();
   const [isDone, setDone] = useState(false);
   const { form, failure, submit } = useDtoForm({
@@ -73,11 +73,10 @@ function ItemForm<Dto extends object>({
   }, [isDone, navigation]);
 
   async function remove(id: string, name: string) {
-    const confirmed = await dialogs.confirm({
+    const confirmed = await ask({
       title: t('watchList.deleteTitle', { name }),
       message: t(`${subject}.deleteMessage`),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       destructive: true,
     });
     if (!confirmed) return;

@@ -1,9 +1,8 @@
-import { may } from '@mitaine/contract';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { requiredContext } from '../../contexts/requiredContext';
-import { useMembership } from '../../hooks/useMembers';
+import { useMay } from '../../hooks/useMembership';
 import type { Child } from '../../hooks/useWatches';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
@@ -27,7 +26,7 @@ export function forWatch<Params extends object>(
     const child = useChosenChild().watches.find(
       ({ id }) => id === route.params.watchId,
     );
-    const editable = may(useMembership(child?.familyId ?? ''), 'manage');
+    const editable = useMay(child?.familyId, 'manage');
     if (!child) {
       return (
         <Page title={t('tabs.watch')}>

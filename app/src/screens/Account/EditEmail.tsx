@@ -3,11 +3,11 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { EmailField } from '../../components/form/EmailField';
 import { FormPage } from '../../components/form/FormPage';
 import { PasswordField } from '../../components/form/PasswordField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useChangeEmail } from '../../hooks/useCredentials';
-import { EmailField } from '../SignIn/EmailField';
 
 export function EditEmailScreen() {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { LIMITS, PasswordChangeDto } from '@mitaine/contract';
+import { PasswordChangeDto } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,7 +62,7 @@ export function EditPasswordScreen() {
             isNew
             name="newPassword"
             label={t('auth.reset.password')}
-            hint={t('auth.passwordHint', { length: LIMITS.passwordMinLength })}
+
             returnKeyType="done"
             onSubmitEditing={submit}
           />

@@ -7,7 +7,7 @@ import type {
 import { useTranslation } from 'react-i18next';
 import { AccessChips } from '../../components/access/AccessChips';
 import { ListRow, type RowProps } from '../../components/ListRow';
-import { useFormat } from '../../utils/useFormat';
+import { useFormat } from '../../hooks/useFormat';
 import { sentenceOf } from './sentence';
 
 type Look = Pick<RowProps, 'icon' | 'tint'>;

@@ -1,8 +1,8 @@
 import { nextAlarm, readClock, SECOND } from '@mitaine/contract';
+import { useCalendarWords } from '../../hooks/useCalendarWords';
 import { useNow } from '../../hooks/useNow';
 import type { Child } from '../../hooks/useWatches';
 import { useAlarms } from '../../hooks/useWatchLists';
-import { useCalendarWords } from '../../utils/useCalendarWords';
 
 /** A watch's alarms, and the one that rings next, in words. */
 export function useNextAlarm(child: Child) {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ListRow, type RowProps } from '../../components/ListRow';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
+import { useFormat } from '../../hooks/useFormat';
 import { useSurroundings } from '../../hooks/useGeo';
 import { useZones } from '../../hooks/useZones';
 import type { KnownAlert, Sighting } from '../../services/api/alerts';
-import { useFormat } from '../../utils/useFormat';
 
 function LastPlace({ alert, fix }: { alert: KnownAlert; fix: Sighting }) {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import type { AlertType } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, type RowProps } from '../../components/ListRow';
+import { useFormat } from '../../hooks/useFormat';
 import type { KnownAlert } from '../../services/api/alerts';
-import { useFormat } from '../../utils/useFormat';
 import { answerOf } from '../SosDetail/answer';
 import { AbsenceRow } from './AbsenceRow';
 

@@ -13,7 +13,7 @@ import type { ShownCall } from '../../contexts/CallContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import { colors, radius, sizes, space } from '../../styles/theme';
 import { CallKeys } from './CallKeys';
-import { isPassing } from './outcomes';
+import { leavesByItself } from './outcomes';
 import { OwnPicture, TheirPicture } from './Pictures';
 import { useCallStatus } from './useCallStatus';
 
@@ -68,7 +68,7 @@ function Correspondent(shown: ShownCall) {
         </View>
       )}
       {!isFilming(shown) && <Heading {...shown} />}
-      {outcome && !isPassing(outcome) && (
+      {outcome && !leavesByItself(outcome) && (
         <AppText {...TEXT}>{t(`calls.advice.${outcome}`)}</AppText>
       )}
     </ScrollView>
@@ -87,7 +87,7 @@ export function CallScreen(shown: ShownCall) {
   useBackButton(() => (isOver ? call.dismiss() : call.setMinimized(true)));
 
   useEffect(() => {
-    if (!isPassing(view.outcome)) return;
+    if (!leavesByItself(view.outcome)) return;
     const timer = setTimeout(call.dismiss, PASSING_MS);
     return () => clearTimeout(timer);
   }, [call, view.outcome]);

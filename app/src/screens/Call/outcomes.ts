@@ -18,5 +18,5 @@ export const NEXT_STEPS: Record<CallOutcome, NextStep[]> = {
 };
 
 /** These need no explanation, so they leave the screen by themselves. */
-export const isPassing = (outcome: CallOutcome | null | undefined) =>
+export const leavesByItself = (outcome: CallOutcome | null | undefined) =>
   outcome === 'ended' || outcome === 'elsewhere';

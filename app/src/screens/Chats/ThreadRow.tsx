@@ -6,14 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Tappable } from '../../components/Tappable';
+import { useIsCramped } from '../../components/useIsCramped';
 import { useSession } from '../../contexts/SessionContext';
+import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { refOf, unreadIn, withUnsent } from '../../services/threads';
 import { space } from '../../styles/theme';
 import { gistOf } from '../../utils/messageWording';
-import { useFormat } from '../../utils/useFormat';
-import { useIsCramped } from '../../components/useIsCramped';
 
 /** The last message in a line, and its time or, until it is sent, its state. */
 function useLastLine(thread: Thread) {

@@ -1,14 +1,15 @@
 import { WatchChangesDto } from '@mitaine/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChildFields } from '../../components/child/ChildFields';
+import { PhotoChooser } from '../../components/child/PhotoChooser';
 import { changesFrom } from '../../components/form/changesFrom';
 import { FormPage } from '../../components/form/FormPage';
 import { ListGroup } from '../../components/ListGroup';
+import { useChildEdits } from '../../hooks/useChildEdits';
 import { useProtectedImage } from '../../hooks/useProtectedImage';
-import { useChildEdits, type Child } from '../../hooks/useWatches';
-import { PhotoChooser } from '../PairWatch/PhotoChooser';
+import type { Child } from '../../hooks/useWatches';
 import { UnpairRow } from '../Unpair/UnpairRow';
-import { ChildFields } from './ChildFields';
 import { TimeZoneField } from './TimeZoneField';
 
 export function ChildForm({ child }: { child: Child }) {

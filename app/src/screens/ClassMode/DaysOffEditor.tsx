@@ -5,8 +5,8 @@ import { DateTimeField } from '../../components/form/DateTimeField';
 import { TextField } from '../../components/form/TextField';
 import { forWatch, useManagedWatch } from '../../components/watchList/forWatch';
 import { ItemEditor } from '../../components/watchList/ItemEditor';
+import { useCalendarWords } from '../../hooks/useCalendarWords';
 import { useClassMode } from '../../hooks/useClassMode';
-import { useCalendarWords } from '../../utils/useCalendarWords';
 
 function RangeFields() {
   const { t } = useTranslation();

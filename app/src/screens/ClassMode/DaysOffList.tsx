@@ -6,8 +6,8 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow, ToggleRow } from '../../components/ListRow';
 import { useManagedWatch } from '../../components/watchList/forWatch';
 import { ItemSync } from '../../components/watchList/ItemSync';
+import { useCalendarWords } from '../../hooks/useCalendarWords';
 import type { ClassModeNow } from '../../hooks/useClassMode';
-import { useCalendarWords } from '../../utils/useCalendarWords';
 
 export function DaysOffList({
   daysOff,

@@ -9,8 +9,8 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { forWatch, useManagedWatch } from '../../components/watchList/forWatch';
 import { ListPage } from '../../components/watchList/ListPage';
 import { TimedCard } from '../../components/watchList/TimedCard';
+import { useChildEdits } from '../../hooks/useChildEdits';
 import { useClassMode } from '../../hooks/useClassMode';
-import { useChildEdits } from '../../hooks/useWatches';
 import { DaysOffList } from './DaysOffList';
 import { hoursOf } from './ScheduleEditor';
 

@@ -1,8 +1,8 @@
 import { readClock } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
+import { useCalendarWords } from '../../hooks/useCalendarWords';
 import { useClassMode } from '../../hooks/useClassMode';
 import type { Child } from '../../hooks/useWatches';
-import { useCalendarWords } from '../../utils/useCalendarWords';
 
 /** Where class mode stands, in a few words. Undefined until that is known. */
 export function useClassSummary(child: Child): string | undefined {

@@ -4,25 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/form/FormError';
 import { PasswordField } from '../../components/form/PasswordField';
-import { useDevice } from '../../contexts/DeviceContext';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useDeleteAccount } from '../../hooks/useDeletion';
 import { useDtoForm } from '../../hooks/useDtoForm';
 
 export function DeletionForm({ endsFamily }: { endsFamily: boolean }) {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const ask = useConfirm();
   const deleteAccount = useDeleteAccount();
   const { form, failure, submit } = useDtoForm({
     dto: PasswordDto,
     initialValues: { password: '' },
     async onSubmit(deletion) {
-      const confirmed = await dialogs.confirm({
+      const confirmed = await ask({
         title: t('deleteAccount.question'),
         message: t(
           endsFamily ? 'deleteAccount.finalWithFamily' : 'deleteAccount.intro',
         ),
         confirmLabel: t('deleteAccount.confirm'),
-        cancelLabel: t('common.cancel'),
         destructive: true,
       });
       if (confirmed) await deleteAccount(deletion);

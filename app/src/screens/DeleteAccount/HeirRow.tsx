@@ -4,22 +4,21 @@ import { ActivityIndicator } from 'react-native';
 import { standingText } from '../../components/access/standingText';
 import { FormError } from '../../components/form/FormError';
 import { ListRow } from '../../components/ListRow';
-import { useDevice } from '../../contexts/DeviceContext';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useChangeMember } from '../../hooks/useMembers';
 
 /** Makes a member an admin for good, so that the family outlives its last one. */
 export function HeirRow({ member }: { member: FamilyMember }) {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const ask = useConfirm();
   const { mutate, isPending, error } = useChangeMember(member);
   const name = member.displayName;
 
   async function offer() {
-    const confirmed = await dialogs.confirm({
+    const confirmed = await ask({
       title: t('deleteAccount.handOver.question', { name }),
       message: t('deleteAccount.handOver.meaning', { name }),
       confirmLabel: t('deleteAccount.handOver.confirm'),
-      cancelLabel: t('common.cancel'),
     });
     if (confirmed) mutate({ role: 'admin', accessUntil: null });
   }

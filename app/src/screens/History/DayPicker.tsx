@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, Pinned } from '../../components/AppText';
 import { Tappable } from '../../components/Tappable';
+import { useFormat } from '../../hooks/useFormat';
 import { colors, radius, sizes, space } from '../../styles/theme';
-import { useFormat } from '../../utils/useFormat';
 
 interface Props {
   days: LocalDay[];

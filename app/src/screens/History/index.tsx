@@ -1,4 +1,4 @@
-import { may, type LocalDay } from '@mitaine/contract';
+import type { LocalDay } from '@mitaine/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChildDropdown } from '../../components/child/ChildDropdown';
@@ -9,6 +9,7 @@ import { LoadingView } from '../../components/states/LoadingView';
 import { QueryView } from '../../components/states/QueryView';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useHistory, useHistoryDays } from '../../hooks/useHistory';
+import { useMay } from '../../hooks/useMembership';
 import type { Child } from '../../hooks/useWatches';
 import type { ShownDay } from '../../services/api/history';
 import { DayPicker } from './DayPicker';
@@ -16,10 +17,11 @@ import { DayView } from './DayView';
 
 export function HistoryScreen() {
   const { t } = useTranslation();
-  const { watch: child, membership } = useChosenChild();
+  const { child } = useChosenChild();
+  const seesLocation = useMay(child?.familyId, 'seeLocation');
   if (!child) return <NoChildPage title={t('history.title')} />;
 
-  if (may(membership, 'seeLocation')) return <Week child={child} />;
+  if (seesLocation) return <Week child={child} />;
   return (
     <HistoryPage>
       <EmptyView

@@ -12,8 +12,8 @@ import {
   type WatchClock,
 } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import { useFormat } from '../../utils/useFormat';
 
 /** Words a day's stops and silences, on the watch's clock. */
 export function useDayWording(clock: WatchClock, shownDay: LocalDay) {

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { CALL_ICONS } from '../../components/call/icons';
 import { Shortcut } from '../../components/Shortcut';
-import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useCalling } from '../../hooks/useCalling';
 import type { Child } from '../../hooks/useWatches';
 
-function ShortcutsTo({ child }: { child: Child }) {
+export function CallShortcuts({ child }: { child: Child }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { allowed, canAddSelf, dial } = useCalling(child);
@@ -32,9 +31,4 @@ function ShortcutsTo({ child }: { child: Child }) {
       onPress={() => dial(media)}
     />
   ));
-}
-
-export function CallShortcuts() {
-  const { watch } = useChosenChild();
-  return watch && <ShortcutsTo child={watch} />;
 }

@@ -1,12 +1,12 @@
-import { may } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Pinned } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import type { WatchNow } from '../../components/child/useWatchNow';
 import { IconButton } from '../../components/IconButton';
-import { useChosenChild } from '../../contexts/ChosenChildContext';
-import { useLocate, type Child } from '../../hooks/useWatches';
+import { useLocate } from '../../hooks/useLocate';
+import { useMay } from '../../hooks/useMembership';
+import type { Child } from '../../hooks/useWatches';
+import type { WatchNow } from '../../hooks/useWatchNow';
 import { useWhereabouts } from '../../hooks/useZones';
 import { space } from '../../styles/theme';
 import { ChildShortcuts } from './ChildShortcuts';
@@ -21,12 +21,11 @@ interface Props {
 
 export function ChildCard({ child, watch }: Props) {
   const { t } = useTranslation();
-  const { membership } = useChosenChild();
   const { state, failure, locate } = useLocate(child);
   const watchOffline = watch.link === 'offline';
   const locating =
     state === 'sending' || (state === 'waiting' && !watchOffline);
-  const seesLocation = may(membership, 'seeLocation');
+  const seesLocation = useMay(child.familyId, 'seeLocation');
   const zone = useWhereabouts(child.familyId, watch.position);
   return (
     <Card variant="floating">
@@ -56,7 +55,7 @@ export function ChildCard({ child, watch }: Props) {
           watchOffline={watchOffline}
         />
       </Pinned>
-      <ChildShortcuts />
+      <ChildShortcuts child={child} />
     </Card>
   );
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useWatchNow } from '../../components/child/useWatchNow';
+import { Pinned } from '../../components/AppText';
 import { useClearance } from '../../components/useClearance';
 import type { Child } from '../../hooks/useWatches';
+import { useWatchNow } from '../../hooks/useWatchNow';
 import { colors, sizes, space } from '../../styles/theme';
 import { ChildCard } from './ChildCard';
 import { HomeBanners } from './HomeBanners';
@@ -10,7 +11,6 @@ import { HomeMap } from './HomeMap';
 import { NoPosition } from './NoPosition';
 import { SetUpCard } from './SetUpCard';
 import { TopBar } from './TopBar';
-import { Pinned } from '../../components/AppText';
 
 /** Lays Home out: the map, what floats at its top, and the cards at its foot. */
 export function ChildOnMap({ child }: { child: Child }) {

@@ -1,21 +1,23 @@
-import { may } from '@mitaine/contract';
 import { memo } from 'react';
 import { ShortcutRow } from '../../components/Shortcut';
-import { useChosenChild } from '../../contexts/ChosenChildContext';
+import { useMay } from '../../hooks/useMembership';
+import type { Child } from '../../hooks/useWatches';
 import { CallShortcuts } from './CallShortcuts';
 import { FollowShortcut } from './FollowShortcut';
 import { MessageShortcut } from './MessageShortcut';
 
 /** The quick actions on the chosen child. */
-export const ChildShortcuts = memo(function ChildShortcuts() {
-  const { watch, membership } = useChosenChild();
+export const ChildShortcuts = memo(function ChildShortcuts({
+  child,
+}: {
+  child: Child;
+}) {
+  const seesLocation = useMay(child.familyId, 'seeLocation');
   return (
     <ShortcutRow>
-      <CallShortcuts />
-      <MessageShortcut />
-      {watch && may(membership, 'seeLocation') && (
-        <FollowShortcut child={watch} />
-      )}
+      <CallShortcuts child={child} />
+      <MessageShortcut child={child} />
+      {seesLocation && <FollowShortcut child={child} />}
     </ShortcutRow>
   );
 });

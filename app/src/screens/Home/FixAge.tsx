@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import type { WatchNow } from '../../components/child/useWatchNow';
-import { useFormat } from '../../utils/useFormat';
+import { useFormat } from '../../hooks/useFormat';
+import type { WatchNow } from '../../hooks/useWatchNow';
 import type { Whereabouts } from '../../utils/whereabouts';
 
 interface Props {

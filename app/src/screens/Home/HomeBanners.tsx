@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppBanners } from '../../components/AppBanners';
 import { Banner } from '../../components/Banner';
-import { useFormat } from '../../utils/useFormat';
+import { useFormat } from '../../hooks/useFormat';
 import { PushBanner } from './PushBanner';
 
 interface Props {

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Shortcut } from '../../components/Shortcut';
-import { useChosenChild } from '../../contexts/ChosenChildContext';
+import type { Child } from '../../hooks/useWatches';
 
 /** For a member who may not write to this child, the screen that it opens says who can change that. */
-export function MessageShortcut() {
+export function MessageShortcut({ child }: { child: Child }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { watch } = useChosenChild();
-  if (!watch) return null;
-  const thread = { familyId: watch.familyId, watchId: watch.id };
+  const thread = { familyId: child.familyId, watchId: child.id };
   return (
     <Shortcut
       icon="message-square"

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { STORAGE_KEYS } from '../../config/storage';
 import { useAccount } from '../../contexts/AccountContext';
-import { useDevice } from '../../contexts/DeviceContext';
 import { usePushStatus } from '../../contexts/PushContext';
+import { useConfirm } from '../../hooks/useConfirm';
 import { usePreference } from '../../hooks/usePreference';
 
 /** Stays for as long as an SOS would not arrive. */
@@ -29,13 +29,13 @@ export function PushBanner() {
 /** Stays until it is read, as some phones cannot be made to ring. Settings keeps saying it. */
 function SilenceBanner({ reach }: { reach: 'off' | 'never' }) {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const ask = useConfirm();
   const { me } = useAccount();
   const { repair } = usePushStatus();
   const [read, markRead] = usePreference(STORAGE_KEYS.silenceRead(me.id));
 
   async function explain() {
-    const wantsSettings = await dialogs.confirm({
+    const wantsSettings = await ask({
       title: t(`push.${reach}.title`),
       message: t(`push.${reach}.advice`),
       confirmLabel: t('push.openSettings'),

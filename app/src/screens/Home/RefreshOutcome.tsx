@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FormError } from '../../components/form/FormError';
 import { Notice } from '../../components/Notice';
-import type { LocateState } from '../../hooks/useWatches';
+import type { LocateState } from '../../hooks/useLocate';
 import type { FailureCode } from '../../services/api/failure';
 
 interface Props {

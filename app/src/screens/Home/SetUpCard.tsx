@@ -1,4 +1,3 @@
-import { may } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,8 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { useInvites } from '../../hooks/useInvites';
-import { useMembers, useMembership } from '../../hooks/useMembers';
+import { useMembers } from '../../hooks/useMembers';
+import { useMay } from '../../hooks/useMembership';
 import type { Child } from '../../hooks/useWatches';
 import { useContacts } from '../../hooks/useWatchLists';
 import { useZones } from '../../hooks/useZones';
@@ -87,7 +87,7 @@ function Steps({
 export const SetUpCard = memo(function SetUpCard({ child }: { child: Child }) {
   const { kept, status } = useContacts(child);
   const isReachable = kept.some(one => one.allowVoice || one.allowVideo);
-  const isAdmin = may(useMembership(child.familyId), 'manage');
+  const isAdmin = useMay(child.familyId, 'manage');
   if (!isAdmin || status !== 'ready' || isReachable) return null;
   return <Steps child={child} hasContacts={kept.length > 0} />;
 });

@@ -1,10 +1,10 @@
 import { isUsable, LIMITS } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { WatchNow } from '../../components/child/useWatchNow';
 import { Chip } from '../../components/Chip';
+import { useFormat } from '../../hooks/useFormat';
 import type { Child } from '../../hooks/useWatches';
-import { useFormat } from '../../utils/useFormat';
+import type { WatchNow } from '../../hooks/useWatchNow';
 import { ClassChip } from './ClassChip';
 import { FollowChip } from './FollowChip';
 

@@ -5,7 +5,7 @@ import { ChildOnMap } from './ChildOnMap';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const { watch: child } = useChosenChild();
+  const { child } = useChosenChild();
   return child ? (
     <ChildOnMap child={child} />
   ) : (

@@ -7,6 +7,7 @@ import { AccessFields } from '../../components/access/AccessFields';
 import { AdminsOnly } from '../../components/access/AdminsOnly';
 import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
+import { EmailField } from '../../components/form/EmailField';
 import { FormError } from '../../components/form/FormError';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { Page } from '../../components/Page';
@@ -15,7 +16,6 @@ import { useDtoForm } from '../../hooks/useDtoForm';
 import { useInviteWrites } from '../../hooks/useInvites';
 import { currentLanguage } from '../../locales';
 import type { FamilyScreenProps } from '../../navigation/types';
-import { EmailField } from '../SignIn/EmailField';
 
 export function InviteScreen({
   navigation,

@@ -1,9 +1,9 @@
-import { may } from '@mitaine/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
 import { PendingView } from '../../components/states/QueryView';
-import { useMembers, useMembership } from '../../hooks/useMembers';
+import { useMembers } from '../../hooks/useMembers';
+import { useMay } from '../../hooks/useMembership';
 import type { FamilyScreenProps } from '../../navigation/types';
 import { MemberForm } from './MemberForm';
 
@@ -14,7 +14,7 @@ export function MemberScreen({
   const { t } = useTranslation();
   const { familyId, userId } = route.params;
   const members = useMembers(familyId);
-  const manages = may(useMembership(familyId), 'manage');
+  const manages = useMay(familyId, 'manage');
   const member = members.data?.find(one => one.userId === userId);
   const isOver = !manages || (!!members.data && !member);
 

@@ -8,7 +8,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { useDevice } from '../../contexts/DeviceContext';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useInviteWrites } from '../../hooks/useInvites';
 
 interface Props {
@@ -19,12 +19,12 @@ interface Props {
 
 export function InviteSheet({ invite, now, onClose }: Props) {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const ask = useConfirm();
   const { resend, cancel } = useInviteWrites(invite.familyId);
   const isMoot = !!invite.accessUntil && Date.parse(invite.accessUntil) <= now;
 
   async function confirmCancel() {
-    const confirmed = await dialogs.confirm({
+    const confirmed = await ask({
       title: t('members.pending.cancelTitle'),
       message: t('members.pending.cancelMessage', { email: invite.email }),
       confirmLabel: t('members.pending.cancelConfirm'),

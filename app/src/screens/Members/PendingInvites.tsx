@@ -5,7 +5,7 @@ import { standingText } from '../../components/access/standingText';
 import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { useFormat } from '../../utils/useFormat';
+import { useFormat } from '../../hooks/useFormat';
 import { InviteSheet } from './InviteSheet';
 
 export const isOpen = (invite: Invite, now: number) =>

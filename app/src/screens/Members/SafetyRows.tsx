@@ -1,10 +1,10 @@
-import { isReadyForSos, may } from '@mitaine/contract';
+import { isReadyForSos } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { useMembership } from '../../hooks/useMembers';
+import { useMay } from '../../hooks/useMembership';
 import { useReadiness } from '../../hooks/useReadiness';
 
 function ReadinessRow({ familyId }: { familyId: string }) {
@@ -28,12 +28,12 @@ function ReadinessRow({ familyId }: { familyId: string }) {
 export function SafetyRows({ familyId }: { familyId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const membership = useMembership(familyId);
-  const manages = may(membership, 'manage');
+  const answersSos = useMay(familyId, 'answerSos');
+  const manages = useMay(familyId, 'manage');
   return (
     <>
       <ListGroup title={t('readiness.group')}>
-        {may(membership, 'answerSos') && <ReadinessRow familyId={familyId} />}
+        {answersSos && <ReadinessRow familyId={familyId} />}
         {manages && (
           <ListRow
             icon="eye"

@@ -1,4 +1,4 @@
-import { LIMITS, may, MINUTE } from '@mitaine/contract';
+import { LIMITS, MINUTE } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { AccessChips } from '../../components/access/AccessChips';
 import { RemovalRow } from '../../components/access/RemovalRow';
@@ -11,7 +11,8 @@ import { Page } from '../../components/Page';
 import { Portrait } from '../../components/Portrait';
 import { QueryView } from '../../components/states/QueryView';
 import { useInvites } from '../../hooks/useInvites';
-import { useMembers, useMembership } from '../../hooks/useMembers';
+import { useMembers } from '../../hooks/useMembers';
+import { useMay, useMembership } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
 import type { FamilyScreenProps } from '../../navigation/types';
 import { isOpen, PendingInvites } from './PendingInvites';
@@ -28,7 +29,7 @@ export function MembersScreen({
   const invites = useInvites(familyId);
   const now = useNow(MINUTE);
 
-  const manages = may(membership, 'manage');
+  const manages = useMay(familyId, 'manage');
   const self = members.data?.find(one => one.userId === membership?.userId);
   const limit = LIMITS.membersPerFamily;
   const open = invites.data?.filter(invite => isOpen(invite, now)) ?? [];

@@ -2,9 +2,9 @@ import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ChildFields } from '../../components/child/ChildFields';
+import { PhotoChooser } from '../../components/child/PhotoChooser';
 import { ChoiceField } from '../../components/form/ChoiceField';
-import { ChildFields } from '../Child/ChildFields';
-import { PhotoChooser } from './PhotoChooser';
 import { StepPage } from './StepPage';
 import type { Pairing } from './usePairing';
 

@@ -8,7 +8,7 @@ import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { LocalFile } from '../../device/parts';
 import { useDtoForm } from '../../hooks/useDtoForm';
-import { useCheckLabel, usePairWatch } from '../../hooks/useWatches';
+import { useCheckLabel, usePairWatch } from '../../hooks/usePairWatch';
 import { useCameraAccess } from './useCameraAccess';
 
 /** A phone set to a bare offset names no zone: most of our families are on Eastern Time. */
@@ -22,7 +22,7 @@ export function usePairing(linked: WatchLabelDto) {
   const navigation = useNavigation();
   const { files } = useDevice();
   const { memberships } = useAccount().me;
-  const { membership, choose } = useChosenChild();
+  const { child: chosen, choose } = useChosenChild();
   const checkLabel = useCheckLabel();
   const pairWatch = usePairWatch();
 
@@ -42,8 +42,9 @@ export function usePairing(linked: WatchLabelDto) {
       birthYear: '',
       consent: false,
       timeZone: phoneTimeZone(),
-      familyId: (may(membership, 'manage') ? membership : families[0])
-        ?.familyId,
+      familyId: (
+        families.find(one => one.familyId === chosen?.familyId) ?? families[0]
+      )?.familyId,
     },
     async onSubmit(pairing) {
       const watch = await pairWatch(pairing, photo);

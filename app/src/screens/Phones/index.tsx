@@ -7,15 +7,15 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { QueryView } from '../../components/states/QueryView';
-import { useDevice } from '../../contexts/DeviceContext';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useEndSignIn, useSignIns } from '../../hooks/useCredentials';
+import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import { useFormat } from '../../utils/useFormat';
 import { SignOutRow } from '../Settings/SignOutRow';
 
 export function PhonesScreen() {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const ask = useConfirm();
   const format = useFormat();
   const now = useNow(MINUTE);
   const signIns = useSignIns();
@@ -24,11 +24,10 @@ export function PhonesScreen() {
     phone.phoneName ?? t('account.phones.unnamed');
 
   async function confirmEnd(phone: SignIn) {
-    const confirmed = await dialogs.confirm({
+    const confirmed = await ask({
       title: t('account.phones.endTitle', { name: nameOf(phone) }),
       message: t('account.phones.endMessage'),
       confirmLabel: t('account.phones.endAction'),
-      cancelLabel: t('common.cancel'),
       destructive: true,
     });
     if (confirmed)

@@ -10,15 +10,15 @@ import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
 import { useAccount } from '../../contexts/AccountContext';
 import { useOpenSos } from '../../hooks/useAlerts';
+import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import {
   awaits,
   useConfirmPractice,
   usePractices,
 } from '../../hooks/useReadiness';
-import { useNoBannerFor } from '../../navigation/SosBanners';
+import { useNoBannerFor } from '../../navigation/notices/SosBanners';
 import type { FamilyScreenProps } from '../../navigation/types';
-import { useFormat } from '../../utils/useFormat';
 import { RealSos } from './RealSos';
 import { tallyOf } from './tally';
 

@@ -5,10 +5,10 @@ import { Button } from '../../components/Button';
 import { FormError } from '../../components/form/FormError';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { useDevice } from '../../contexts/DeviceContext';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { usePractices, useStartPractice } from '../../hooks/useReadiness';
-import { useFormat } from '../../utils/useFormat';
 import { tallyOf } from '../Practice/tally';
 
 export function LastPractice({ familyId }: { familyId: string }) {
@@ -35,15 +35,14 @@ export function LastPractice({ familyId }: { familyId: string }) {
 export function PracticeButton({ familyId }: { familyId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { dialogs } = useDevice();
+  const ask = useConfirm();
   const { mutate, isPending, error } = useStartPractice();
 
   async function start() {
-    const agreed = await dialogs.confirm({
+    const agreed = await ask({
       title: t('practice.ask.title'),
       message: t('practice.ask.message'),
       confirmLabel: t('practice.ask.confirm'),
-      cancelLabel: t('common.cancel'),
     });
     if (!agreed) return;
     mutate(familyId, {

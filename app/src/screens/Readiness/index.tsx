@@ -1,9 +1,8 @@
-import { may } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Page } from '../../components/Page';
 import { QueryView } from '../../components/states/QueryView';
-import { useMembership } from '../../hooks/useMembers';
+import { useMay } from '../../hooks/useMembership';
 import { useReadiness } from '../../hooks/useReadiness';
 import type { FamilyScreenProps } from '../../navigation/types';
 import { ContactChecks } from './ContactChecks';
@@ -13,7 +12,7 @@ export function ReadinessScreen({ route }: FamilyScreenProps<'Readiness'>) {
   const { t } = useTranslation();
   const { familyId } = route.params;
   const readiness = useReadiness(familyId);
-  const manages = may(useMembership(familyId), 'manage');
+  const manages = useMay(familyId, 'manage');
   return (
     <Page
       title={t('readiness.title')}

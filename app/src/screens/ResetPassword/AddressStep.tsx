@@ -3,11 +3,11 @@ import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { EmailField } from '../../components/form/EmailField';
 import { FormError } from '../../components/form/FormError';
 import { Page } from '../../components/Page';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useEntry } from '../../hooks/useEntry';
-import { EmailField } from '../SignIn/EmailField';
 
 interface Props {
   email: string;

@@ -1,4 +1,4 @@
-import { LIMITS, ResetConfirmDto } from '@mitaine/contract';
+import { ResetConfirmDto } from '@mitaine/contract';
 import { FormikProvider } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -61,7 +61,7 @@ export function ConfirmSteps({ email, onBack, onSignInFailed }: Props) {
             autoFocus
             name="password"
             label={t('auth.reset.password')}
-            hint={t('auth.passwordHint', { length: LIMITS.passwordMinLength })}
+
             returnKeyType="go"
             onSubmitEditing={submit}
           />

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { useAccount } from '../../contexts/AccountContext';
-import { useDevice } from '../../contexts/DeviceContext';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useOutboxItems } from '../../hooks/useOutbox';
 
 export function SignOutRow() {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const ask = useConfirm();
   const { signOut } = useAccount();
   const count = useOutboxItems().filter(
     item => !item.refusal && !item.expendable,
@@ -14,11 +14,10 @@ export function SignOutRow() {
 
   async function confirm() {
     const unsent = count > 0 ? [t('settings.signOut.unsent', { count })] : [];
-    const confirmed = await dialogs.confirm({
+    const confirmed = await ask({
       title: t('settings.signOut.title'),
       message: [t('settings.signOut.message'), ...unsent].join(' '),
       confirmLabel: t('settings.signOut.action'),
-      cancelLabel: t('common.cancel'),
       destructive: true,
     });
     if (confirmed) await signOut();

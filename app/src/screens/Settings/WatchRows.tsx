@@ -1,4 +1,3 @@
-import { may } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ChildPortrait } from '../../components/child/ChildPortrait';
@@ -7,13 +6,13 @@ import { ListRow } from '../../components/ListRow';
 import { WaitingMark } from '../../components/WaitingMark';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useConnection } from '../../hooks/useConnection';
-import { useMembership } from '../../hooks/useMembers';
+import { useMay } from '../../hooks/useMembership';
 import type { Child } from '../../hooks/useWatches';
 
 function ChildRow({ child }: { child: Child }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const manages = may(useMembership(child.familyId), 'manage');
+  const manages = useMay(child.familyId, 'manage');
   const isHeldUp = useConnection() !== 'online' && child.waiting;
   const open = () => navigation.navigate('Child', { watchId: child.id });
   return (

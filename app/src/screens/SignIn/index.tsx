@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { EmailField } from '../../components/form/EmailField';
 import { FormError } from '../../components/form/FormError';
 import { PasswordField } from '../../components/form/PasswordField';
 import { Logo } from '../../components/Logo';
@@ -12,10 +13,9 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useEntry } from '../../hooks/useEntry';
+import { useIsInvited } from '../../hooks/useIsInvited';
 import type { AuthScreenProps } from '../../navigation/types';
 import { space } from '../../styles/theme';
-import { useIsInvited } from '../Invitation/useIsInvited';
-import { EmailField } from './EmailField';
 
 export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation();

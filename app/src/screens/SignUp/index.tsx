@@ -1,10 +1,11 @@
-import { LIMITS, SignUpDto } from '@mitaine/contract';
+import { SignUpDto } from '@mitaine/contract';
 import { FormikProvider } from 'formik';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { EmailField } from '../../components/form/EmailField';
 import { FormError } from '../../components/form/FormError';
 import { PasswordField } from '../../components/form/PasswordField';
 import { TextField } from '../../components/form/TextField';
@@ -12,11 +13,10 @@ import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { Page } from '../../components/Page';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useEntry } from '../../hooks/useEntry';
+import { useIsInvited } from '../../hooks/useIsInvited';
 import { currentLanguage } from '../../locales';
 import type { AuthScreenProps } from '../../navigation/types';
-import { useIsInvited } from '../Invitation/useIsInvited';
 import { PublicLinks } from '../Privacy/PublicLinks';
-import { EmailField } from '../SignIn/EmailField';
 
 export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>) {
   const { t } = useTranslation();
@@ -62,7 +62,7 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>) {
           isNew
           name="password"
           label={t('auth.password')}
-          hint={t('auth.passwordHint', { length: LIMITS.passwordMinLength })}
+
           returnKeyType="go"
           onSubmitEditing={submit}
         />

@@ -5,9 +5,9 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useFormat } from '../../hooks/useFormat';
 import type { Sighting } from '../../services/api/alerts';
 import { space } from '../../styles/theme';
-import { useFormat } from '../../utils/useFormat';
 
 interface Props {
   name: string;

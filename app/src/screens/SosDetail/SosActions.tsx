@@ -1,11 +1,10 @@
-import { may } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { useMembership } from '../../hooks/useMembers';
+import { useFormat } from '../../hooks/useFormat';
+import { useMay } from '../../hooks/useMembership';
 import { useAcknowledgeSos } from '../../hooks/useSos';
 import type { KnownAlert } from '../../services/api/alerts';
-import { useFormat } from '../../utils/useFormat';
 import { answerOf } from './answer';
 import { CallChild } from './CallChild';
 
@@ -15,8 +14,7 @@ export function SosActions({ sos, now }: { sos: KnownAlert; now: number }) {
   const format = useFormat();
   const { mutate, isPending, error } = useAcknowledgeSos();
   const { acknowledgedAt, familyId, id: alertId } = sos;
-  const canAnswer =
-    may(useMembership(sos.familyId), 'answerSos') && !acknowledgedAt;
+  const canAnswer = useMay(sos.familyId, 'answerSos') && !acknowledgedAt;
   return (
     <>
       {acknowledgedAt ? (

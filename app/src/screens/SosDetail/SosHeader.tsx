@@ -6,9 +6,9 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { useClearance } from '../../components/useClearance';
+import { useFormat } from '../../hooks/useFormat';
 import type { KnownAlert } from '../../services/api/alerts';
 import { colors, radius, space } from '../../styles/theme';
-import { useFormat } from '../../utils/useFormat';
 
 /** Any narrower, and the child's name needs the room. */
 const SIGN_FROM_WIDTH = 360;

@@ -1,11 +1,11 @@
-import { isUsable, may } from '@mitaine/contract';
+import { isUsable } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { useMembership } from '../../hooks/useMembers';
+import { useFormat } from '../../hooks/useFormat';
 import { useSurroundings } from '../../hooks/useGeo';
+import { useMay } from '../../hooks/useMembership';
 import type { KnownAlert, Sighting } from '../../services/api/alerts';
-import { useFormat } from '../../utils/useFormat';
 
 interface Props {
   sos: KnownAlert;
@@ -17,12 +17,12 @@ interface Props {
 export function SosPlace({ sos, latest, now }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const membership = useMembership(sos.familyId);
+  const seesLocation = useMay(sos.familyId, 'seeLocation');
+  const receivesSos = useMay(sos.familyId, 'receiveSos');
   const around = useSurroundings(latest);
 
   if (!latest) {
-    const allowed =
-      may(membership, 'seeLocation') || may(membership, 'receiveSos');
+    const allowed = seesLocation || receivesSos;
     return (
       <View style={styles.texts}>
         <AppText heading aria-level={2} variant="title" color="primary">

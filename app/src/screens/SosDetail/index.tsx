@@ -4,7 +4,7 @@ import { EmptyView } from '../../components/states/EmptyView';
 import { PendingView } from '../../components/states/QueryView';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useSos } from '../../hooks/useSos';
-import { useNoBannerFor } from '../../navigation/SosBanners';
+import { useNoBannerFor } from '../../navigation/notices/SosBanners';
 import type { FamilyScreenProps } from '../../navigation/types';
 import type { KnownAlert } from '../../services/api/alerts';
 import { failureCode } from '../../services/api/failure';

@@ -3,24 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { useDevice } from '../../contexts/DeviceContext';
 import { useSession } from '../../contexts/SessionContext';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useFormat } from '../../hooks/useFormat';
 import type { OutboxItem } from '../../services/outbox/edit';
 import type { ShownMessage } from '../../services/threads';
 import { colors, space } from '../../styles/theme';
-import { useFormat } from '../../utils/useFormat';
 
 function Refused({ item }: { item: OutboxItem }) {
   const { t } = useTranslation();
   const { outbox } = useSession();
-  const { dialogs } = useDevice();
+  const ask = useConfirm();
 
   async function discard() {
-    const confirmed = await dialogs.confirm({
+    const confirmed = await ask({
       title: t('messages.discard.title'),
       message: t('messages.discard.message'),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       destructive: true,
     });
     if (confirmed) await outbox.dismiss(item);

@@ -6,9 +6,9 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Overlay } from '../../components/Overlay';
 import { useClearance } from '../../components/useClearance';
+import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { gradients, space } from '../../styles/theme';
-import { useFormat } from '../../utils/useFormat';
 
 interface Props {
   message: Message;

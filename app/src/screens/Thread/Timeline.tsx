@@ -7,10 +7,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { LoadingView } from '../../components/states/LoadingView';
+import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import type { ShownMessage } from '../../services/threads';
 import { space } from '../../styles/theme';
-import { useFormat } from '../../utils/useFormat';
 import { Entry } from './Entry';
 
 /** Within this of the newest message, the list follows new ones. Further up, it stays put. */

@@ -1,9 +1,9 @@
 import type { Message } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { useWatchLink } from '../../components/child/useWatchNow';
 import { useClassMode } from '../../hooks/useClassMode';
 import type { Child } from '../../hooks/useWatches';
+import { useWatchLink } from '../../hooks/useWatchNow';
 
 interface Props {
   child: Child;

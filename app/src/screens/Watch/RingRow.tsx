@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { useClassMode } from '../../hooks/useClassMode';
+import { useRing } from '../../hooks/useRing';
 import { useWatchStatus, type Child } from '../../hooks/useWatches';
-import { useRing } from '../../hooks/useWatchSync';
 
 export function RingRow({ child }: { child: Child }) {
   const { t } = useTranslation();

@@ -1,16 +1,16 @@
 import { MINUTE } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { ChildPortrait } from '../../components/child/ChildPortrait';
-import { useWatchLink } from '../../components/child/useWatchNow';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SyncNotice } from '../../components/watchList/SyncNotice';
+import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import type { Child } from '../../hooks/useWatches';
+import { useWatchLink } from '../../hooks/useWatchNow';
 import { useHasUnsentEdits, useSyncState } from '../../hooks/useWatchSync';
 import { colors } from '../../styles/theme';
-import { useFormat } from '../../utils/useFormat';
 
 const MARKS = {
   pending: { name: 'clock', color: colors.stale },

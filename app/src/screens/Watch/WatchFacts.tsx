@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { TimeZoneRow } from '../../components/child/TimeZoneRow';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { useChildEdits, type Child } from '../../hooks/useWatches';
+import { useChildEdits } from '../../hooks/useChildEdits';
+import type { Child } from '../../hooks/useWatches';
 
 export function WatchFacts({
   child,

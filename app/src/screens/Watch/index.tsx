@@ -1,4 +1,3 @@
-import { may } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ChildDropdown } from '../../components/child/ChildDropdown';
@@ -8,6 +7,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
+import { useMay } from '../../hooks/useMembership';
 import { ArrivalsRow } from '../Arrivals/ArrivalsRow';
 import { ZonesTile } from '../Zones/ZonesTile';
 import { MembersRow } from '../Members/MembersRow';
@@ -19,9 +19,10 @@ import { WatchFacts } from './WatchFacts';
 export function WatchScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { watch: child, membership } = useChosenChild();
+  const { child } = useChosenChild();
+  const editable = useMay(child?.familyId, 'manage');
+  const seesLocation = useMay(child?.familyId, 'seeLocation');
   if (!child) return <NoChildPage title={t('tabs.watch')} />;
-  const editable = may(membership, 'manage');
 
   return (
     <Page variant="tab" wash title={t('tabs.watch')} action={<ChildDropdown />}>
@@ -33,9 +34,7 @@ export function WatchScreen() {
       <ListGroup>
         <MembersRow familyId={child.familyId} />
         <ArrivalsRow child={child} />
-        {may(membership, 'seeLocation') && (
-          <RingRow key={child.id} child={child} />
-        )}
+        {seesLocation && <RingRow key={child.id} child={child} />}
       </ListGroup>
       <ListGroup>
         <ListRow

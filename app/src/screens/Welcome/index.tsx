@@ -9,11 +9,11 @@ import { Page } from '../../components/Page';
 import { Segmented } from '../../components/Segmented';
 import { LANGUAGE_OPTIONS } from '../../config/languages';
 import { useEntry } from '../../hooks/useEntry';
+import { useIsInvited } from '../../hooks/useIsInvited';
 import { currentLanguage } from '../../locales';
 import type { AuthScreenProps } from '../../navigation/types';
 import { showLanguage } from '../../services/language';
 import { colors, space } from '../../styles/theme';
-import { useIsInvited } from '../Invitation/useIsInvited';
 import { PublicLinks } from '../Privacy/PublicLinks';
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { useFormat } from '../../hooks/useFormat';
 import { space } from '../../styles/theme';
-import { useFormat } from '../../utils/useFormat';
 
 const STEP_M = 25;
 const ARROWS = [

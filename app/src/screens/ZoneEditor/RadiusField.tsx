@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useFormField } from '../../components/form/useFormField';
 import { Slider } from '../../components/Slider';
+import { useFormat } from '../../hooks/useFormat';
 import { space } from '../../styles/theme';
-import { useFormat } from '../../utils/useFormat';
 
 const STEP_M = 25;
 

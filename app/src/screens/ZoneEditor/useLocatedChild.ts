@@ -2,13 +2,14 @@ import type { Watch } from '@mitaine/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { familyCollection, listQuery } from '../../services/collection';
+import { watchesOf } from '../../hooks/useWatches';
+import { listQuery } from '../../services/collection';
 
 /** A child of this family who has a position: the chosen one if possible. */
 export function useLocatedChild(familyId: string) {
-  const chosenId = useChosenChild().watch?.id;
+  const chosenId = useChosenChild().child?.id;
   const { data: watches = [] } = useQuery(
-    listQuery<Watch>(useServices().http, familyCollection(familyId, 'watches')),
+    listQuery<Watch>(useServices().http, watchesOf(familyId)),
   );
   const located = watches.flatMap(({ id, childName, lastPosition }) =>
     lastPosition ? { id, childName, lastPosition } : [],

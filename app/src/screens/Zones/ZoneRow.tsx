@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow, type RowProps } from '../../components/ListRow';
 import { Toggle } from '../../components/Toggle';
 import { WaitingMark } from '../../components/WaitingMark';
-import { useZoneRemoval } from '../../components/zone/useZoneRemoval';
+import { useFormat } from '../../hooks/useFormat';
+import { useZoneRemoval } from '../../hooks/useZoneRemoval';
 import type { Zones } from '../../hooks/useZones';
 import type { Shown } from '../../services/outbox/effects';
 import { space } from '../../styles/theme';
-import { useFormat } from '../../utils/useFormat';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {

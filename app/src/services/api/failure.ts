@@ -18,7 +18,7 @@ export class Failure extends Error {
   }
 }
 
-export const isErrorBody = (body: unknown): body is ErrorBody =>
+const isErrorBody = (body: unknown): body is ErrorBody =>
   isRecord(body) && typeof body.code === 'string' && body.code in ERRORS;
 
 export function failureOf(response?: { status: number; data: unknown }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../components/Button';
-import { Notice } from '../components/Notice';
-import { useSession } from '../contexts/SessionContext';
-import { useOutboxItems } from '../hooks/useOutbox';
-import type { OutboxItem } from '../services/outbox/edit';
-import { radius, shadows, sizes, space, tones } from '../styles/theme';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useSession } from '../../contexts/SessionContext';
+import { useOutboxItems } from '../../hooks/useOutbox';
+import type { OutboxItem } from '../../services/outbox/edit';
+import { radius, shadows, sizes, space, tones } from '../../styles/theme';
 
 /** A message shows its refusal in its thread, unless the user has lost that thread. */
 const isShownNowhereElse = ({ refusal, label }: OutboxItem) =>

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { TextField } from '../../components/form/TextField';
+import { TextField } from '../form/TextField';
 
 export function ChildFields({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useDestination } from '../../contexts/DestinationContext';
+import { useDestination } from '../contexts/DestinationContext';
 
 /** Whether an invitation's link is waiting for someone to sign in. */
 export const useIsInvited = () =>

@@ -1,13 +1,13 @@
 import type { Zone } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../contexts/DeviceContext';
-import { useAllArrivals } from '../../hooks/useArrivals';
-import type { Zones } from '../../hooks/useZones';
+import { useAllArrivals } from './useArrivals';
+import { useConfirm } from './useConfirm';
+import type { Zones } from './useZones';
 
 /** Asks, then deletes. Resolves with whether it did. */
 export function useZoneRemoval(zones: Zones) {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const ask = useConfirm();
   const { arrivals, complete } = useAllArrivals();
 
   function whatGoesWith(zoneId: string): string[] {
@@ -28,11 +28,10 @@ export function useZoneRemoval(zones: Zones) {
   }
 
   return async ({ id, name }: Zone) => {
-    const confirmed = await dialogs.confirm({
+    const confirmed = await ask({
       title: t('zones.remove.title', { name }),
       message: [t('zones.remove.message'), ...whatGoesWith(id)].join(' '),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       destructive: true,
     });
     if (confirmed) await zones.remove(id, name);

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { currentLanguage } from '../locales';
-import { createFormat, type Format } from './format';
+import { createFormat, type Format } from '../utils/format';
 
 const FORMATS = { fr: createFormat('fr'), en: createFormat('en') };
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../components/Banner';
-import { useAccount } from '../contexts/AccountContext';
+import { Banner } from '../../components/Banner';
+import { useAccount } from '../../contexts/AccountContext';
 
 /** Says why a family has just gone from the screens. */
 export function LostFamily() {

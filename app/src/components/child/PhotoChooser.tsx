@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { PhotoSources } from '../../components/PhotoSources';
-import { Portrait } from '../../components/Portrait';
-import { Sheet } from '../../components/Sheet';
-import { Tappable } from '../../components/Tappable';
 import type { LocalFile } from '../../device/parts';
 import { colors, radius, space } from '../../styles/theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { PhotoSources } from '../PhotoSources';
+import { Portrait } from '../Portrait';
+import { Sheet } from '../Sheet';
+import { Tappable } from '../Tappable';
 
 const SIZE = 96;
 

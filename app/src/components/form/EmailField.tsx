@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import {
-  TextField,
-  type TextFieldProps,
-} from '../../components/form/TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
 export function EmailField(field: Partial<TextFieldProps>) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../components/Banner';
-import { useSession } from '../contexts/SessionContext';
-import { keys } from '../services/cache/keys';
+import { Banner } from '../../components/Banner';
+import { useSession } from '../../contexts/SessionContext';
+import { keys } from '../../services/cache/keys';
 
 /** Says why a child has just gone from the screens. */
 export function LostWatch() {

@@ -3,16 +3,16 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FloatingBanner } from '../components/FloatingBanner';
-import { useDestination } from '../contexts/DestinationContext';
-import { useOpenSos } from '../hooks/useAlerts';
-import { useNow } from '../hooks/useNow';
-import { useAwaitingPractices } from '../hooks/useReadiness';
-import { useStore } from '../hooks/useStore';
-import type { KnownAlert } from '../services/api/alerts';
-import { Store } from '../services/store';
-import { colors, tints } from '../styles/theme';
-import { useFormat } from '../utils/useFormat';
+import { FloatingBanner } from '../../components/FloatingBanner';
+import { useDestination } from '../../contexts/DestinationContext';
+import { useOpenSos } from '../../hooks/useAlerts';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { useAwaitingPractices } from '../../hooks/useReadiness';
+import { useStore } from '../../hooks/useStore';
+import type { KnownAlert } from '../../services/api/alerts';
+import { Store } from '../../services/store';
+import { colors, tints } from '../../styles/theme';
 
 const sosInFront = new Store<string | null>(null);
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../components/Banner';
-import { useSession } from '../contexts/SessionContext';
-import { useStore } from '../hooks/useStore';
+import { Banner } from '../../components/Banner';
+import { useSession } from '../../contexts/SessionContext';
+import { useStore } from '../../hooks/useStore';
 
 /** An edit that the phone could not store. A switch has nowhere else to say so. */
 export function UnsavedEdit() {

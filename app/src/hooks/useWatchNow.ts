@@ -1,11 +1,7 @@
 import { isFresh, SECOND } from '@mitaine/contract';
-import { useConnection } from '../../hooks/useConnection';
-import { useNow } from '../../hooks/useNow';
-import {
-  useLastPosition,
-  useWatchStatus,
-  type Child,
-} from '../../hooks/useWatches';
+import { useConnection } from './useConnection';
+import { useNow } from './useNow';
+import { useLastPosition, useWatchStatus, type Child } from './useWatches';
 
 export function useWatchLink(child: Child) {
   const { online, confirmed, battery, lastSeenAt } = useWatchStatus(child);
