@@ -1,9 +1,7 @@
 import { isPlaced, isUsable, zoneAround } from '@mitaine/contract';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ListRow, type RowProps } from '../../components/ListRow';
-import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useSurroundings } from '../../hooks/useGeo';
 import { useZones } from '../../hooks/useZones';
@@ -34,12 +32,11 @@ function LastPlace({ alert, fix }: { alert: KnownAlert; fix: Sighting }) {
 /** A missed arrival or a silent watch. Until it is over, it says what is known and opens the map. */
 export function AbsenceRow({
   alert,
+  openMap,
   ...row
-}: RowProps & { alert: KnownAlert }) {
+}: RowProps & { alert: KnownAlert; openMap: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
-  const { choose } = useChosenChild();
   const { occurredAt, resolvedAt, battery, position } = alert;
   const isSilence = alert.type === 'watch_silent';
   const isUnconfirmed = !isSilence && alert.noRecentPosition;
@@ -60,10 +57,7 @@ export function AbsenceRow({
     ? battery !== undefined &&
       t('sos.battery', { percent: format.percent(battery) })
     : isUnconfirmed && t('absence.noRecentPosition');
-  function openMap() {
-    choose(alert.watchId);
-    navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
-  }
+
   return (
     <ListRow {...row} title={title} detail={timeAnd(fact)} onPress={openMap}>
       {position && <LastPlace alert={alert} fix={position} />}

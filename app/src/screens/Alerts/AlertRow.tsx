@@ -2,6 +2,7 @@ import type { AlertType } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, type RowProps } from '../../components/ListRow';
+import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useFormat } from '../../hooks/useFormat';
 import type { KnownAlert } from '../../services/api/alerts';
 import { answerOf } from '../SosDetail/answer';
@@ -20,6 +21,7 @@ export function AlertRow({ alert }: { alert: KnownAlert }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const { choose } = useChosenChild();
   const { type, familyId, id: alertId } = alert;
   const time = format.time(alert.occurredAt);
   const title = t(`alerts.types.${type}`, {
@@ -27,11 +29,26 @@ export function AlertRow({ alert }: { alert: KnownAlert }) {
     zone: alert.zoneName,
     percent: format.percent(alert.battery ?? 0),
   });
+
+  function openMap() {
+    choose(alert.watchId);
+    navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
+  }
+
   if (type === 'not_arrived' || type === 'watch_silent') {
-    return <AbsenceRow {...LOOKS[type]} title={title} alert={alert} />;
+    return (
+      <AbsenceRow
+        {...LOOKS[type]}
+        title={title}
+        alert={alert}
+        openMap={openMap}
+      />
+    );
   }
   if (type !== 'sos') {
-    return <ListRow {...LOOKS[type]} title={title} detail={time} />;
+    return (
+      <ListRow {...LOOKS[type]} title={title} detail={time} onPress={openMap} />
+    );
   }
   return (
     <ListRow

@@ -20,7 +20,7 @@ test('the bell counts what is unread, until the feed has shown it by day', async
   await expectText('Yesterday');
   await expectText('Léa’s battery is at 0%');
 
-  await press('Back');
+  await press(/Léa left School/);
   expect(
     await screen.findByRole('button', { name: 'Alerts' }),
   ).toBeOnTheScreen();

@@ -58,14 +58,6 @@ function Steps({
         {t('setUp.title')}
       </AppText>
       <Step
-        label={t('setUp.contact')}
-        onPress={() =>
-          hasContacts
-            ? navigation.navigate('Contacts', { watchId })
-            : navigation.navigate('ContactEditor', { watchId, self: true })
-        }
-      />
-      <Step
         label={t('setUp.zone')}
         done={hasZone}
         onPress={() =>
@@ -77,6 +69,15 @@ function Steps({
         done={hasInvited}
         onPress={() =>
           navigation.navigate(hasInvited ? 'Members' : 'Invite', { familyId })
+        }
+      />
+      {/* Last, since it is the step that ends the card. */}
+      <Step
+        label={t('setUp.contact')}
+        onPress={() =>
+          hasContacts
+            ? navigation.navigate('Contacts', { watchId })
+            : navigation.navigate('ContactEditor', { watchId, self: true })
         }
       />
     </Card>

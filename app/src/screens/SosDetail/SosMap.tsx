@@ -1,4 +1,4 @@
-import { isFresh, type LatLng } from '@mitaine/contract';
+import { distanceM, isFresh, type LatLng } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -47,7 +47,11 @@ export function SosMap({
       view: <ChildMarker child={child} state={fresh ? 'sos' : 'stale'} />,
     },
   ];
-  if (origin && origin !== latest) {
+  // Any nearer, the child may not have moved, and the pin would hide the label.
+  if (
+    origin &&
+    distanceM(origin, latest) > origin.accuracyM + latest.accuracyM
+  ) {
     markers.unshift({
       ...pointOf(origin),
       id: 'origin',
