@@ -21,7 +21,11 @@ function watchRenders() {
   };
 }
 
+afterEach(() => jest.mocked(Date.now).mockRestore());
+
 test('with every tab open, a new fix renders only the map and the card that show it', async () => {
+  // Otherwise what follows the clock renders too, whenever its timer falls.
+  jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime());
   const { server, world, launch } = await setUpPhone();
   const { watch } = world;
   watch.lastPosition = aPosition(watch.id);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AccessChips } from '../../components/access/AccessChips';
@@ -26,7 +27,10 @@ export function Offer({
   const accept = useAcceptInvite();
 
   // Once Accept is pressed, only its answer counts: a refetch would find the invitation used.
-  const reason = deadEndOf(accept.isIdle ? query.error : accept.error);
+  const refusal = deadEndOf(accept.isIdle ? query.error : accept.error);
+  // A refetch clears the error, and the buttons must not blink away under a finger.
+  const [reason, setReason] = useState(refusal);
+  if (refusal && refusal !== reason) setReason(refusal);
   if (reason)
     return <DeadEnd reason={reason} token={token} onGiveUp={onGiveUp} />;
 
