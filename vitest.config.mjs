@@ -5,6 +5,7 @@ export default defineConfig({
   oxc: { decorator: { legacy: true, emitDecoratorMetadata: true } },
   test: {
     include: ['{contract,server,dev,bench}/**/*.test.ts'],
+    globalSetup: ['server/test/template-database.ts'],
     setupFiles: ['server/test/seed.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -37,12 +37,15 @@ async function onServer(text: string, values?: unknown[]) {
   }
 }
 
-export async function ensureDatabase(name: string) {
+export async function ensureDatabase(name: string, template = 'template1') {
   const found = await onServer('select from pg_database where datname = $1', [
     name,
   ]);
   const created = found.rowCount === 0;
-  if (created) await onServer(`create database ${pg.escapeIdentifier(name)}`);
+  if (created)
+    await onServer(
+      `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)}`,
+    );
   return { url: urlOf(name), created };
 }
 
@@ -52,8 +55,8 @@ export async function dropDatabase(name: string): Promise<void> {
   );
 }
 
-export async function scratchDatabase(purpose: string) {
+export async function scratchDatabase(purpose: string, template?: string) {
   const name = `mitaine_${purpose}_${randomBytes(6).toString('hex')}`;
-  const { url } = await ensureDatabase(name);
-  return { url, drop: () => dropDatabase(name) };
+  const { url } = await ensureDatabase(name, template);
+  return { name, url, drop: () => dropDatabase(name) };
 }

@@ -2,7 +2,7 @@ import { scratchDatabase } from '@mitaine/dev/database';
 import { startMailbox } from '@mitaine/dev/mailbox';
 import { startRelay } from '@mitaine/dev/push/relay';
 import { localEnvironment } from '@mitaine/dev/settings';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, inject } from 'vitest';
 import { Looks } from '../src/activity/looks';
 import { readSettings } from '../src/config/settings';
 import { createServer } from '../src/create-server';
@@ -106,7 +106,7 @@ export function useServer(settings = () => ({})) {
   const server = new TestServer();
   let database;
   beforeAll(async () => {
-    database = await scratchDatabase('test');
+    database = await scratchDatabase('test', inject('templateDatabase'));
     server.mailbox = await startMailbox();
     server.relay = await startRelay();
     server.environment = localEnvironment({
