@@ -28,3 +28,7 @@ dd {
   font-size: 32px;
   line-height: 46px;
 }
+
+:focus-visible {
+  outline-color: var(--navy);
+}

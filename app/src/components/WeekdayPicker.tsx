@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    backgroundColor: colors.sunken,
+    backgroundColor: colors.primarySoft,
   },
   checked: { backgroundColor: colors.primary },
 });

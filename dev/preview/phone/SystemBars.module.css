@@ -14,7 +14,6 @@ body:has(.bars) [style*='safe-area-inset'] {
   inset: 0;
   z-index: 10000;
   pointer-events: none;
-  text-size-adjust: none;
 }
 
 .status {

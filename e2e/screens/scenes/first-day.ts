@@ -1,5 +1,5 @@
 import { LIMITS, MINUTE } from '@mitaine/contract';
-import { ago, newcomer, sendFix } from '../../harness';
+import { ago, expect, newcomer, sendFix } from '../../harness';
 import { LONG_NAME, type Scene } from '../visit';
 
 const signUp: Scene = async visit => {
@@ -42,13 +42,26 @@ const emptyScreens: Scene = async visit => {
   await visit.see('watch-empty');
   await visit.tap('zones.tile');
   await visit.see('zones-empty');
-  await visit.peek('zones.add', 'zone-unplaced');
-  await visit.back();
+  await visit.tap('zones.add');
+  const radius = visit.control('slider', 'zones.editor.radius');
+  await radius.press('End');
+  await radius.press('ArrowLeft');
+  await expect(radius).toHaveAttribute('aria-valuenow', '975');
+  await visit.tap('common.save');
+  await visit.see('zone-errors', 'fields.required');
+  await visit.tap('common.back', 'common.leave.confirm', 'common.back');
   await visit.peek('contacts.title', 'contacts-empty');
   await visit.peek('classMode.title', 'class-mode-empty');
   await visit.peek('alarms.title', 'alarms-empty');
   await visit.peek('arrivals.title', 'arrivals-empty');
-  await visit.peek('members.title', 'members-alone');
+  await visit.tap('members.title');
+  await visit.see('members-alone');
+  await visit.tap('members.invite');
+  await visit.type({ 'auth.email': newcomer().email });
+  await visit.control('radio', 'members.relations.parent').click();
+  await visit.tap('members.form.send');
+  await visit.peek('parent-', 'invitation-pending', 'common.close');
+  await visit.back();
   await visit.tab('tabs.settings');
   await visit.see('settings-unconfirmed');
 };
@@ -82,4 +95,12 @@ export const firstDay: Scene = async (visit, stage) => {
   await visit.tab('tabs.map');
   await sendFix(watch, { recordedAt: ago(40 * MINUTE), battery: 12 });
   await visit.see('home-stale', 'home.stale');
+
+  await visit.tab('tabs.settings');
+  await visit.tap(LONG_NAME, 'unpair.row');
+  await visit.control('textbox', 'unpair.typeName').fill(LONG_NAME);
+  await visit.see('unpair');
+  await visit.tap('unpair.confirm');
+  await visit.tab('tabs.map');
+  await visit.see('home-no-watch', 'watch.none.title');
 };

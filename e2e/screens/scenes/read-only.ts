@@ -1,8 +1,8 @@
 import { CAMILLE } from '@mitaine/dev/demo/family';
-import { invite } from '../../harness';
+import { invite, signal } from '../../harness';
 import { LONG_NAME, type Scene } from '../visit';
 
-/** Someone with no right accepts an invitation to the demo family, looks around, and leaves. */
+/** Someone with no right accepts an invitation to the demo family, looks around, and is removed. */
 export const readOnly: Scene = async (visit, stage) => {
   const [admin, guest] = await Promise.all([
     stage.signIn(CAMILLE),
@@ -30,4 +30,6 @@ export const readOnly: Scene = async (visit, stage) => {
 
   await admin.api('DELETE', `${path}/members/${guest.user.id}`);
   await visit.see('removed', 'members.lost');
+  await signal(visit.phone, 'link', link);
+  await visit.see('invitation-used', 'invitation.invite_used.title');
 };

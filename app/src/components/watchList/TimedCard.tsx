@@ -1,6 +1,7 @@
+import { WEEK } from '@mitaine/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Shown } from '../../services/outbox/effects';
 import { sizes, space } from '../../styles/theme';
 import { AppText } from '../AppText';
@@ -10,6 +11,15 @@ import { Toggle } from '../Toggle';
 import { WeekdayPicker } from '../WeekdayPicker';
 import { useManagedWatch } from './forWatch';
 import { ItemSync, type ListedItem } from './ItemSync';
+
+const MOST_OVERHANG = 10;
+
+/** How far seven targets must reach into the card's padding to share a line, if they can. */
+function overhangOn(screenWidth: number) {
+  const room = screenWidth - 2 * (space.xl + space.lg);
+  const overhang = Math.ceil((WEEK.length * sizes.target - room) / 2);
+  return overhang > MOST_OVERHANG ? 0 : Math.max(0, overhang);
+}
 
 interface Weekly {
   weekdays: number[];
@@ -38,6 +48,7 @@ export function TimedCard({
   onChange,
 }: Props) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const { editable } = useManagedWatch();
   // An item needs a day, so taking away its last one turns it off.
   const changeDays = (weekdays: number[]) =>
@@ -76,7 +87,7 @@ export function TimedCard({
             onChange={enabled => onChange({ enabled })}
           />
         </View>
-        <View style={styles.days}>
+        <View style={{ marginHorizontal: -overhangOn(width) }}>
           <WeekdayPicker
             label={t('watchList.days')}
             weekdays={item.weekdays}
@@ -100,6 +111,4 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   texts: { flex: 1 },
-  // Into the card's padding, so that seven targets fit on a phone of 360.
-  days: { marginHorizontal: -10 },
 });

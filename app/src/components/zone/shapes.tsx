@@ -1,4 +1,10 @@
-import { displaced, type Circle, type PlacedZone } from '@mitaine/contract';
+import {
+  displaced,
+  distanceM,
+  type LatLng,
+  type Circle,
+  type PlacedZone,
+} from '@mitaine/contract';
 import { StyleSheet, View } from 'react-native';
 import type { MapCircle, MapMarker } from '../../device/map';
 import { colors, radius, space, translucent } from '../../styles/theme';
@@ -13,9 +19,18 @@ export const zoneCircle = (zone: Circle & { id: string }): MapCircle => ({
   stroke: colors.accent,
 });
 
-/** The zone's name, on the top of its circle. */
-export const zoneLabel = (zone: PlacedZone): MapMarker => ({
-  ...displaced(zone, zone.radiusM, 0),
+/** The child's pin rises from its point, and would hide a name just above it. */
+const pinCoversTop = (zone: PlacedZone, child: LatLng) =>
+  distanceM(zone, child) < 2 * zone.radiusM &&
+  child.lat > displaced(zone, -zone.radiusM / 2, 0).lat;
+
+/** The zone's name, on the edge of its circle. */
+export const zoneLabel = (zone: PlacedZone, child: LatLng): MapMarker => ({
+  ...displaced(
+    zone,
+    pinCoversTop(zone, child) ? -zone.radiusM : zone.radiusM,
+    0,
+  ),
   id: `zone:${zone.id}`,
   anchor: 'center',
   view: (

@@ -2,7 +2,7 @@ export const activity = {
   title: 'Qui a regardé',
   detail: 'Consultations et changements, sur 30 jours',
   intro:
-    'Toute position envoyée au téléphone d’un membre compte, même à la simple ouverture de l’application : une entrée par personne et par heure. Les membres en sont informés.',
+    'Une consultation est notée dès que le téléphone d’un membre reçoit une position, même à la simple ouverture de l’application : une entrée par personne et par heure. Les membres en sont informés.',
   told: 'Les admins voient, pendant 30 jours, qui a consulté la position ou l’historique d’un enfant, et qui a changé quoi.',
   empty: 'Rien depuis 30 jours',
   emptyHelp:

@@ -9,7 +9,7 @@ export const arrivals = {
   zoneFirst:
     'Il faut d’abord une zone de sécurité, comme l’école. Une alerte pourra ensuite être envoyée si {{name}} n’y est pas à temps.',
   effect:
-    'Si {{name}} n’y est pas à l’heure, les membres qui voient sa position sont alertés, sauf les jours de congé.',
+    'Si {{name}} n’y est pas à l’heure, les membres qui voient sa position reçoivent une alerte, sauf les jours de congé.',
   dayOff: 'Congé aujourd’hui\u00A0: aucune arrivée n’est vérifiée.',
   add: 'Ajouter une arrivée',
   new: 'Nouvelle arrivée',

@@ -35,8 +35,8 @@ export const contacts = {
     voice: 'Voix',
     video: 'Vidéo',
     noCalls: 'Aucun appel',
-    emergency: 'Peut appeler en classe',
-    sos: 'Reçoit l’alerte SOS',
+    emergency: 'Même en classe',
+    sos: 'Reçoit les SOS',
     noSos: 'Sans alerte SOS',
   },
   sos: {

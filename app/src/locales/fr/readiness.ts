@@ -15,8 +15,8 @@ export const practice = {
   realDetail: 'Le SOS {{name, de}} n’est pas un exercice.',
   openReal: 'Ouvrir le SOS',
   startedBy: 'Lancé par {{name}}',
-  tally_one: '{{count}} sur {{total}} a confirmé',
-  tally_other: '{{count}} sur {{total}} ont confirmé',
+  tally_one: '{{count}} confirmation sur {{total}}',
+  tally_other: '{{count}} confirmations sur {{total}}',
   confirmed: 'A confirmé',
   unconfirmed: 'N’a pas confirmé',
   confirm: 'J’ai reçu l’exercice',
@@ -29,8 +29,8 @@ export const practice = {
 export const readiness = {
   group: 'Sécurité',
   title: 'Préparation aux SOS',
-  summary_one: '{{count}} contact d’urgence prêt sur {{total}}',
-  summary_other: '{{count}} contacts d’urgence prêts sur {{total}}',
+  summary_one: 'Contacts d’urgence prêts\u00A0: {{count}} sur {{total}}',
+  summary_other: 'Contacts d’urgence prêts\u00A0: {{count}} sur {{total}}',
   intro:
     'Selon ce que chaque téléphone indiquait à la dernière ouverture de Mitaine. Un exercice permet d’en avoir le cœur net.',
   ready: 'Tout est prêt',

@@ -28,7 +28,7 @@ export const ring = {
 
 export const setUp = {
   title: 'Terminez la configuration',
-  contact: 'Vous ajouter aux contacts pour appeler',
+  contact: 'Vous ajouter comme contact',
   zone: 'Ajouter une zone de sécurité',
   invite: 'Inviter un proche',
   done: '{{step}}\u00A0: fait',

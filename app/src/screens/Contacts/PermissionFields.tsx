@@ -41,7 +41,7 @@ export function PermissionFields({ members }: { members: FamilyMember[] }) {
         />
         <ToggleField
           name="isEmergency"
-          icon="book-open"
+          icon="alert-triangle"
           tint="amber"
           title={t('contacts.emergency')}
           detail={t('contacts.emergencyDetail')}

@@ -55,7 +55,7 @@ export function HomeMap({ child, position, fresh, covered, onTiles }: Props) {
         accessibilityLabel={t('home.map', { name: child.childName })}
         focus={camera.focus}
         covered={covered}
-        markers={[...zones.map(zoneLabel), marker]}
+        markers={[...zones.map(zone => zoneLabel(zone, point)), marker]}
         circles={[...zones.map(zoneCircle), accuracyRing]}
         lines={trail.points.length > 1 ? [trail] : []}
         onPan={camera.pan}

@@ -8,6 +8,7 @@ import type { Child } from '../../hooks/useWatches';
 import { Composer } from './Composer';
 import { Timeline } from './Timeline';
 import { WaitNotice } from './WaitNotice';
+import { space } from '../../styles/theme';
 
 interface Props {
   thread: Thread;
@@ -50,5 +51,5 @@ export function Conversation({ thread, child }: Props) {
 }
 
 const styles = StyleSheet.create({
-  blank: { flexGrow: 1 },
+  blank: { flexGrow: 1, paddingHorizontal: space.xl },
 });
