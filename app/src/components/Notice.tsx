@@ -12,6 +12,9 @@ const ICONS: Record<Tone, IconName> = {
   danger: 'alert-circle',
 };
 
+/** Beside an action, a longer message would be a narrow column. */
+const LONG = 70;
+
 interface Props {
   message: string;
   detail?: string;
@@ -35,7 +38,7 @@ export function Notice({
       style={[styles.notice, { backgroundColor: ground }]}
     >
       <Icon name={icon} size={16} color={ink} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, message.length > LONG && styles.wide]}>
         <AppText variant={detail ? 'label' : 'chip'} style={{ color: ink }}>
           {message}
         </AppText>
@@ -62,4 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   texts: { flexGrow: 1, flexBasis: '50%', gap: 2, paddingVertical: 10 },
+  wide: { flexBasis: '85%' },
 });

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../styles/theme';
-import { AppText, Pinned } from './AppText';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -31,7 +31,7 @@ export function Shortcut({ icon, label, onPress, active, busy }: Props) {
           <Icon name={icon} size={22} color={ink} />
         )}
       </View>
-      <AppText variant="caption" center>
+      <AppText variant="caption" center maxFontSizeMultiplier={1.2}>
         {label}
       </AppText>
     </Tappable>
@@ -40,16 +40,12 @@ export function Shortcut({ icon, label, onPress, active, busy }: Props) {
 
 export function ShortcutRow({ children }: { children?: ReactNode }) {
   if (Children.toArray(children).length === 0) return null;
-  return (
-    <View style={styles.row}>
-      <Pinned>{children}</Pinned>
-    </View>
-  );
+  return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
-  shortcut: { flexGrow: 1, minWidth: '25%', alignItems: 'center', gap: 6 },
+  shortcut: { flexGrow: 1, flexBasis: '25%', alignItems: 'center', gap: 6 },
   square: {
     width: 56,
     height: 56,

@@ -21,9 +21,12 @@ export function TextSize({ children }: { children: ReactNode }) {
 }
 
 function shrinkToFit(element: HTMLElement, from: number) {
+  const words = document.createRange();
+  words.selectNodeContents(element);
   for (let size = from; size > from / 2; size -= 0.5) {
     element.style.fontSize = `${size}px`;
-    if (element.scrollWidth <= element.clientWidth) return;
+    const { width } = element.getBoundingClientRect();
+    if (words.getBoundingClientRect().width <= width) return;
   }
 }
 

@@ -2,7 +2,7 @@ import { readPairingLink } from '@mitaine/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
+import { AppText, Pinned } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useDevice } from '../../contexts/DeviceContext';
@@ -46,7 +46,9 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
         </>
       }
     >
-      <AppText color="textSecondary">{t('pairing.scan.intro')}</AppText>
+      <Pinned>
+        <AppText color="textSecondary">{t('pairing.scan.intro')}</AppText>
+      </Pinned>
       {isForeign ? (
         <Notice tone="warning" message={t('pairing.scan.notOurs')} />
       ) : (

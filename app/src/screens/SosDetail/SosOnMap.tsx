@@ -17,6 +17,7 @@ import { SosHeader } from './SosHeader';
 import { SosMap } from './SosMap';
 import { SosPlace } from './SosPlace';
 import { Pinned } from '../../components/AppText';
+import { useIsCramped } from '../../components/useIsCramped';
 
 /** Lays SOS detail out: the map, the red header over it, and the card at its foot. */
 export function SosOnMap({
@@ -35,6 +36,9 @@ export function SosOnMap({
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
   const [tiles, setTiles] = useState<'loaded' | 'failed'>();
+  // In large text, the place would push Call and Acknowledge off the screen.
+  const actionsLead = useIsCramped();
+  const actions = <SosActions sos={sos} now={now} />;
 
   return (
     <View style={styles.screen}>
@@ -70,8 +74,9 @@ export function SosOnMap({
       >
         <Pinned>
           <Card variant="floating">
+            {actionsLead && actions}
             <SosPlace sos={sos} latest={latest} now={now} />
-            <SosActions sos={sos} now={now} />
+            {!actionsLead && actions}
             <EmergencyServices name={sos.childName} latest={latest} now={now} />
           </Card>
         </Pinned>
