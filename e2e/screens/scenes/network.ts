@@ -9,15 +9,20 @@ const FAMILY_DATA = /\/families\/[^/]+\/(?!watches$)/;
 const fail = (route: Route) =>
   route.fulfill({ status: 500, json: { code: 'server_error' } });
 
-async function atEachList(visit: Visit, see: (list: string) => Promise<void>) {
-  const lists = [
-    ['alerts', 'tabs.map', 'alerts.title'],
-    ['history', 'history.title'],
-    ['chats', 'messages.title'],
-    ['zones', 'tabs.watch', 'zones.tile'],
-    ['contacts', 'tabs.watch', 'contacts.title'],
-    ['members', 'tabs.watch', 'members.title'],
-  ];
+const LISTS = [
+  ['alerts', 'tabs.map', 'alerts.title'],
+  ['chats', 'messages.title'],
+  ['zones', 'tabs.watch', 'zones.tile'],
+  ['contacts', 'tabs.watch', 'contacts.title'],
+  ['members', 'tabs.watch', 'members.title'],
+  ['history', 'history.title'],
+];
+
+async function atEachList(
+  visit: Visit,
+  lists: typeof LISTS,
+  see: (list: string) => Promise<void>,
+) {
   for (const [list, tab, button] of lists) {
     await visit.tab(tab);
     if (button) await visit.tap(button);
@@ -35,11 +40,11 @@ export const network: Scene = async (visit, stage) => {
     settings: { tilesLoad: false },
     prepare: phone => phone.route(FAMILY_DATA, route => answer(route)),
   });
-  await atEachList(visit, list => visit.seeLoading(`${list}-loading`));
+  await atEachList(visit, LISTS, list => visit.seeLoading(`${list}-loading`));
 
   answer = fail;
   await Promise.allSettled(held.map(fail));
-  await atEachList(visit, list =>
+  await atEachList(visit, LISTS.toReversed(), list =>
     visit.see(`${list}-failed`, 'common.loadFailed'),
   );
   await visit.see('watch-failed');

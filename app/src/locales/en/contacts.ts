@@ -37,7 +37,7 @@ export const contacts: typeof fr.contacts = {
     voice: 'Voice',
     video: 'Video',
     noCalls: 'No calls',
-    emergency: 'Gets through in class',
+    emergency: 'Even in class',
     sos: 'Gets the SOS alert',
     noSos: 'No SOS alert',
   },

@@ -17,6 +17,7 @@ export function ContactRow({ title, scheme, address }: Props) {
   const isPhone = scheme === 'tel';
   return (
     <ListRow
+      chevron={false}
       icon={isPhone ? 'phone' : 'mail'}
       tint={isPhone ? 'green' : 'sky'}
       title={title}

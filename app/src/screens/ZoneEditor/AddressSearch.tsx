@@ -52,7 +52,7 @@ export function AddressSearch({ near, onChoose }: Props) {
           autoComplete="street-address"
           autoCorrect={false}
           returnKeyType="search"
-          style={styles.input}
+          style={[styles.input, text !== '' && styles.besideClear]}
         />
         <View style={styles.glass}>
           <Icon name="search" color={colors.textSecondary} />
@@ -83,12 +83,13 @@ const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
   input: {
     minHeight: sizes.control,
-    paddingHorizontal: sizes.target,
+    paddingLeft: sizes.target,
     borderRadius: radius.control,
     color: colors.text,
     fontFamily: typeScale.body.fontFamily,
     fontSize: typeScale.body.fontSize,
   },
+  besideClear: { paddingRight: sizes.target },
   glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: {
     position: 'absolute',
