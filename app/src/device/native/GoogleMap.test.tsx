@@ -7,7 +7,7 @@ import { GoogleMap } from './GoogleMap';
 jest.mock('react-native-maps', () => {
   const { Component, createElement } = jest.requireActual('react');
   const part = name =>
-    class extends Component {
+    class Part extends Component {
       redraw = jest.fn();
       animateToRegion = jest.fn();
       render() {
