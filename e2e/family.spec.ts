@@ -1,4 +1,5 @@
 import {
+  createAccount,
   expect,
   fill,
   invite,
@@ -8,17 +9,17 @@ import {
   press,
   sendFix,
   shown,
+  storedOn,
   test,
 } from './harness';
-
-const stored = phone => phone.evaluate(() => JSON.stringify(localStorage));
 
 test('an invitation from the mailbox brings a new account to the map, and removal empties its tab', async ({
   stage,
 }) => {
   const { admin, watch } = await stage.newFamily();
   const { lat, lng } = await sendFix(watch);
-  const { email, password } = newcomer();
+  const dominique = newcomer({ displayName: 'Dominique' });
+  const { email } = dominique;
   const adminPhone = await stage.openPhone({ as: admin });
   const { page, phone, mailbox } = await stage.openDemoPage();
 
@@ -32,17 +33,10 @@ test('an invitation from the mailbox brings a new account to the map, and remova
   const mail = mailbox.getByRole('listitem').filter({ hasText: email });
   await mail.getByText('Alex invites you').first().click();
   await mail.getByRole('link').click();
-  await press(phone, 'Get started');
-  await press(phone, 'Create an account');
-  await fill(phone, {
-    'Your first name': 'Dominique',
-    Email: email,
-    Password: password,
-  });
-  await press(phone, 'Create my account');
+  await createAccount(phone, dominique);
   await press(phone, 'Accept the invitation');
   expect(await markerPoint(phone)).toEqual({ lat, lng });
-  await expect.poll(() => stored(page)).toContain(String(lat));
+  await expect.poll(() => storedOn(page)).toContain(String(lat));
 
   await press(adminPhone, /^Dominique/);
   await press(adminPhone, 'Remove from the family');
@@ -53,7 +47,7 @@ test('an invitation from the mailbox brings a new account to the map, and remova
   ).toBeVisible();
   await expect(phone.getByText('Léa')).toHaveCount(0);
   await expect(phone.locator('[data-marker]')).toHaveCount(0);
-  await expect.poll(() => stored(page)).not.toMatch(new RegExp(`Léa|${lat}`));
+  await expect.poll(() => storedOn(page)).not.toMatch(new RegExp(`Léa|${lat}`));
   await expect(shown(adminPhone, 'Alex (you)')).toBeVisible();
   await expect(adminPhone.getByText('Dominique')).toHaveCount(0);
 });

@@ -1,44 +1,22 @@
-import { displaced, MINUTE } from '@mitaine/contract';
 import { PLACES } from '@mitaine/dev/plateau/places';
 import {
-  ago,
   expect,
   fill,
   goOffline,
   openTab,
   press,
   relaunch,
-  sendFix,
   shown,
+  stay,
   test,
+  zoneAtNoon,
 } from './harness';
-
-/** A zone in which it is now early afternoon, so that the last hours lie in one day. */
-function zoneAtMidday() {
-  const hoursBehind = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
-}
-
-async function stay(watch, place, fromMinutesAgo, toMinutesAgo) {
-  const minutes = Array.from(
-    { length: fromMinutesAgo - toMinutesAgo + 1 },
-    (_, index) => fromMinutesAgo - index,
-  );
-  await Promise.all(
-    minutes.map(minute =>
-      sendFix(watch, {
-        ...displaced(place, 24 * Math.cos(minute), 24 * Math.sin(minute)),
-        recordedAt: ago(minute * MINUTE),
-      }),
-    ),
-  );
-}
 
 test('acceptance check 6: positions held within 50 m for 12 minutes are a stop of 12 min', async ({
   stage,
 }) => {
   const { admin, watch } = await stage.newFamily({
-    child: { timeZone: zoneAtMidday() },
+    child: { timeZone: zoneAtNoon() },
   });
   await stay(watch, PLACES.school, 90, 78);
   await stay(watch, PLACES.home, 20, 0);
@@ -70,7 +48,7 @@ test('an open stop on a silent watch never reads "still there", and shows again 
   stage,
 }) => {
   const { admin, watch } = await stage.newFamily({
-    child: { timeZone: zoneAtMidday() },
+    child: { timeZone: zoneAtNoon() },
   });
   await stay(watch, PLACES.park, 60, 45);
   const phone = await stage.openPhone({ as: admin });

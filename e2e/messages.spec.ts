@@ -11,16 +11,12 @@ import {
   shown,
   tapPush,
   test,
+  write,
 } from './harness';
 
 async function openThread(phone) {
   await openTab(phone, 'Chats');
   await press(phone, /^Léa /);
-}
-
-async function write(phone, text) {
-  await fill(phone, { Message: text });
-  await press(phone, 'Send');
 }
 
 async function sendPhoto(page, phone = page) {

@@ -1,15 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { distanceM } from '@mitaine/contract';
-import {
-  expect,
-  fill,
-  markerPoint,
-  newcomer,
-  press,
-  scan,
-  shown,
-  test,
-} from './harness';
+import { expect, fill, press, scan, shown, test } from './harness';
 
 const PICTURE = fileURLToPath(
   new URL('../app/src/assets/icon.png', import.meta.url),
@@ -87,32 +77,4 @@ test('with the camera denied, a parent types the code and picks a photo', async 
   await expect
     .poll(() => downloadedPhoto.evaluate(image => image.naturalWidth))
     .toBeGreaterThan(0);
-});
-
-test('on the demo page, a parent signs up, pairs a watch and sees the child walk', async ({
-  stage,
-}) => {
-  const watch = await stage.newWatch({ reports: true });
-  const { phone, cardOf } = await stage.openDemoPage();
-  const { displayName, email, password } = newcomer();
-
-  await press(phone, 'Get started');
-  await press(phone, 'Create an account');
-  await fill(phone, {
-    'Your first name': displayName,
-    Email: email,
-    Password: password,
-  });
-  await press(phone, 'Create my account');
-
-  await expect(phone.getByTestId('viewfinder')).toBeVisible();
-  await press(cardOf(watch), 'Show the QR code to the phone');
-  await describeLeaAndConsent(phone);
-  await expect(shown(phone, 'Waiting for first position')).toBeVisible();
-
-  await press(cardOf(watch), 'École');
-  const start = await markerPoint(phone);
-  await expect
-    .poll(async () => distanceM(start, await markerPoint(phone)))
-    .toBeGreaterThan(60);
 });

@@ -1,5 +1,13 @@
 import { LIMITS, WEEK } from '@mitaine/contract';
-import { expect, fill, openTab, press, shown, test } from './harness';
+import {
+  expect,
+  fill,
+  openTab,
+  press,
+  shown,
+  test,
+  zoneAtNoon,
+} from './harness';
 
 const addTo = ({ admin, path, child }, list, item) =>
   admin.api('POST', `${path}/watches/${child.id}/${list}`, item);
@@ -7,12 +15,6 @@ const addTo = ({ admin, path, child }, list, item) =>
 async function openSetting(phone, tile) {
   await openTab(phone, 'Watch');
   await press(phone, new RegExp(`^${tile}`));
-}
-
-/** A zone where it is now about noon, so that a school day is under way whenever the test runs. */
-function zoneAtNoon() {
-  const west = new Date().getUTCHours() - 12;
-  return `Etc/GMT${west < 0 ? west : `+${west}`}`;
 }
 
 test('an edit made out of coverage is pending, then on the watch as soon as it returns', async ({

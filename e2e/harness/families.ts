@@ -1,5 +1,12 @@
 import assert from 'node:assert/strict';
-import type { PairWatchDto, PositionFrameDto, Watch } from '@mitaine/contract';
+import {
+  displaced,
+  MINUTE,
+  type LatLng,
+  type PairWatchDto,
+  type PositionFrameDto,
+  type Watch,
+} from '@mitaine/contract';
 import { TIME_ZONE } from '@mitaine/dev/demo/family';
 import { PLACES } from '@mitaine/dev/plateau/places';
 import type { SimulatedWatch } from '@mitaine/dev/watch/simulated-watch';
@@ -51,3 +58,30 @@ export async function sendFix(
 }
 
 export const ago = (ms: number) => new Date(Date.now() - ms).toISOString();
+
+/** Sends a fix for each of these minutes, within 25 m of the place. */
+export async function stay(
+  watch: SimulatedWatch,
+  place: LatLng,
+  fromMinutesAgo: number,
+  toMinutesAgo: number,
+) {
+  const minutes = Array.from(
+    { length: fromMinutesAgo - toMinutesAgo + 1 },
+    (_, index) => fromMinutesAgo - index,
+  );
+  await Promise.all(
+    minutes.map(minute =>
+      sendFix(watch, {
+        ...displaced(place, 24 * Math.cos(minute), 24 * Math.sin(minute)),
+        recordedAt: ago(minute * MINUTE),
+      }),
+    ),
+  );
+}
+
+/** A time zone where it is now about noon, so that a school day is under way whenever the test runs. */
+export function zoneAtNoon() {
+  const west = new Date().getUTCHours() - 12;
+  return `Etc/GMT${west < 0 ? west : `+${west}`}`;
+}

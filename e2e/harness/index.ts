@@ -9,3 +9,4 @@ export * from './invitations';
 export * from './phone';
 export * from './pushes';
 export * from './screenshot';
+export * from './steps';

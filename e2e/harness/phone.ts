@@ -129,3 +129,7 @@ export async function relaunch(phone: Page): Promise<Page> {
   await reopened.goto(pathname);
   return reopened;
 }
+
+/** All that the phone has saved, as one text. */
+export const storedOn = (phone: Page) =>
+  phone.evaluate<string>('JSON.stringify(localStorage)');
