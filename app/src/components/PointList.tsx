@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { SectionHeading } from './SectionHeading';
+import { useIsCramped } from './useIsCramped';
 
 export type Point = [icon: IconName, text: string];
 
@@ -15,13 +16,14 @@ interface Props {
 
 /** Sentences to read before acting. Unlike rows, they do not look as if they could be tapped. */
 export function PointList({ title, points, tint = 'navy' }: Props) {
+  const isCramped = useIsCramped();
   return (
     <View style={styles.list}>
       <SectionHeading title={title} />
       <Card role="list">
         {points.map(([icon, text], index) => (
           <View key={index} role="listitem" style={styles.point}>
-            <Icon name={icon} color={tints[tint]} />
+            {!isCramped && <Icon name={icon} color={tints[tint]} />}
             <AppText style={styles.text}>{text}</AppText>
           </View>
         ))}

@@ -1,5 +1,5 @@
 import { LIMITS, MINUTE } from '@mitaine/contract';
-import { ago, expect, newcomer, sendFix } from '../../harness';
+import { ago, expect, newcomer, sendFix, shown } from '../../harness';
 import { LONG_NAME, type Scene } from '../visit';
 
 const signUp: Scene = async visit => {
@@ -97,7 +97,8 @@ export const firstDay: Scene = async (visit, stage) => {
   await visit.see('home-stale', 'home.stale');
 
   await visit.tab('tabs.settings');
-  await visit.tap(LONG_NAME, 'unpair.row');
+  await shown(visit.phone, visit.text('childProfile.detail')).click();
+  await visit.tap('unpair.row');
   await visit.control('textbox', 'unpair.typeName').fill(LONG_NAME);
   await visit.see('unpair');
   await visit.tap('unpair.confirm');
