@@ -1,6 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+const config = getDefaultConfig(module.path);
 
 // class-validator crashes in a browser under Expo's default import handling.
 config.transformer.getTransformOptions = async () => ({

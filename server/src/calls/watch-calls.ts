@@ -10,7 +10,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { anyId } from '../database/sql';
 import { Refusal } from '../http/refusal';
-import { fieldsOf, FrameRefusal, type PairedWatch } from '../watch-link/frame';
+import { fieldsOf, type PairedWatch } from '../watch-link/frame';
 import { FrameRoutes } from '../watch-link/frame-routes';
 import { HandledFrames } from '../watch-link/handled-frames';
 import { refuseAsFrame } from '../watch-link/refuse-as-frame';

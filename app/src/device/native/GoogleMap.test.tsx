@@ -8,6 +8,7 @@ jest.mock('react-native-maps', () => {
   const { Component, createElement } = jest.requireActual('react');
   const part = name =>
     class Part extends Component {
+      static displayName = name;
       redraw = jest.fn();
       animateToRegion = jest.fn();
       render() {
