@@ -2,6 +2,7 @@ import { HOUR, may, MINUTE, SECOND, type Right } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../config/clock';
 import { Batcher } from '../database/batcher';
+import { Database } from '../database/database';
 import { Jobs } from '../jobs/jobs';
 import type { Queue } from '../jobs/queue';
 import { Metrics } from '../metrics/metrics';
@@ -37,9 +38,13 @@ export class PushQueues {
   private readonly lookups = new Batcher((jobs: PushJob[]) =>
     this.entitledPhones(jobs),
   );
+  private readonly urgentLookups = new Batcher((jobs: PushJob[]) =>
+    this.db.urgently(() => this.entitledPhones(jobs)),
+  );
 
   constructor(
     jobs: Jobs,
+    private readonly db: Database,
     private readonly gateway: PushGateway,
     private readonly tokens: PushTokensRepository,
     private readonly clock: Clock,
@@ -50,7 +55,7 @@ export class PushQueues {
       name: 'sos-push',
       urgent: true,
       slowRetry: this.slowerAfter(HOUR),
-      handle: job => this.deliverUrgent(job),
+      handle: async job => this.deliver(job, await this.urgentLookups.add(job)),
     });
     this.everyday = jobs.define({
       ...PACE,
@@ -75,11 +80,6 @@ export class PushQueues {
 
   discardUrgent(slots: string[]): Promise<void> {
     return this.urgent.discard('slot', slots);
-  }
-
-  private async deliverUrgent(job: PushJob): Promise<void> {
-    const [phone] = await this.entitledPhones([job]);
-    await this.deliver(job, phone);
   }
 
   /** Neither a long outage nor a token that is always refused may keep the database busy. */
