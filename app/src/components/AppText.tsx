@@ -16,6 +16,11 @@ export function Pinned({ children }: { children: ReactNode }) {
   return <MostGrowth value={textGrowth.pinned}>{children}</MostGrowth>;
 }
 
+/** Lifts that limit for a sheet, which may open from something pinned. */
+export function Unpinned({ children }: { children: ReactNode }) {
+  return <MostGrowth value={textGrowth.most}>{children}</MostGrowth>;
+}
+
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorName;

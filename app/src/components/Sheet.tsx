@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../styles/theme';
-import { AppText, Pinned } from './AppText';
+import { AppText, Pinned, Unpinned } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
@@ -56,7 +56,7 @@ export function Sheet({ visible, title, onClose, children }: Props) {
               { paddingBottom: insets.bottom + space.xl },
             ]}
           >
-            {children}
+            <Unpinned>{children}</Unpinned>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
