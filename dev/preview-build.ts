@@ -33,12 +33,13 @@ function fingerprintOfSources(): string {
   return hash.digest('hex').slice(0, 16);
 }
 
-async function exportTo(folder: string) {
+async function exportTo(folder: string, minified: boolean) {
   await promisify(execFile)(
     process.execPath,
     [
       resolve('expo/bin/cli'),
-      ...['export', '--platform', 'web', '--no-minify', '--output-dir', folder],
+      ...['export', '--platform', 'web', '--output-dir', folder],
+      ...(minified ? [] : ['--no-minify']),
     ],
     {
       cwd: PROJECT,
@@ -68,15 +69,18 @@ async function removeOldBuilds() {
   await Promise.all(newestFirst.slice(BUILDS_KEPT).map(remove));
 }
 
-/** The folder of the preview's static build, made now unless the sources are unchanged. */
-export async function buildPreview(): Promise<string> {
-  const folder = join(BUILDS, fingerprintOfSources());
+/** The folder of the preview's static build, made now unless the sources are unchanged. Minifying is slow. */
+export async function buildPreview({ minified = false } = {}): Promise<string> {
+  const folder = join(
+    BUILDS,
+    fingerprintOfSources() + (minified ? '-min' : ''),
+  );
   if (existsSync(folder)) return folder;
 
   // The folder appears whole or not at all, even when two builds race.
   const draft = `${folder}-${process.pid}`;
   try {
-    await exportTo(draft);
+    await exportTo(draft, minified);
     if (!existsSync(folder)) await rename(draft, folder);
   } finally {
     await remove(draft);

@@ -63,6 +63,11 @@ export async function openFront(host: string, port: number): Promise<Front> {
       const proxy = createProxyMiddleware({ target: serverUrl });
       const ownSockets = new WebSocketServer({ noServer: true });
       const app = express()
+        // These have their content's hash in their names.
+        .get(
+          ['/_expo/*file', '/assets/*file'],
+          express.static(previewFolder, { immutable: true, maxAge: '1y' }),
+        )
         .use(express.static(previewFolder))
         .get('/phone{/*screen}', (_request, response) => {
           response.sendFile('index.html', { root: previewFolder });
