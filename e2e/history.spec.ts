@@ -7,6 +7,7 @@ import {
   press,
   relaunch,
   shown,
+  storedOn,
   stay,
   test,
   zoneAtNoon,
@@ -56,9 +57,7 @@ test('an open stop on a silent watch never reads "still there", and shows again 
   await expect(shown(phone, /No signal since/)).toBeVisible();
   await expect(shown(phone, /still there/)).toHaveCount(0);
 
-  await phone.waitForFunction(() =>
-    JSON.stringify(localStorage).includes('lastFixAt'),
-  );
+  await expect.poll(() => storedOn(phone)).toContain('lastFixAt');
   await goOffline(phone);
   const reopened = await relaunch(phone);
   await openTab(reopened, 'History');

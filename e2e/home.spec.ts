@@ -10,6 +10,7 @@ import {
   relaunch,
   sendFix,
   shown,
+  storedOn,
   test,
 } from './harness';
 
@@ -61,6 +62,8 @@ test('offline, the cached position shows under a banner, even after a relaunch',
   await sendFix(watch, PLACES.school);
   let phone = await stage.openPhone({ as: admin });
   await expectMarkerAt(phone, PLACES.school);
+  // The cache is saved at most once a second.
+  await expect.poll(() => storedOn(phone)).toContain('recordedAt');
 
   await goOffline(phone);
   await expect(shown(phone, 'No connection')).toBeVisible();
