@@ -59,7 +59,7 @@ export class ServerCache {
   ) {
     this.persister = createAsyncStoragePersister({
       key: STORAGE_KEYS.cache(userId),
-      serialize: writeSnapshot,
+      serialize: client => writeSnapshot(client, clock.now()),
       deserialize: row => readSnapshot(row, clock.now()),
       storage: {
         getItem: key => AsyncStorage.getItem(key),

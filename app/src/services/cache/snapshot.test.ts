@@ -7,16 +7,19 @@ const fixOf = daysAgo => ({
   recordedAt: new Date(NOW - daysAgo * DAY).toISOString(),
 });
 
-function save(entries) {
+function save(entries, now = NOW - 3 * DAY) {
   const client = new QueryClient();
   for (const [key, data, daysAgo = 0] of entries) {
     client.setQueryData([key], data, { updatedAt: NOW - daysAgo * DAY });
   }
-  return writeSnapshot({
-    buster: '',
-    timestamp: NOW,
-    clientState: dehydrate(client),
-  });
+  return writeSnapshot(
+    {
+      buster: '',
+      timestamp: NOW,
+      clientState: dehydrate(client),
+    },
+    now,
+  );
 }
 
 const restore = row =>
@@ -37,6 +40,11 @@ test('nothing older than seven days comes back, even inside a recent answer', ()
     watches: [{ lastPosition: null }, { lastPosition: fixOf(6) }],
     route: [fixOf(6.9)],
   });
+});
+
+test('a fix that grows too old while the app runs leaves the disk at the next save', () => {
+  const row = save([['route', [fixOf(7.1), fixOf(6.9)]]], NOW);
+  expect(row.match(/recordedAt/g)).toHaveLength(1);
 });
 
 test('a cache too large for one Android row loses its largest queries', () => {

@@ -23,8 +23,21 @@ const asStale = (query: SavedQuery): SavedQuery => ({
   },
 });
 
+/** A replacer and a reviver for JSON. */
+function withoutExpiredFixes(now: number) {
+  const isExpiredFix = (value: unknown) =>
+    isRecord(value) &&
+    typeof value.recordedAt === 'string' &&
+    now - Date.parse(value.recordedAt) > LIMITS.historyMs;
+
+  return function (this: unknown, _key: string, value: unknown) {
+    if (Array.isArray(value)) return value.filter(item => !isExpiredFix(item));
+    return isExpiredFix(value) && !Array.isArray(this) ? null : value;
+  };
+}
+
 /** The cache as one row. If it does not fit, the largest queries are left out. */
-export function writeSnapshot(client: PersistedClient): string {
+export function writeSnapshot(client: PersistedClient, now: number): string {
   let room = MAX_CHARACTERS;
   const fitting = client.clientState.queries
     .map(asStale)
@@ -32,24 +45,13 @@ export function writeSnapshot(client: PersistedClient): string {
     .sort((a, b) => a.size - b.size)
     .filter(({ size }) => (room -= size) >= 0)
     .map(({ query }) => query);
-  return JSON.stringify(withQueries(client, fitting));
+  return JSON.stringify(withQueries(client, fitting), withoutExpiredFixes(now));
 }
 
-/** The saved cache, less the queries and the places that are too old to keep. */
+/** The saved cache, less the queries and the fixes that have grown too old since. */
 export function readSnapshot(row: string, now: number): PersistedClient {
   const oldest = now - LIMITS.historyMs;
-  // Whatever holds coordinates is cached with a `recordedAt`: see `asKnown` and `fetchDay`.
-  const isOld = (value: unknown) =>
-    isRecord(value) && Date.parse(String(value.recordedAt)) < oldest;
-
-  const client = JSON.parse(
-    row,
-    function (this: unknown, _key, value: unknown) {
-      if (Array.isArray(value)) return value.filter(item => !isOld(item));
-      return isOld(value) && !Array.isArray(this) ? null : value;
-    },
-  ) as PersistedClient;
-
+  const client = JSON.parse(row, withoutExpiredFixes(now)) as PersistedClient;
   const { queries } = client.clientState;
   return withQueries(
     client,
