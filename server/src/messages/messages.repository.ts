@@ -119,13 +119,24 @@ export class MessagesRepository {
   /** Newest first. */
   async page(seat: Seat, limit: number, before?: string): Promise<Message[]> {
     let query = this.shownTo(seat);
+    let top = sql`(select last_sequence from threads where id = ${seat.threadId})`;
     if (before) {
       const cursor = await query
         .where('messages.id', '=', before)
         .executeTakeFirst();
       query = query.where('sequence', '<', found(cursor).sequence);
+      top = sql.val(found(cursor).sequence - 1);
     }
-    return this.newest(query, limit);
+    // The planner takes any thread for one of average length, and would sort a long one whole.
+    // Sequences have gaps only where a sender was deleted, so this range is nearly always the page.
+    const range = query.where(
+      'sequence',
+      '>',
+      sql<number>`${top}::integer - ${limit}`,
+    );
+    const page = await this.newest(range, limit);
+    const isWhole = page.length === limit || page.at(-1)?.sequence === 1;
+    return isWhole ? page : this.newest(query, limit);
   }
 
   /** A user's own messages in a thread, newest first, whether or not they still read it. */
