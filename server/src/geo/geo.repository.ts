@@ -61,13 +61,20 @@ export class GeoRepository {
     return (await found.execute()).map(withCivic);
   }
 
-  async addressesInCells(cells: number[]) {
-    const found = this.addressesOnStreets().where(
-      'cell',
-      '=',
-      sql<number>`any(${cells}::bigint[])`,
-    );
-    return (await found.execute()).map(withCivic);
+  /** For each point that has any in its cells, the nearest address. */
+  async nearestAddresses(points: (LatLng & { cells: number[] })[]) {
+    const { rows } = await sql<
+      LatLng & CivicNumber & Pick<GeoName, 'name' | 'city'>
+    >`
+      select door.lat, door.lng, number, suffix, name, city
+      from json_to_recordset(${json(points)}) as here (lat float8, lng float8, cells bigint[]),
+      lateral (
+        select * from addresses where cell = any(here.cells)
+        order by (lat - here.lat) ^ 2 + ((lng - here.lng) * cosd(here.lat)) ^ 2 limit 1
+      ) as door,
+      lateral (select name, city from geo_names where id = street_id limit 1) as street
+    `.execute(this.db.query);
+    return rows;
   }
 
   postalArea(code: string): Promise<LatLng | undefined> {

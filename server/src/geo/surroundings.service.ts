@@ -30,8 +30,12 @@ export class SurroundingsService {
   /** What each point is near, in two queries for all. Null when far from anything known. */
   async describe(points: LatLng[]): Promise<(Surroundings | null)[]> {
     if (points.length === 0) return [];
-    const addresses = await this.geo.addressesInCells(
-      points.flatMap(point => cellsAround(point, ADDRESS_WITHIN_M)),
+    const addresses = await this.geo.nearestAddresses(
+      points.map(({ lat, lng }) => ({
+        lat,
+        lng,
+        cells: cellsAround({ lat, lng }, ADDRESS_WITHIN_M),
+      })),
     );
     const doors = points.map(point =>
       nearest(point, addresses, ADDRESS_WITHIN_M),
@@ -47,7 +51,7 @@ export class SurroundingsService {
         door?.city || nearest(point, cities, LOCALITY_WITHIN_M)?.name;
       if (!locality) return null;
       return {
-        address: door ? addressLabel(door.civic, door.name) : null,
+        address: door ? addressLabel(door, door.name) : null,
         locality,
       };
     });

@@ -28,6 +28,9 @@ export interface QueueOptions<Data> {
   cron?: string;
 }
 
+/** Hundreds of jobs started in one turn of the event loop would keep an SOS waiting. */
+const STARTED_AT_ONCE = 20;
+
 const DEFAULTS = {
   concurrency: 4,
   timeoutMs: 30 * SECOND,
@@ -134,7 +137,7 @@ export class Queue<Data extends object> {
     this.mayHaveJobs = false;
     this.fetching = unattended(
       `Fetching ${this.options.name} jobs`,
-      this.onOwnPool(() => this.take(room)),
+      this.onOwnPool(() => this.take(Math.min(room, STARTED_AT_ONCE))),
     ).then(() => {
       this.fetching = undefined;
       this.fill();
