@@ -50,9 +50,12 @@ export async function ensureDatabase(name: string, template = 'template1') {
 }
 
 export async function dropDatabase(name: string): Promise<void> {
+  // Not `with (force)`, which refuses an ordinary user while autovacuum is at work.
   await onServer(
-    `drop database if exists ${pg.escapeIdentifier(name)} with (force)`,
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
   );
+  await onServer(`drop database if exists ${pg.escapeIdentifier(name)}`);
 }
 
 export async function scratchDatabase(purpose: string, template?: string) {

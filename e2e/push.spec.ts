@@ -1,6 +1,16 @@
-import { expect, launchByPush, press, pushOfType, sendFix, shown, test } from './harness';
+import {
+  expect,
+  launchByPush,
+  press,
+  pushOfType,
+  sendFix,
+  shown,
+  test,
+} from './harness';
 
-test('an SOS lands in the tray and repeats; a tap opens it, from a closed app too', async ({ stage }) => {
+test('an SOS lands in the tray and repeats; a tap opens it, from a closed app too', async ({
+  stage,
+}) => {
   const { admin, watch } = await stage.newFamily();
   await sendFix(watch);
   const { phone, tray } = await stage.openDemoPage({ as: admin });
@@ -21,7 +31,10 @@ test('an SOS lands in the tray and repeats; a tap opens it, from a closed app to
 
 test('Home warns for as long as notifications are off', async ({ stage }) => {
   const { admin } = await stage.newFamily();
-  const { page, phone } = await stage.openDemoPage({ as: admin, settings: { notificationsAllowed: false } });
+  const { page, phone } = await stage.openDemoPage({
+    as: admin,
+    settings: { notificationsAllowed: false },
+  });
   const warning = shown(phone, 'SOS alerts will not arrive');
   await expect(warning).toBeVisible();
 

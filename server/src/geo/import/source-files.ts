@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { Readable } from 'node:stream';
+import { pipeline, Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { createGunzip } from 'node:zlib';
 import { fileTypeFromFile } from 'file-type';
@@ -58,9 +58,10 @@ export async function sourceFiles(path: string): Promise<SourceFile[]> {
   }
   const type = (await fileTypeFromFile(path))?.ext;
   if (type === 'zip') return filesInZip(path);
+  // A pipeline's failure destroys its last stream, and so reaches the reader.
   const open = () =>
     type === 'gz'
-      ? createReadStream(path).compose<Readable>(createGunzip())
+      ? pipeline(createReadStream(path), createGunzip(), () => undefined)
       : createReadStream(path);
   return [{ name: basename(path), open }];
 }
