@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 module.exports = {
@@ -10,5 +11,7 @@ module.exports = {
   transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
     pattern.replace('(?!(', '(?!(nanoid|'),
   ),
+  // Jest would leave one core idle, which on two is half.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
 };

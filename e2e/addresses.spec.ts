@@ -31,6 +31,8 @@ test('an address typed with a slip places a zone', async ({ stage }) => {
 test('SOS detail gives the nearest address', async ({ stage }) => {
   const { admin, watch } = await stage.newFamily();
   const position = await sendFix(watch);
+  // An SOS starts Follow, and this keeps the fixes that it brings at the same door.
+  await watch.features.tracking.report(position);
   await watch.link.send('sos', { pressedAt: position.recordedAt, position });
   const phone = await stage.openPhone({ as: admin });
   await press(phone, /SOS from Léa/);
