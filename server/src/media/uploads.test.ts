@@ -4,7 +4,7 @@ import { LIMITS } from '@mitaine/contract';
 import { hum, snapshot } from '@mitaine/dev/watch/sample-media';
 import { sql } from 'kysely';
 import sharp from 'sharp';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { addMember, newFamily } from '../../test/fixtures';
 import { useServer } from '../../test/test-server';
 import { threadOf } from '../../test/threads';
@@ -87,10 +87,16 @@ it('keeps no room for uploads that were cut off before they were read', async ()
 it('decodes one photo at a time', async () => {
   const photo = await snapshot();
   const atOnce = [];
-  sharp.queue.on('change', () => {
-    const { queue, process } = sharp.counters();
-    atOnce.push(queue + process);
-  });
+  // Not sharp's two counters, which count a photo twice as it passes from one to the other.
+  const { toBuffer } = sharp.prototype;
+  let decoding = 0;
+  const spy = vi
+    .spyOn(sharp.prototype, 'toBuffer')
+    .mockImplementation(function () {
+      atOnce.push(++decoding);
+      return toBuffer.call(this).finally(() => decoding--);
+    });
+  onTestFinished(() => spy.mockRestore());
 
   await Promise.all(Array.from({ length: 8 }, () => cleanPhoto(photo, 100)));
 
