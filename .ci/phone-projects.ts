@@ -18,6 +18,7 @@ const ID = 'ca.mitaine.app';
 const SOUNDS = [...Object.values(PUSH_SOUNDS), 'incallmanager_ringback.mp3'];
 const PROMPTS = [
   'NSCameraUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
@@ -25,6 +26,7 @@ const PROMPTS = [
 const PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.BLUETOOTH',
+  'android.permission.BLUETOOTH_CONNECT',
   'android.permission.CAMERA',
   'android.permission.FOREGROUND_SERVICE',
   'android.permission.FOREGROUND_SERVICE_MICROPHONE',
@@ -86,6 +88,13 @@ async function checkAndroid() {
     ['mitaine'],
   );
   assertHolds('android/app/src/main/AndroidManifest.xml', 'the-android-key');
+  // An earlier tap must be gone before the libraries read the intent.
+  assert.match(
+    read(
+      `android/app/src/main/java/${ID.replaceAll('.', '/')}/MainActivity.kt`,
+    ),
+    /import android\.os\.Bundle.*intent\.replaceExtras.*super\.onCreate\(null\)/s,
+  );
   assert.deepEqual(await mergedPermissions(folder), PERMISSIONS);
 }
 
@@ -132,8 +141,37 @@ function checkIos() {
   }
 }
 
+function checkIosScene() {
+  const delegate = read('ios/Mitaine/AppDelegate.swift');
+  const { UIApplicationSceneManifest } = readPlist('ios/Mitaine/Info.plist');
+  assert.match(
+    JSON.stringify(UIApplicationSceneManifest),
+    /"EXExpoAppSceneDelegate"/,
+  );
+  assert.match(delegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.match(delegate, /reactNativeFactory = factory/);
+  assert.doesNotMatch(delegate, /startReactNative|UIWindow\(/);
+}
+
+function checkPrivacyManifest() {
+  const path = 'ios/Mitaine/PrivacyInfo.xcprivacy';
+  assertHolds(
+    'ios/Mitaine.xcodeproj/project.pbxproj',
+    'PrivacyInfo.xcprivacy in Resources',
+  );
+  assert.equal(readPlist(path).NSPrivacyTracking, false);
+  assertHolds(path, 'NSPrivacyCollectedDataTypePreciseLocation');
+  for (const api of [
+    'DiskSpace',
+    'FileTimestamp',
+    'SystemBootTime',
+    'UserDefaults',
+  ])
+    assertHolds(path, `NSPrivacyAccessedAPICategory${api}`);
+}
+
 try {
-  for (const path of ['app.config.ts', 'package.json', 'src/assets'])
+  for (const path of ['app.config.ts', 'package.json', 'plugins', 'src/assets'])
     cpSync(join('app', path), join(scratch, path), { recursive: true });
   runExpoTool(['expo', 'prebuild', '--no-install'], scratch, {
     GOOGLE_MAPS_ANDROID_KEY: 'the-android-key',
@@ -141,6 +179,8 @@ try {
   });
   await checkAndroid();
   checkIos();
+  checkIosScene();
+  checkPrivacyManifest();
   console.log('Both projects have what the app needs, and ask for no more.');
 } finally {
   rmSync(scratch, { recursive: true });

@@ -1,17 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
-import {
-  AndroidConfig,
-  CodeGenerator,
-  withAndroidManifest,
-  withAppDelegate,
-  type ConfigPlugin,
-} from 'expo/config-plugins';
 
 const ID = 'ca.mitaine.app';
 
 // Apple grants this entitlement on request, and a build that claims it without that fails to sign.
 const criticalAlerts = process.env.IOS_CRITICAL_ALERTS === 'true';
 
+// The location is never asked for, but Apple wants its text of any app that links Google Maps.
 const PROMPTS = {
   fr: {
     NSCameraUsageDescription:
@@ -20,6 +14,8 @@ const PROMPTS = {
       'Mitaine n’accède qu’aux photos que vous choisissez.',
     NSMicrophoneUsageDescription:
       'Mitaine utilise le micro pour vos appels et vos messages vocaux.',
+    NSLocationWhenInUseUsageDescription:
+      'Mitaine affiche la position de la montre sur la carte et n’utilise pas celle de votre téléphone.',
   },
   en: {
     NSCameraUsageDescription:
@@ -28,6 +24,8 @@ const PROMPTS = {
       'Mitaine sees only the photos that you choose.',
     NSMicrophoneUsageDescription:
       'Mitaine uses the microphone for your calls and voice messages.',
+    NSLocationWhenInUseUsageDescription:
+      'Mitaine shows the watch’s location on the map, and does not use your phone’s.',
   },
 };
 
@@ -61,43 +59,29 @@ const UNUSED_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-/** Android mutes the microphone of an app that is not in front, unless such a service runs. */
-const withCallService: ConfigPlugin = base =>
-  withAndroidManifest(base, mod => {
-    const name = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
-    const app = AndroidConfig.Manifest.getMainApplicationOrThrow(
-      mod.modResults,
-    );
-    app.service = [
-      ...(app.service ?? []).filter(({ $ }) => $['android:name'] !== name),
-      {
-        $: {
-          'android:name': name,
-          'android:foregroundServiceType': 'microphone',
-        },
-      },
-    ];
-    return mod;
-  });
+/** What the server keeps of what the app sends, in Apple's terms. The places are those of zones. */
+const COLLECTED_DATA = [
+  'AudioData',
+  'Contacts',
+  'DeviceID',
+  'EmailAddress',
+  'EmailsOrTextMessages',
+  'Name',
+  'OtherUserContent',
+  'PhoneNumber',
+  'PhotosorVideos',
+  'PreciseLocation',
+  'ProductInteraction',
+  'UserID',
+];
 
-/** Photos and clips wait in Documents until they are sent, and iCloud would copy them. */
-const withoutDocumentsBackup: ConfigPlugin = base =>
-  withAppDelegate(base, mod => {
-    mod.modResults.contents = CodeGenerator.mergeContents({
-      tag: 'no-backup',
-      comment: '//',
-      src: mod.modResults.contents,
-      anchor: /return super\.application\(application, didFinishLaunching/,
-      offset: 0,
-      newSrc: [
-        'var documents = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]',
-        'var noBackup = URLResourceValues()',
-        'noBackup.isExcludedFromBackup = true',
-        'try? documents.setResourceValues(noBackup)',
-      ].join('\n'),
-    }).contents;
-    return mod;
-  });
+/** Apple refuses a build that calls these with no reason given. Each is from a library's own manifest. */
+const API_REASONS = {
+  DiskSpace: 'E174.1',
+  FileTimestamp: 'C617.1',
+  SystemBootTime: '35F9.1',
+  UserDefaults: 'CA92.1',
+};
 
 const config: ExpoConfig = {
   name: 'Mitaine',
@@ -126,6 +110,23 @@ const config: ExpoConfig = {
       // Keeps a call going when the phone is locked or another app is opened.
       UIBackgroundModes: ['audio'],
     },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA.map(type => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: [
+          'NSPrivacyCollectedDataTypePurposeAppFunctionality',
+        ],
+      })),
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(
+        ([api, reason]) => ({
+          NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${api}`,
+          NSPrivacyAccessedAPITypeReasons: [reason],
+        }),
+      ),
+    },
   },
   android: {
     package: ID,
@@ -133,7 +134,10 @@ const config: ExpoConfig = {
     // A backup would copy the child's positions out of Canada.
     allowBackup: false,
     blockedPermissions: UNUSED_PERMISSIONS,
-    permissions: ['android.permission.FOREGROUND_SERVICE_MICROPHONE'],
+    permissions: [
+      'android.permission.BLUETOOTH_CONNECT',
+      'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+    ],
     adaptiveIcon: {
       foregroundImage: './src/assets/adaptive-icon.png',
       backgroundColor: '#0D4C92',
@@ -175,6 +179,10 @@ const config: ExpoConfig = {
         iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
       },
     ],
+    './plugins/withCallService',
+    './plugins/withoutDocumentsBackup',
+    './plugins/withoutReplayedTap',
+    './plugins/withScene',
   ],
   extra: {
     serverUrl: process.env.PUBLIC_URL ?? 'http://localhost:3000',
@@ -182,4 +190,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default withCallService(withoutDocumentsBackup(config));
+export default config;
