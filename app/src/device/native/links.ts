@@ -1,11 +1,24 @@
-import { addEventListener, getInitialURL, openSettings } from 'expo-linking';
+import {
+  addEventListener,
+  clearInitialURL,
+  getLinkingURL,
+  openSettings,
+} from 'expo-linking';
 import type { Links } from '../parts';
 
 export const links: Links = {
-  initial: getInitialURL,
+  async initial() {
+    // `getInitialURL` misses a link that brings back an app which Android had closed.
+    const url = getLinkingURL();
+    clearInitialURL();
+    return url;
+  },
   openSettings: () => void openSettings(),
   subscribe(onLink) {
-    const subscription = addEventListener('url', ({ url }) => onLink(url));
+    const subscription = addEventListener('url', ({ url }) => {
+      clearInitialURL();
+      onLink(url);
+    });
     return () => subscription.remove();
   },
 };
