@@ -38,6 +38,14 @@ async function allowRecording(allowsRecording: boolean) {
   });
 }
 
+/** Needs no permission: a recorder that is never prepared opens nothing. */
+export function listMicrophones() {
+  const recorder = new AudioModule.AudioRecorder(SPEECH);
+  const microphones = recorder.getAvailableInputs();
+  recorder.release();
+  return microphones;
+}
+
 export const audio: Audio = {
   async record() {
     if (isCallSounding()) throw new Error('A call has the microphone.');

@@ -1,4 +1,5 @@
 import { LIMITS, SECOND, type CallMedia } from '@mitaine/contract';
+import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import type { CallSound } from '../calls';
 import { startCallService, stopCallService } from './callService';
@@ -22,6 +23,14 @@ function route(media: CallMedia, ringback?: string) {
   startCallService(media);
 }
 
+function setSpeaker(isOn: boolean) {
+  InCallManager.setForceSpeakerphoneOn(isOn);
+  if (isOn || Platform.OS !== 'android') return;
+  // There, "off" picks the earpiece even over a headset. A route that is absent is ignored.
+  for (const headset of ['WIRED_HEADSET', 'BLUETOOTH'])
+    void InCallManager.chooseAudioRoute(headset);
+}
+
 export const callSound: CallSound = {
   ring() {
     isSounding = true;
@@ -37,7 +46,7 @@ export const callSound: CallSound = {
     InCallManager.stopRingback();
     route(media);
   },
-  setSpeaker: isOn => InCallManager.setForceSpeakerphoneOn(isOn),
+  setSpeaker,
   stop() {
     isSounding = false;
     InCallManager.stopRingtone();

@@ -12,6 +12,7 @@ import {
   type VideoViewProps,
 } from '../calls';
 import { callSound } from './callSound';
+import { askForHeadset } from './headset';
 
 function captureOf(stream: MediaStream): Capture {
   const [camera] = stream.getVideoTracks();
@@ -60,11 +61,13 @@ function VideoView({ video, mirrored, inset }: VideoViewProps) {
 export const calls: CallDevice = {
   sound: callSound,
   VideoView,
-  capture: media =>
-    mediaDevices
-      .getUserMedia({
-        audio: true,
-        video: media === 'video' && cameraSettings('user'),
-      })
-      .then(captureOf),
+  async capture(media) {
+    // Without it, the call goes through the phone itself.
+    await askForHeadset().catch(() => undefined);
+    const stream = await mediaDevices.getUserMedia({
+      audio: true,
+      video: media === 'video' && cameraSettings('user'),
+    });
+    return captureOf(stream);
+  },
 };
