@@ -54,6 +54,19 @@ test('on Android, what is allowed follows the SOS channel as its owner left it',
   expect(await accessWith({}, 'denied')).toMatchObject({ allowed: false });
 });
 
+test('an iPhone with the app’s sounds off has a setting to repair', async () => {
+  const { library, push } = phoneOn('ios');
+  const whenSilenced = async ios => {
+    library.getPermissionsAsync.mockResolvedValue({ granted: true, ios });
+    return (await push.access()).whenSilenced;
+  };
+  expect(await whenSilenced({ allowsSound: true })).toBe('never');
+  expect(await whenSilenced({ allowsSound: false })).toBe('off');
+  expect(
+    await whenSilenced({ allowsSound: false, allowsCriticalAlerts: true }),
+  ).toBe('rings');
+});
+
 test('the tap that opened the app is handed over, then forgotten', () => {
   const { library, push } = phoneOn('ios');
   const data = { type: 'sos' };

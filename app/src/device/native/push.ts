@@ -19,7 +19,8 @@ const ios: Permissions = {
   nameChannels: () => Promise.resolve(),
   async access() {
     const permission = await Notifications.getPermissionsAsync();
-    const unlessAllowed = hasCriticalAlerts() ? 'off' : 'never';
+    const isMuted = permission.ios?.allowsSound === false;
+    const unlessAllowed = hasCriticalAlerts() || isMuted ? 'off' : 'never';
     return {
       allowed: permission.granted,
       canAsk: permission.canAskAgain,

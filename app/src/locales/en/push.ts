@@ -25,7 +25,7 @@ export const push: typeof fr = {
   off: {
     title: 'An SOS may not ring while this phone is silenced',
     advice:
-      'In the notification settings, let SOS override Do Not Disturb (on iPhone: Critical Alerts).',
+      'In the notification settings, turn sound on and let SOS override Do Not Disturb (on iPhone: Critical Alerts).',
   },
   never: {
     title: 'An SOS will not ring while this phone is silenced',

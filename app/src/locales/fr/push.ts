@@ -23,7 +23,7 @@ export const push = {
   off: {
     title: 'En mode silencieux, un SOS pourrait ne pas sonner',
     advice:
-      'Dans les réglages de notifications, laissez les SOS ignorer le mode Ne pas déranger (sur iPhone : Alertes critiques).',
+      'Dans les réglages de notifications, activez le son et laissez les SOS ignorer le mode Ne pas déranger (sur iPhone : Alertes critiques).',
   },
   never: {
     title: 'En mode silencieux, un SOS ne sonnera pas',
