@@ -65,6 +65,10 @@ export const ERRORS = {
     'A family keeps one emergency contact whose access has no end.',
   ],
   email_taken: [409, 'An account already has this e-mail address.'],
+  confirm_email_first: [
+    409,
+    'An address that accepted an invitation is confirmed before it is changed.',
+  ],
   already_paired: [409, 'This watch is already paired.'],
   pairing_closed: [409, 'Tap Pair on the watch, then try again.'],
   contact_limit: [409, 'This watch has as many contacts as it may.'],

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { InvitesModule } from '../invites/invites.module';
 import { UsersModule } from '../users/users.module';
 import { AuthController } from './auth.controller';
 import { AuthService } from './auth.service';
@@ -10,7 +11,7 @@ import { ResetCodesRepository } from './reset-codes.repository';
 import { ResetService } from './reset.service';
 
 @Module({
-  imports: [IdentityModule, UsersModule],
+  imports: [IdentityModule, InvitesModule, UsersModule],
   controllers: [AuthController, CredentialsController],
   providers: [
     AuthService,

@@ -7,6 +7,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectSettings, type Settings } from '../config/settings';
 import { Database } from '../database/database';
 import { Refusal } from '../http/refusal';
+import { InvitesRepository } from '../invites/invites.repository';
 import { RateLimits } from '../limits/rate-limits';
 import { MailService } from '../mail/mail.service';
 import { LiveEvents } from '../realtime/live-events';
@@ -36,6 +37,7 @@ export class CredentialsService {
     private readonly mail: MailService,
     private readonly events: LiveEvents,
     private readonly users: UsersRepository,
+    private readonly invites: InvitesRepository,
     private readonly codes: ResetCodesRepository,
     private readonly currentPassword: CurrentPassword,
     private readonly confirmation: ConfirmationService,
@@ -51,7 +53,10 @@ export class CredentialsService {
     if (email === user.email)
       throw new Refusal('invalid_input', { email: 'same_email' });
     await this.limits.spend('confirmationMailsPerAccount', userId);
-    await this.change(user, 'email', async () => {
+    await this.change(user, 'email', async held => {
+      // If the invitation was forwarded, the address's owner can still take the account by a reset.
+      if (!held.emailConfirmed && (await this.invites.wasUsedBy(held)))
+        throw new Refusal('confirm_email_first');
       await this.users
         .update(userId, { email, emailConfirmed: false })
         .catch(refuseTakenAddress);
@@ -76,14 +81,14 @@ export class CredentialsService {
   private change(
     checked: UserRow,
     credential: Credential,
-    write: () => Promise<void>,
+    write: (held: UserRow) => Promise<void>,
   ): Promise<void> {
     return this.db.atomically(async () => {
       // The code before the user, in the order in which a reset locks them.
       await this.codes.revoke(checked.id);
       const user = await this.users.holdWithPassword(checked);
       if (!user) throw wrongPassword();
-      await write();
+      await write(user);
       await this.mail.send(
         user.email,
         changeNotice(user.language, credential, this.settings.SUPPORT_EMAIL),

@@ -60,8 +60,9 @@ export class AcceptanceService {
 
   private async openTo(userId: string, token: string) {
     const invite = await this.open(token);
-    const user = await this.users.findBy('id', userId);
-    if (user?.email !== invite.email) throw new Refusal('wrong_account');
+    if (!(await this.users.holdAddress(userId, invite.email))) {
+      throw new Refusal('wrong_account');
+    }
     if (await this.families.findMember(invite.familyId, userId)) {
       throw new Refusal('already_member');
     }

@@ -10,6 +10,6 @@ import { InvitesService } from './invites.service';
   imports: [UsersModule],
   controllers: [InvitesController, AcceptanceController],
   providers: [InvitesRepository, InvitesService, AcceptanceService],
-  exports: [InvitesService],
+  exports: [InvitesRepository, InvitesService],
 })
 export class InvitesModule {}

@@ -60,6 +60,16 @@ export class InvitesRepository {
       .execute();
   }
 
+  async wasUsedBy(user: { id: string; email: string }): Promise<boolean> {
+    const used = await this.db.query
+      .selectFrom('invites')
+      .select('id')
+      .where('acceptedBy', '=', user.id)
+      .where('email', '=', user.email)
+      .executeTakeFirst();
+    return used !== undefined;
+  }
+
   /** Answers whether there was any. */
   async removeUnused(
     familyId: string,

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@mitaine/contract';
 import { startMailbox } from '@mitaine/dev/mailbox';
 import { describe, expect, it } from 'vitest';
-import { addMember, newFamily, signUp } from '../../test/fixtures';
+import { addMember, newFamily, PASSWORD, signUp } from '../../test/fixtures';
 import { httpClient, ok } from '../../test/http-client';
 import {
   invite,
@@ -197,6 +197,65 @@ describe('an invitation', () => {
     server.mailbox = await startMailbox(Number(port));
     await server.advance(MINUTE);
     expect(await server.mailsTo(email)).toHaveLength(1);
+  });
+});
+
+describe('a link that was passed on', () => {
+  const moveAway = user =>
+    user.put('/me/email', { email: `new-${user.email}`, password: PASSWORD });
+  const mailed = ({ email }, pattern) =>
+    server.mailbox.untilMailed(email, pattern);
+
+  it('was in the invitee’s mail alone, and tells its holder no address', async () => {
+    const family = await newFamily(server);
+    const { path, email } = await invite(server, family);
+    const resent = await ok(family.admin.post(`${path}/resend`));
+    const token = await mailedToken(server, email);
+    const holder = await signUp(server);
+
+    const toAdmin = [
+      resent,
+      await pending(family),
+      await ok(family.admin.get(`${family.path}/activity`)),
+      await ok(family.admin.get('/me/export')),
+      server.mailbox.mails.filter(mail => mail.to !== email),
+    ];
+    const toHolder = [
+      await ok(pageOf({ token })),
+      await holder.post('/invites/check', { token }),
+      await holder.post('/invites/accept', { token }),
+    ];
+    expect(JSON.stringify(toAdmin)).not.toContain(token);
+    expect(JSON.stringify(toHolder)).not.toContain(email.split('@')[0]);
+  });
+
+  it('leaves the account in the power of the address’s owner', async () => {
+    const family = await newFamily(server);
+    const holder = await newInvitee(server, family);
+    const { email } = holder;
+    await ok(holder.accept());
+
+    expect(await codeOf(moveAway(holder))).toBe('confirm_email_first');
+
+    const owner = httpClient(server);
+    await ok(owner.post('/auth/reset', { email }));
+    const code = await mailed(holder, /^\d{8}$/m);
+    const password = 'only the owner knows';
+    await ok(owner.post('/auth/reset/confirm', { email, code, password }));
+    expect((await holder.get(`${family.path}/watches`)).status).toBe(401);
+  });
+
+  it('cannot be used while the address is being changed', async () => {
+    const holder = await newInvitee(server, await newFamily(server));
+    const answers = await Promise.all([moveAway(holder), holder.accept()]);
+    expect(answers.filter(({ status }) => status < 300)).toHaveLength(1);
+  });
+
+  it('holds no address once that is confirmed', async () => {
+    const sam = await newInvitee(server, await newFamily(server));
+    await ok(sam.accept());
+    await ok(sam.get(await mailed(sam, /\/confirm\/\S+/)));
+    expect((await moveAway(sam)).status).toBe(200);
   });
 });
 

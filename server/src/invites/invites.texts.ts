@@ -32,7 +32,7 @@ const TEXTS = {
       'Dans l’application, connectez-vous ou créez votre compte avec l’adresse qui a reçu l’invitation.',
     see: 'Voir l’invitation',
     open: 'Ouvrir dans Mitaine',
-    lasts: `Ce lien sert une seule fois, pendant ${DAYS} jours au plus. Vous ne connaissez pas cette personne? Ignorez ce courriel.`,
+    lasts: `Ce lien sert une seule fois, pendant ${DAYS} jours au plus. Ne le transférez à personne. Vous ne savez pas qui vous invite? Ignorez ce courriel.`,
     noApp:
       'Rien ne s’ouvre? Installez Mitaine sur votre téléphone, puis revenez ici. Vous pouvez aussi y toucher «\u00a0J’ai reçu une invitation\u00a0» et coller l’adresse de cette page.',
     invite_expired: [
@@ -61,7 +61,7 @@ const TEXTS = {
       'In the app, sign in or create your account with the address that received the invitation.',
     see: 'See the invitation',
     open: 'Open in Mitaine',
-    lasts: `This link works once, for ${DAYS} days at most. Don’t know this person? You can ignore this email.`,
+    lasts: `This link works once, for ${DAYS} days at most. Never forward it. Don’t know this person? You can ignore this email.`,
     noApp:
       'Nothing opens? Install Mitaine on your phone, then come back here. You can also tap “I was invited” in the app and paste this page’s address.',
     invite_expired: [

@@ -10,7 +10,8 @@ export const confirmationMail = (language: Language, url: string): Letter => ({
         'C’est à cette adresse que Mitaine vous écrira en cas de SOS ou de mot de passe oublié.',
       ],
       action: { label: 'Confirmer mon adresse', url },
-      footnote: 'Vous n’avez pas de compte Mitaine? Ignorez ce courriel.',
+      footnote:
+        'Ce compte n’est pas le vôtre? Ne confirmez rien. Si quelqu’un vous a envoyé une invitation à Mitaine, prévenez cette personne.',
     },
     en: {
       title: 'Confirm your email address',
@@ -18,7 +19,8 @@ export const confirmationMail = (language: Language, url: string): Letter => ({
         'This is where Mitaine will write to you about an SOS or a forgotten password.',
       ],
       action: { label: 'Confirm my address', url },
-      footnote: 'No Mitaine account? You can ignore this email.',
+      footnote:
+        'Not your account? Don’t confirm it. If someone invited you to Mitaine, let them know.',
     },
   }[language],
 });

@@ -42,6 +42,18 @@ export class UsersRepository {
       .executeTakeFirst();
   }
 
+  /** Whether this is their address. If so, it stays theirs until the transaction ends. */
+  async holdAddress(id: string, email: string): Promise<boolean> {
+    const user = await this.db.query
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', id)
+      .where('email', '=', email)
+      .forShare()
+      .executeTakeFirst();
+    return user !== undefined;
+  }
+
   /** False if the address has changed since it was read. */
   async expectConfirmation(
     { id, email }: Pick<UserRow, 'id' | 'email'>,

@@ -30,6 +30,8 @@ export const errors: typeof fr.errors = {
   unknown_watch:
     'No watch has this IMEI and code. Check them on the back of the watch.',
   email_taken: 'An account already uses this email.',
+  confirm_email_first:
+    'First confirm the address that received your invitation, with the link we sent to it.',
   already_paired: 'This watch is already paired',
   pairing_closed:
     'This watch has been used before. To confirm that you have it in hand, tap Pair on its screen, then try again within 10 minutes.',

@@ -32,6 +32,8 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   unknown_watch:
     'Aucune montre ne correspond à cet IMEI et à ce code. Vérifiez-les au dos de la montre.',
   email_taken: 'Un compte utilise déjà ce courriel.',
+  confirm_email_first:
+    'Confirmez d’abord l’adresse qui a reçu votre invitation, avec le lien que nous y avons envoyé.',
   already_paired: 'Cette montre est déjà jumelée',
   pairing_closed:
     'Cette montre a déjà servi. Pour confirmer que vous l’avez en main, touchez Jumeler sur son écran, puis réessayez dans les 10 minutes.',
