@@ -2,6 +2,7 @@ import { may } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { ActivityLog } from '../activity/activity-log';
 import { MailService } from '../mail/mail.service';
+import { firstName } from '../push/push';
 import { LiveEvents } from '../realtime/live-events';
 import { PhoneSockets } from '../realtime/phone-sockets';
 import { accessOf } from './member';
@@ -52,7 +53,10 @@ export class MemberNews {
     // No admin is put out, or down, without hearing of it.
     if (may(member, 'manage') || action === 'member_demoted')
       admins.push(member);
-    const names = { name: member.displayName, by: by?.displayName ?? '' };
+    const names = {
+      name: firstName(member.displayName),
+      by: firstName(by?.displayName ?? ''),
+    };
     for (const { email, language, userId: readerId } of admins) {
       const letter = memberMail(language, action, names, adminsTakeOver);
       await this.mail.send(email, letter, { familyId, userId: readerId });

@@ -41,6 +41,23 @@ describe('members', () => {
     expect((await membersOf(family))[1].email).toBe(mamie.email);
   });
 
+  it('go by their first names in the admins’ mail', async () => {
+    const family = await newFamily(server);
+    await ok(family.admin.patch('/me', { displayName: 'Camille Tremblay' }));
+    const louise = await addMember(
+      server,
+      family,
+      {},
+      { displayName: 'Louise Tremblay' },
+    );
+
+    await ok(remove(family, louise));
+
+    const mails = JSON.stringify(await server.mailsTo(family.admin.email));
+    expect(mails).toContain('Camille removed Louise, whose access ended');
+    expect(mails).not.toContain('Tremblay');
+  });
+
   it('see the location while admin, and afterwards only if it was granted', async () => {
     const family = await newFamily(server);
     const mamie = await addMember(server, family);

@@ -53,9 +53,11 @@ describe('an invitation', () => {
     );
   });
 
-  it('is written in the invitee’s language, keeps names as text and names no child', async () => {
+  it('is written in the invitee’s language, keeps the first name as text and names no child', async () => {
     const family = await newFamily(server);
-    await ok(family.admin.patch('/me', { displayName: '<img src=x> & "Zoé"' }));
+    await ok(
+      family.admin.patch('/me', { displayName: '<img/src=x>&"Zoé" Tremblay' }),
+    );
     const invitation = await invite(server, family, {
       language: 'fr',
       canSeeLocation: true,
@@ -64,18 +66,18 @@ describe('an invitation', () => {
     const page = await ok(pageOf(invitation, { 'accept-language': 'en' }));
 
     expect(mail.subject).toBe(
-      '<img src=x> & "Zoé" vous invite dans sa famille sur Mitaine',
+      '<img/src=x>&"Zoé" vous invite dans sa famille sur Mitaine',
     );
     expect(mail.text).toContain(
       `${server.environment.PUBLIC_URL}/invite/${invitation.token}`,
     );
     expect(page).toContain(`href="mitaine://invite/${invitation.token}"`);
     for (const html of [mail.html, page]) {
-      expect(html).toContain('&lt;img src=x&gt; &amp; &quot;Zoé&quot;');
+      expect(html).toContain('&lt;img/src=x&gt;&amp;&quot;Zoé&quot;');
       expect(html).toContain(
         'Vous pourrez écrire à la famille et voir où sont les enfants.',
       );
-      expect(html).not.toMatch(/<img|Léa|@/);
+      expect(html).not.toMatch(/<img|Léa|Tremblay|@/);
     }
   });
 
@@ -251,7 +253,7 @@ describe('a link that was passed on', () => {
     expect(answers.filter(({ status }) => status < 300)).toHaveLength(1);
   });
 
-  it('holds no address once that is confirmed', async () => {
+  it('is no bar to changing an address once it is confirmed', async () => {
     const sam = await newInvitee(server, await newFamily(server));
     await ok(sam.accept());
     await ok(sam.get(await mailed(sam, /\/confirm\/\S+/)));

@@ -6,8 +6,9 @@ import {
   type Standing,
 } from '@mitaine/contract';
 import type { Letter } from '../mail/letter';
+import { firstName } from '../push/push';
 
-/** It names no child and no address, since a mail or its link can reach a stranger. */
+/** It shows no child, address or last name, since a mail or its link can reach a stranger. */
 interface Invitation extends Standing {
   inviterName: string;
   language: Language;
@@ -92,7 +93,7 @@ export function invitationMail(invitation: Invitation, url: string): Letter {
   const texts = TEXTS[language];
   return {
     language,
-    title: texts.title(inviterName),
+    title: texts.title(firstName(inviterName)),
     paragraphs: [texts.about, whatTheyCanDo(invitation), texts.onYourPhone],
     action: { label: texts.see, url },
     footnote: texts.lasts,
@@ -104,7 +105,7 @@ export function invitationPage(invitation: Invitation, url: string): Letter {
   const texts = TEXTS[language];
   return {
     language,
-    title: texts.title(inviterName),
+    title: texts.title(firstName(inviterName)),
     paragraphs: [whatTheyCanDo(invitation), texts.signIn],
     action: { label: texts.open, url },
     footnote: texts.noApp,
