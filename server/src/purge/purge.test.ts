@@ -1,6 +1,7 @@
 import { DAY, SECOND } from '@mitaine/contract';
 import { expect, it } from 'vitest';
 import { newFamily } from '../../test/fixtures';
+import { ok } from '../../test/http-client';
 import { useServer } from '../../test/test-server';
 import { connectWatch, HOME } from '../../test/watch-client';
 import { PurgeService } from './purge.service';
@@ -38,6 +39,26 @@ it('keeps places for 7 days and alerts for 30', async () => {
   await purgeAfter(23);
   expect(await count('alerts')).toBe(0);
   expect((await link.sendFix()).type).toBe('ack');
+});
+
+it('keeps a Follow for a day after its end, and a practice SOS for 30 days', async () => {
+  const { admin, watch, path } = await newFamily(server);
+  const left = async () => [
+    await count('follows'),
+    await count('sos_practices'),
+  ];
+  await server.advance(DAY);
+  await ok(admin.post(`${watch.path}/follow`, { minutes: 10 }));
+  await ok(admin.post(`${path}/sos-test`));
+
+  await purgeAfter(1);
+  expect(await left()).toEqual([1, 1]);
+  await purgeAfter(2);
+  expect(await left()).toEqual([0, 1]);
+  await purgeAfter(26);
+  expect(await left()).toEqual([0, 1]);
+  await purgeAfter(2);
+  expect(await left()).toEqual([0, 0]);
 });
 
 it('runs once a night across servers', async () => {
