@@ -76,6 +76,10 @@ export const ERRORS = {
   days_off_limit: [409, 'This watch has as many days off as it may.'],
   arrival_limit: [409, 'This watch has as many expected arrivals as it may.'],
   alarm_limit: [409, 'This watch has as many alarms as it may.'],
+  media_limit: [
+    409,
+    'This sender has sent as many photos and clips as they may in 30 days.',
+  ],
   in_class: [409, 'The watch is in class mode.'],
   sos_open: [409, 'A real SOS has not been acknowledged.'],
   watch_busy: [409, 'The watch is on another call.'],

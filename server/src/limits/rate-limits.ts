@@ -19,11 +19,16 @@ export class RateLimits {
 
   /** Counts one more, and refuses past the limit. */
   async spend(...count: Count): Promise<void> {
+    if (!(await this.take(count, 1))) throw new Refusal('rate_limited');
+  }
+
+  /** Counts `amount` more, unless that would pass the limit. Answers whether it did. */
+  async take(count: Count, amount: number): Promise<boolean> {
     const { limiter, key } = this.counter(count);
-    const { consumedPoints } = await limiter.penalty(key);
-    if (consumedPoints <= limiter.points) return;
-    await limiter.reward(key);
-    throw new Refusal('rate_limited');
+    const { consumedPoints } = await limiter.penalty(key, amount);
+    if (consumedPoints <= limiter.points) return true;
+    await limiter.reward(key, amount);
+    return false;
   }
 
   /** Each kind has its own count, so a flood of messages stops no call and no acknowledgement. */

@@ -1,5 +1,7 @@
 import { DAY, HOUR, LIMITS, MINUTE } from '@mitaine/contract';
 
+const GIB = 2 ** 30;
+
 /** How often each thing may happen, for one subject, across all servers. */
 export const RATES = {
   failedLoginsPerAccountAndAddress: { count: 10, perMs: 15 * MINUTE },
@@ -14,9 +16,10 @@ export const RATES = {
   wrongResetCodes: { count: 5, perMs: LIMITS.resetCodeLifeMs },
   wrongPairingCodesPerAccount: { count: 10, perMs: HOUR },
   wrongPairingCodesPerImei: { count: 20, perMs: HOUR },
-  // These two stop only a runaway program from filling the database.
+  // These three stop only a runaway program from filling the database.
   writesPerSenderAndKind: { count: 100_000, perMs: DAY },
   uploadsPerSender: { count: 2000, perMs: DAY },
+  mediaBytesPerSender: { count: GIB, perMs: 30 * DAY },
 };
 
 export type RateName = keyof typeof RATES;

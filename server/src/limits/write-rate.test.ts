@@ -46,3 +46,30 @@ it('stops a runaway sender for the day by every way in, and never an SOS or its 
   await server.advance(DAY);
   expect(await tryEachWay()).toEqual(Array(7).fill('taken'));
 });
+
+it('stores 1 GiB of media from a sender in 30 days, then only their texts', async () => {
+  const family = await sosFamily(server);
+  const { admin, mamie, watch } = family;
+  const thread = await threadOf(admin, family);
+  const clip = hum(1);
+  const sendFromBoth = async id =>
+    [
+      await thread.upload('voice', clip, `phone-${id}`),
+      await watchRoutes(server, watch).upload(admin.id, 'voice', clip, id),
+    ].map(({ body }) => body.code ?? 'taken');
+
+  await sendFromBoth('first');
+  await server.sql(
+    'update rate_limits set points = $1 where starts_with(key, $2)',
+    [RATES.mediaBytesPerSender.count - clip.length, 'mediaBytesPerSender'],
+  );
+  expect(await sendFromBoth('last')).toEqual(['taken', 'taken']);
+  expect(await sendFromBoth('over')).toEqual(['media_limit', 'media_limit']);
+  expect(await sendFromBoth('last')).toEqual(['taken', 'taken']);
+  expect(await thread.page()).toHaveLength(4);
+
+  await ok(thread.write('Allô'));
+  await ok((await threadOf(mamie, family, 'group')).upload('voice', clip));
+  await server.advance(30 * DAY);
+  expect(await sendFromBoth('over')).toEqual(['taken', 'taken']);
+});

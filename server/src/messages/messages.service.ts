@@ -8,7 +8,9 @@ import {
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import type { Member } from '../families/member';
-import { found } from '../http/refusal';
+import { found, Refusal } from '../http/refusal';
+import { RateLimits } from '../limits/rate-limits';
+import type { Media } from '../media/formats';
 import { LiveEvents } from '../realtime/live-events';
 import { PhoneRequests } from '../realtime/phone-requests';
 import { ClassMode } from '../schedules/class-mode';
@@ -30,6 +32,7 @@ export class MessagesService {
     private readonly pushes: MessagePushes,
     private readonly delivery: WatchDelivery,
     private readonly classMode: ClassMode,
+    private readonly limits: RateLimits,
   ) {
     requests.on('message.send', SocketMessageDto, async ({ userId }, form) => {
       const seat = await threads.seat({ userId, threadId: form.threadId });
@@ -70,6 +73,7 @@ export class MessagesService {
       const added = await this.messages.add(threadId, sender, content);
       const { message } = added;
       if (!added.isNew) return message;
+      if (content.media) await this.charge(message.senderId, content.media);
 
       if (watchId) this.events.toUsers([userId], 'message.new', message);
       else this.events.toFamily(familyId, 'belong', 'message.new', message);
@@ -79,6 +83,15 @@ export class MessagesService {
       }
       return message;
     });
+  }
+
+  /** Not `rate_limited`, which a phone or a watch would retry for days, with its texts waiting behind. */
+  private async charge(senderId: string, { content }: Media): Promise<void> {
+    const fits = await this.limits.take(
+      ['mediaBytesPerSender', senderId],
+      content.length,
+    );
+    if (!fits) throw new Refusal('media_limit');
   }
 
   private async summary(seat: Seat): Promise<Thread> {

@@ -40,6 +40,8 @@ export const errors: typeof fr.errors = {
   days_off_limit: `The watch holds at most ${LIMITS.daysOffPerWatch} periods off. Delete one to add another.`,
   arrival_limit: `A watch has at most ${LIMITS.arrivalsPerWatch} expected arrivals. Delete one to add another.`,
   alarm_limit: `The watch holds at most ${LIMITS.alarmsPerWatch} alarms. Delete one to add another.`,
+  media_limit:
+    'You have reached the 30-day limit for photos and voice messages. You can still write and call.',
   sos_open: 'A real SOS is waiting for an answer. Acknowledge it first.',
   watch_busy: 'The watch is on another call. Try again in a moment.',
   wrong_call_state: 'This call has ended or was already answered.',

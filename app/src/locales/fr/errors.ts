@@ -42,6 +42,8 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   days_off_limit: `La montre contient au plus ${LIMITS.daysOffPerWatch} congés. Supprimez-en un pour en ajouter un autre.`,
   arrival_limit: `Une montre a au plus ${LIMITS.arrivalsPerWatch} arrivées prévues. Supprimez-en une pour en ajouter une autre.`,
   alarm_limit: `La montre contient au plus ${LIMITS.alarmsPerWatch} alarmes. Supprimez-en une pour en ajouter une autre.`,
+  media_limit:
+    'Vous avez atteint la limite de photos et de messages vocaux sur 30 jours. Vous pouvez toujours écrire et appeler.',
   sos_open: 'Un vrai SOS attend une réponse. Prenez-le d’abord en charge.',
   watch_busy:
     'Un autre appel est en cours sur la montre. Réessayez dans un instant.',
