@@ -31,13 +31,15 @@ export type ActivityAction = (typeof ACTIVITY_ACTIONS)[number];
 export type ChangeVerb =
   'added' | 'changed' | 'enabled' | 'disabled' | 'removed';
 
-/** Never a person's name, an address or a place: those must go when their owner does. */
+/** Never a person's name, an address or coordinates: those must go when their owner does. */
 export interface ActivityDetails extends Partial<Access> {
   /** What was written, as its route names it: `zones`, `alarms`, `watches`… */
   setting?: string;
   verb?: ChangeVerb;
   /** The names of the fields that a change sent, without their values. */
   fields?: string[];
+  /** What the zone was called then. */
+  zoneName?: string;
   /** In that hour, the history was read too. */
   history?: boolean;
 }

@@ -98,7 +98,7 @@ test('a socket that is sent a position counts, an SOS’s too', async () => {
   expect(await viewsBy(family, sam)).toEqual([]);
 });
 
-test('each change is logged once, with no value, and a refused one is not', async () => {
+test('each change is logged once, with no value but a zone’s name, and a refused one is not', async () => {
   const family = await sosFamily(server);
   const { admin, sam, watch, path } = family;
   const addZone = () =>
@@ -113,6 +113,10 @@ test('each change is logged once, with no value, and a refused one is not', asyn
   await ok(admin.post(`${watch.path}/alarms`, anAlarm()));
   await ok(admin.put(`${watch.path}/photo`, photo));
   await ok(admin.post(`${watch.path}/follow`, { minutes: 0 }));
+  await ok(
+    admin.patch(`${path}/zones/${zone.id}`, { name: 'Chalet', lng: -73.6 }),
+  );
+  await ok(admin.patch(`${path}/zones/${zone.id}`, { enabled: false }));
   await ok(admin.delete(`${path}/zones/${zone.id}`));
   await admin.delete(`${path}/zones/${zone.id}`);
   await admin.patch(watch.path, { timeZone: 'Mars' });
@@ -121,15 +125,20 @@ test('each change is logged once, with no value, and a refused one is not', asyn
   const log = (await logOf(family)).filter(entry => !entry.memberId).reverse();
   expect(log).toMatchObject([
     { action: 'watch_paired', userId: admin.id, childName: 'Léa' },
-    { details: { setting: 'zones', verb: 'added' } },
+    { details: { setting: 'zones', verb: 'added', zoneName: 'Maison' } },
     { details: { verb: 'disabled', fields: ['classModeEnabled'] } },
     { details: { setting: 'watches', fields: ['timeZone'] } },
     { details: { setting: 'alarms', verb: 'added' }, watchId: watch.id },
     { details: { setting: 'photo', verb: 'changed' } },
     { action: 'follow_stopped' },
-    { details: { setting: 'zones', verb: 'removed' }, userId: admin.id },
+    { details: { fields: ['name', 'lng'], zoneName: 'Chalet' } },
+    { details: { verb: 'disabled', zoneName: 'Chalet' } },
+    {
+      details: { setting: 'zones', verb: 'removed', zoneName: 'Chalet' },
+      userId: admin.id,
+    },
   ]);
-  expect(JSON.stringify(log)).not.toMatch(/Maison|Regina|-73\./);
+  expect(JSON.stringify(log)).not.toMatch(/Regina|-73\./);
 });
 
 test('the only writes that the interceptor leaves out are these', () => {
@@ -144,13 +153,16 @@ test('the only writes that the interceptor leaves out are these', () => {
     'DELETE /invites/:inviteId',
     'DELETE /members/:userId',
     'DELETE /watches/:watchId',
+    'DELETE /zones/:zoneId',
     'PATCH /invites/:inviteId',
     'PATCH /members/:userId',
+    'PATCH /zones/:zoneId',
     'POST /alerts/read',
     'POST /invites',
     'POST /invites/:inviteId/resend',
     'POST /threads/:threadId/messages',
     'POST /threads/:threadId/receipts',
+    'POST /zones',
   ]);
 });
 

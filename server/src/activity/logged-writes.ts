@@ -1,6 +1,7 @@
 import {
   isRecord,
   type ActivityAction,
+  type ActivityDetails,
   type ChangeVerb,
 } from '@mitaine/contract';
 import type { ActivityEntry } from './activity-log';
@@ -19,6 +20,7 @@ const ACTIONS: Record<string, ActivityAction | null> = {
   members: null,
   invites: null,
   resend: null,
+  zones: null,
   'DELETE watches': null,
 
   // Who writes to whom, and what they have read, is not the admins' to know.
@@ -34,6 +36,16 @@ function verbOf(method: string, sent: Record<string, unknown>): ChangeVerb {
   if (isOn === undefined || Object.keys(sent).length > 1) return 'changed';
   return isOn ? 'enabled' : 'disabled';
 }
+
+export const changeOf = (
+  method: string,
+  setting: string,
+  sent: Record<string, unknown> = {},
+): ActivityDetails => ({
+  setting,
+  verb: verbOf(method, sent),
+  ...(method === 'PATCH' && { fields: Object.keys(sent) }),
+});
 
 /** The last part of a route's pattern that is not an id. */
 export const subjectOf = (pattern: string) =>
@@ -52,10 +64,6 @@ export function entryForWrite(
   if (key) return ACTIONS[key] ? { action: ACTIONS[key] } : null;
   return {
     action: 'setting_changed',
-    details: {
-      setting: subject,
-      verb: verbOf(method, sent),
-      ...(method === 'PATCH' && { fields: Object.keys(sent) }),
-    },
+    details: changeOf(method, subject, sent),
   };
 }

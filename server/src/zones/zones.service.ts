@@ -1,12 +1,15 @@
 import {
   LIMITS,
   may,
+  type ActivityDetails,
   type PlacedZone,
   type Zone,
   type ZoneChangesDto,
   type ZoneDto,
 } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
+import { ActivityLog } from '../activity/activity-log';
+import { changeOf } from '../activity/logged-writes';
 import { FamiliesRepository } from '../families/families.repository';
 import type { Member } from '../families/member';
 import { found, Refusal } from '../http/refusal';
@@ -29,6 +32,7 @@ export class ZonesService {
     private readonly states: ZoneStatesRepository,
     private readonly families: FamiliesRepository,
     private readonly events: LiveEvents,
+    private readonly activity: ActivityLog,
   ) {}
 
   async list(member: Member): Promise<Zone[]> {
@@ -43,7 +47,7 @@ export class ZonesService {
   }
 
   add(member: Member, draft: ZoneDto): Promise<Zone> {
-    return this.edit(member, async watches => {
+    return this.edit(member, changeOf('POST', 'zones'), async watches => {
       if ((await this.list(member)).length >= LIMITS.zonesPerFamily) {
         throw new Refusal('zone_limit');
       }
@@ -58,7 +62,8 @@ export class ZonesService {
     zoneId: string,
     changes: ZoneChangesDto,
   ): Promise<Zone> {
-    return this.edit(member, async watches => {
+    const change = changeOf('PATCH', 'zones', { ...changes });
+    return this.edit(member, change, async watches => {
       const before = await this.describe(member, zoneId);
       const zone = await this.zones.update(zoneId, changes);
       if (OUTLINE.some(field => zone[field] !== before[field])) {
@@ -69,7 +74,7 @@ export class ZonesService {
   }
 
   async remove(member: Member, zoneId: string): Promise<void> {
-    await this.edit(member, async watches => {
+    await this.edit(member, changeOf('DELETE', 'zones'), async watches => {
       const zone = await this.describe(member, zoneId);
       await this.zones.remove(zoneId);
       this.events.listChanged(member.familyId, 'arrivals');
@@ -82,7 +87,8 @@ export class ZonesService {
 
   /** Holds the family's watches meanwhile, so each fix is judged wholly before or after the edit. */
   private edit(
-    { familyId }: Member,
+    { familyId, userId }: Member,
+    change: ActivityDetails,
     work: (watches: RememberingWatch[]) => Promise<Zone>,
   ): Promise<Zone> {
     return this.families.inTurn(familyId, async () => {
@@ -94,6 +100,12 @@ export class ZonesService {
         watch.ruleMemory.zones.edition = edition;
         await this.states.save(watch);
       }
+      await this.activity.record({
+        familyId,
+        userId,
+        action: 'setting_changed',
+        details: { ...change, zoneName: zone.name },
+      });
       this.events.listChanged(familyId, 'zones');
       return zone;
     });

@@ -41,6 +41,7 @@ export const activity: typeof fr.activity = {
     changed: '{{name}} changed {{what}}',
     removed: '{{name}} removed {{what}}',
   },
+  namedZone: 'the safe zone “{{name}}”',
   things: {
     zones: 'a safe zone',
     contacts: 'a contact',

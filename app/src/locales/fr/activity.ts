@@ -39,6 +39,7 @@ export const activity = {
     changed: '{{name}} a modifié {{what}}',
     removed: '{{name}} a supprimé {{what}}',
   },
+  namedZone: 'la zone de sécurité «\u00A0{{name}}\u00A0»',
   things: {
     zones: 'une zone de sécurité',
     contacts: 'un contact',

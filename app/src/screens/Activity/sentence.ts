@@ -1,4 +1,4 @@
-import type { Activity } from '@mitaine/contract';
+import type { Activity, ActivityDetails } from '@mitaine/contract';
 import type { TFunction } from 'i18next';
 import { activity as texts } from '../../locales/fr/activity';
 
@@ -8,9 +8,19 @@ const hasWords = <Texts extends object>(
   key: string,
 ): key is keyof Texts & string => key in some;
 
+function whatChanged(
+  t: TFunction,
+  { setting = '', fields = [], zoneName }: ActivityDetails,
+): string {
+  if (zoneName) return t('activity.namedZone', { name: zoneName });
+  const things = (setting === 'watches' ? fields : [setting])
+    .filter(thing => hasWords(texts.things, thing))
+    .map(thing => t(`activity.things.${thing}`));
+  return things.join(', ') || t('activity.things.other');
+}
+
 export function sentenceOf(t: TFunction, entry: Activity): string {
   const { action, details } = entry;
-  const { setting = '', verb = 'changed', fields = [] } = details;
   const names = {
     name: entry.userName ?? 'Mitaine',
     member: entry.memberName ?? '',
@@ -19,11 +29,8 @@ export function sentenceOf(t: TFunction, entry: Activity): string {
   if (action !== 'setting_changed' && hasWords(texts.actions, action))
     return t(`activity.actions.${action}`, names);
 
-  const things = (setting === 'watches' ? fields : [setting])
-    .filter(thing => hasWords(texts.things, thing))
-    .map(thing => t(`activity.things.${thing}`));
-  return t(`activity.verbs.${verb}`, {
+  return t(`activity.verbs.${details.verb ?? 'changed'}`, {
     name: names.name,
-    what: things.join(', ') || t('activity.things.other'),
+    what: whatChanged(t, details),
   });
 }
