@@ -23,6 +23,7 @@ export async function startMailbox(port = 0) {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 1,
     onData(stream, session, done) {
       simpleParser(stream).then(parsed => {

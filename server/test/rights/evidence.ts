@@ -9,6 +9,14 @@ const PLUMBING = [
   'socket_io_attachments',
 ];
 
+/** Thousands of rows that nothing rewrites: the transaction that wrote each says enough, and is far quicker to read. */
+const GAZETTEER = ['geo_names', 'geo_words', 'postal_areas'];
+
+const rowAsText = table =>
+  GAZETTEER.includes(table)
+    ? 't.xmin::text'
+    : `(to_jsonb(t) - 'last_seen_at')::text`;
+
 /** A function that digests each table, and the jobs that wait. */
 export async function tableDigester(server) {
   const tables = await server.sql(
@@ -25,7 +33,7 @@ export async function tableDigester(server) {
   const query = sources
     .map(
       ([name, source]) =>
-        `select '${name}' as name, sum(hashtext((to_jsonb(t) - 'last_seen_at')::text)) from ${source} t`,
+        `select '${name}' as name, sum(hashtext(${rowAsText(name)})) from ${source} t`,
     )
     .join(' union all ');
   return () => server.sql({ name: 'digest', text: `${query} order by name` });
