@@ -6,6 +6,11 @@ import { CHROMIUM } from './harness/chromium';
 export default defineConfig({
   build: { external: ['**/*'] },
   testMatch: '*.spec.ts',
+  // By far the longest test starts first, or it would end the run with one worker idle.
+  projects: [
+    { name: 'screens', testMatch: 'screens.spec.ts' },
+    { name: 'flows', testIgnore: 'screens.spec.ts' },
+  ],
   globalSetup: './harness/build-once.ts',
   fullyParallel: true,
   workers: 2,

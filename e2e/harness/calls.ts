@@ -26,7 +26,7 @@ export const allowCalls = (
   } satisfies ContactDto);
 
 /** From now on, keeps the frame's connections and captured tracks where a test can read them. */
-export const tapMedia = (
+const tapMedia = (
   frame: Frame | Page,
   iceTransportPolicy: RTCIceTransportPolicy = 'all',
 ) =>

@@ -15,9 +15,25 @@ function findChromium(): string {
   return found;
 }
 
+const FEATURES_OFF = [
+  // For each phone, Chromium would load the pages of an address bar, at a second of CPU.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, of which these keep a run steady and off the network.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const CHROMIUM: LaunchOptions = {
   executablePath: findChromium(),
   args: [
+    `--disable-features=${FEATURES_OFF.join()}`,
     '--disable-background-networking',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost, EXCLUDE *.localhost',
     '--no-proxy-server',

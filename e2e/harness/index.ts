@@ -1,7 +1,6 @@
 export { expect } from '@playwright/test';
 export * from './accounts';
 export * from './calls';
-export * from './drive';
 export * from './families';
 export * from './fixtures';
 export * from './gestures';
