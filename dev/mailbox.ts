@@ -16,15 +16,23 @@ export interface ReceivedMail {
 export const INVITATION_LINK = /\S+\/invite\/\S+/;
 
 /** A real SMTP server on loopback that keeps what it receives. */
-export async function startMailbox(port = 0) {
+export async function startMailbox() {
   const mails: ReceivedMail[] = [];
   const arrivals = new EventEmitter<{ mail: [ReceivedMail] }>();
+  let isDown = false;
 
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     greetingDelay: 0,
     closeTimeout: 1,
+    onConnect(_session, done) {
+      done(
+        isDown
+          ? Object.assign(new Error('Try later'), { responseCode: 421 })
+          : undefined,
+      );
+    },
     onData(stream, session, done) {
       simpleParser(stream).then(parsed => {
         const mail = {
@@ -41,7 +49,7 @@ export async function startMailbox(port = 0) {
       }, done);
     },
   });
-  await once(smtp.listen(port, '127.0.0.1'), 'listening');
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
   // A sender that is killed mid-mail resets its connection, and sends again later.
   smtp.on('error', () => undefined);
 
@@ -61,6 +69,10 @@ export async function startMailbox(port = 0) {
         if (match) return match[0];
         await once(arrivals, 'mail', { signal });
       }
+    },
+    /** While it is down, it turns every sender away. */
+    behave(behaviour: 'ok' | 'down') {
+      isDown = behaviour === 'down';
     },
     close: () => new Promise<void>(resolve => smtp.close(resolve)),
   };

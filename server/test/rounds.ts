@@ -50,9 +50,6 @@ export async function runFor(server, minutes) {
 export async function loseSignal({ admin, watch }, link) {
   await link.close();
   await expect
-    .poll(async () => (await ok(admin.get(watch.path))).online, {
-      interval: 10,
-      timeout: 5000,
-    })
+    .poll(async () => (await ok(admin.get(watch.path))).online)
     .toBe(false);
 }

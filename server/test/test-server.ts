@@ -80,9 +80,15 @@ export class TestServer {
     for (const one of this.cluster) await one.get(Looks).stored();
   }
 
+  /** In the order of arrival, which for mails sent close together is any. */
   async mailsTo(address) {
     await this.settle();
     return this.mailbox.mails.filter(mail => mail.to === address);
+  }
+
+  /** The texts of all those mails as one, each starting with its subject. */
+  async textMailedTo(address) {
+    return (await this.mailsTo(address)).map(({ text }) => text).join('\n');
   }
 
   /** What has reached the Android phone that `signUp` gave this user, oldest first. */

@@ -1,5 +1,4 @@
 import { MINUTE } from '@mitaine/contract';
-import { startMailbox } from '@mitaine/dev/mailbox';
 import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
 import { startBalancer } from '../../test/balancer';
 import { newFamily } from '../../test/fixtures';
@@ -101,11 +100,12 @@ it("serves again by itself after a server's database connections are cut, and dr
 
 it('sends what waited once the relay and the mail server are back', async () => {
   server.relay.behave('down');
-  await server.mailbox.close();
+  server.mailbox.behave('down');
   await fleet.sendThrough(() => server.settle());
 
   server.relay.behave('ok');
-  server.mailbox = await startMailbox(Number(new URL(server.mailbox.url).port));
+  server.mailbox.mails.length = 0;
+  server.mailbox.behave('ok');
   await server.advance(MINUTE / 2);
   await expectNothingLostOrDoubled();
   expect(server.mailbox.mails.map(({ to }) => to).sort()).toEqual(

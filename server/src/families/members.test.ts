@@ -53,7 +53,7 @@ describe('members', () => {
 
     await ok(remove(family, louise));
 
-    const mails = JSON.stringify(await server.mailsTo(family.admin.email));
+    const mails = await server.textMailedTo(family.admin.email);
     expect(mails).toContain('Camille removed Louise, whose access ended');
     expect(mails).not.toContain('Tremblay');
   });
@@ -201,7 +201,7 @@ describe('a family keeps', () => {
     expect(
       (await membersOf(family)).map(one => one.isEmergencyContact),
     ).toEqual([true, true, false]);
-    expect((await server.mailsTo(family.admin.email)).at(-1).text).toContain(
+    expect(await server.textMailedTo(family.admin.email)).toContain(
       'the admins now receive SOS',
     );
   });

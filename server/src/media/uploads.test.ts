@@ -12,7 +12,6 @@ import { Database } from '../database/database';
 import { cleanPhoto } from './photo';
 
 const server = useServer();
-const PATIENCE = { timeout: 10_000 };
 
 /** As many uploads as one sender may have under way, each of which stops after its first bytes. */
 const stall = ({ token }, method, path, field) =>
@@ -33,6 +32,10 @@ const stall = ({ token }, method, path, field) =>
     return upload;
   });
 
+/** Rises by one as each upload comes to ask for its room. */
+const counted = async () =>
+  (await server.sql(`select sum(points)::integer from rate_limits`))[0].sum;
+
 const statusIn = async thread => (await thread.upload('voice', hum(20))).status;
 
 it.each([
@@ -48,12 +51,14 @@ it.each([
       family,
       'group',
     );
+    const before = await counted();
     const stalled = stall(family.admin, ...routeOf(family, mine));
+    await expect.poll(counted).toBe(before + 3);
 
     expect(await statusIn(hers)).toBe(201);
-    await expect.poll(() => statusIn(mine), PATIENCE).toBe(429);
+    await expect.poll(() => statusIn(mine)).toBe(429);
     for (const upload of stalled) upload.destroy();
-    await expect.poll(() => statusIn(mine), PATIENCE).toBe(201);
+    await expect.poll(() => statusIn(mine)).toBe(201);
   },
 );
 
@@ -61,8 +66,6 @@ it('keeps no room for uploads that were cut off before they were read', async ()
   const family = await newFamily(server);
   const thread = await threadOf(family.admin, family);
   const db = server.get(Database);
-  const counted = async () =>
-    (await server.sql(`select sum(points)::integer from rate_limits`))[0].sum;
   const before = await counted();
 
   await db.atomically(async () => {
@@ -75,12 +78,12 @@ it('keeps no room for uploads that were cut off before they were read', async ()
       `${thread.path}/messages`,
       'file',
     );
-    await expect.poll(() => arrived, PATIENCE).toHaveLength(3);
+    await expect.poll(() => arrived).toHaveLength(3);
     for (const upload of stalled) upload.destroy();
     await Promise.allSettled(arrived.map(one => once(one, 'close')));
   });
 
-  await expect.poll(counted, PATIENCE).toBe(before + 3);
+  await expect.poll(counted).toBe(before + 3);
   expect(await statusIn(thread)).toBe(201);
 });
 

@@ -13,6 +13,7 @@ import { useServer } from '../../test/test-server';
 import { threadOf } from '../../test/threads';
 import { connectWatch } from '../../test/watch-client';
 import { aContact, addTo } from '../../test/watch-settings';
+import { Jobs } from '../jobs/jobs';
 
 const server = useServer();
 const bodies = messages => messages.map(({ body }) => body);
@@ -170,7 +171,13 @@ it('shows a new member nothing from before they joined', async () => {
 
 it('pushes, without the text, only to a recipient who is not looking', async () => {
   const { admin, mamie, watch, mine, hers } = await groupOfTwo();
+  // Held, so that she reads in time however slow the machine.
+  const checks = server
+    .get(Jobs)
+    .queues.find(({ options }) => options.name === 'message-unread');
+  await checks.stop();
   await hers.receipt((await ok(mine.write('Seen'))).sequence, true);
+  checks.start();
   await server.advance(5 * SECOND);
   expect(await server.pushesTo(mamie)).toEqual([]);
 

@@ -206,13 +206,11 @@ describe('in class, a message waits and its sender is told until when', () => {
       '15:30',
     );
     await expect
-      .poll(
-        () =>
-          server.sql(
-            `select from pgboss.job where name = 'messages-after-class' and data->>'watchId' = $1`,
-            [watch.id],
-          ),
-        { timeout: 10_000 },
+      .poll(() =>
+        server.sql(
+          `select from pgboss.job where name = 'messages-after-class' and data->>'watchId' = $1`,
+          [watch.id],
+        ),
       )
       .not.toEqual([]);
     expect(messagesOn(link)).toEqual([]);

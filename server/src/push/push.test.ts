@@ -225,7 +225,7 @@ describe('faults', () => {
     server.relay.behave('ok');
     await server.advance(RETRY_MS);
     expect(await messagesTo(family.admin)).toHaveLength(1);
-  }, 20_000);
+  });
 
   test('an everyday push outlasts a long outage, but a call does not', async () => {
     const family = await newFamily(server);
@@ -247,9 +247,7 @@ describe('faults', () => {
     await server.advance(5 * MINUTE);
     server.relay.behave('hang');
     const trying = server.advance(30 * SECOND);
-    await expect
-      .poll(() => server.relay.hanging.size, { timeout: 5000 })
-      .toBe(1);
+    await expect.poll(() => server.relay.hanging.size).toBe(1);
 
     server.relay.behave('ok');
     await push(family, { ...saying('made it'), collapseKey: 'school' });

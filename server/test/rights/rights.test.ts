@@ -109,9 +109,7 @@ async function tryEvent(family, event, { heardBy, cause }) {
     ).sort();
   };
   await cause(family);
-  await expect
-    .poll(hearers, { timeout: 10_000 })
-    .toEqual(expect.arrayContaining(heardBy));
+  await expect.poll(hearers).toEqual(expect.arrayContaining(heardBy));
   expect(await hearers()).toEqual(heardBy.toSorted());
 }
 

@@ -24,7 +24,6 @@ const deleteAccount = (user, password = PASSWORD) =>
   user.delete('/me', { password });
 const pushTo = async (user, type) =>
   (await server.pushesTo(user)).find(({ data }) => data.type === type);
-const lastMailTo = async ({ email }) => (await server.mailsTo(email)).at(-1);
 
 describe('unpairing', () => {
   it('ends the call, wipes the watch, and tells each member that its SOS no longer works', async () => {
@@ -55,7 +54,7 @@ describe('unpairing', () => {
       expect((await pushTo(member, 'watch_unpaired')).message).toContain(
         warning,
       );
-      expect((await lastMailTo(member)).text).toContain(warning);
+      expect(await server.textMailedTo(member.email)).toContain(warning);
     }
   });
 
@@ -106,13 +105,11 @@ describe('unpairing', () => {
     ]);
     const unpairing = admin.delete(watch.path);
     await expect
-      .poll(
-        () =>
-          server.sql(
-            'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))',
-            [holder.processID],
-          ),
-        { timeout: 10 * SECOND },
+      .poll(() =>
+        server.sql(
+          'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))',
+          [holder.processID],
+        ),
       )
       .toHaveLength(1);
 
@@ -170,7 +167,7 @@ describe('deleting an account', () => {
     expect((await connectWatch(server, watch)).hello.pairingId).toBeNull();
     const warning = `Le SOS des montres de ${watch.childName} et d’Émile ne fonctionne plus.`;
     expect((await pushTo(relative, 'family_ended')).message).toContain(warning);
-    expect((await lastMailTo(relative)).text).toContain(warning);
+    expect(await server.textMailedTo(relative.email)).toContain(warning);
   });
 
   it('leaves the family to another admin, who takes over from the last emergency contact', async () => {
@@ -180,7 +177,7 @@ describe('deleting an account', () => {
 
     await ok(deleteAccount(family.admin));
 
-    expect((await lastMailTo(heir)).text).toContain(
+    expect(await server.textMailedTo(heir.email)).toContain(
       'the admins now receive SOS',
     );
     await link.pressSos();

@@ -185,9 +185,7 @@ it('waits for a slow reader with no connection held, and breaks off once they ar
   let readsSoFar = 0;
   const hasPaused = () =>
     readsSoFar === (readsSoFar = reads.length) && readsSoFar > 0;
-  await expect
-    .poll(hasPaused, { interval: 300, timeout: 10 * SECOND })
-    .toBe(true);
+  await expect.poll(hasPaused, { interval: 300 }).toBe(true);
 
   expect(reads.length).toBeLessThan(CLIPS / 2);
   const connectionsInUse = () =>
