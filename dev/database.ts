@@ -7,7 +7,7 @@ import { adviseOnDatabase } from './database-advice';
 const LINUX_SOCKETS = '/var/run/postgresql';
 
 /** The PostgreSQL server that the demo, the tests and the benchmarks make their databases on. */
-export function databaseServerUrl(): string {
+function databaseServerUrl(): string {
   const user = encodeURIComponent(userInfo().username);
   // On Linux, PostgreSQL asks for a password over TCP but knows the OS user on its socket.
   const socket = existsSync(`${LINUX_SOCKETS}/.s.PGSQL.5432`)
@@ -25,28 +25,35 @@ function urlOf(name: string): string {
   return url.href;
 }
 
-async function onServer(text: string, values?: unknown[]) {
-  const client = new pg.Client(databaseServerUrl());
+/** Runs one statement, on a connection of its own. */
+export async function queryOnce<Row extends object>(
+  url: string,
+  text: string,
+  values?: unknown[],
+): Promise<Row[]> {
+  const client = new pg.Client(url);
   try {
     await client.connect();
-    return await client.query(text, values);
-  } catch (error) {
-    throw adviseOnDatabase(databaseServerUrl(), error);
+    return (await client.query<Row>(text, values)).rows;
   } finally {
     await client.end();
   }
 }
 
+const onServer = (text: string, values?: unknown[]) =>
+  queryOnce(databaseServerUrl(), text, values).catch((error: unknown) => {
+    throw adviseOnDatabase(databaseServerUrl(), error);
+  });
+
 export async function ensureDatabase(name: string, template = 'template1') {
   const found = await onServer('select from pg_database where datname = $1', [
     name,
   ]);
-  const created = found.rowCount === 0;
-  if (created)
+  if (found.length === 0)
     await onServer(
       `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)}`,
     );
-  return { url: urlOf(name), created };
+  return { url: urlOf(name) };
 }
 
 export async function dropDatabase(name: string): Promise<void> {

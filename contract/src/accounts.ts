@@ -72,8 +72,8 @@ const password = (minLength: number) =>
     value => value.normalize('NFC'),
   );
 
-export const newPassword = password(LIMITS.passwordMinLength);
-export const currentPassword = password(1);
+const newPassword = password(LIMITS.passwordMinLength);
+const currentPassword = password(1);
 
 const resetCode = stringRule(
   {},

@@ -31,7 +31,7 @@ function inE164(typed: string): string | undefined {
 }
 
 /** Taken as people type it, and kept in E.164. With no country code, it is Canadian. */
-export const phoneNumber = stringRule(
+const phoneNumber = stringRule(
   { example: '+15145550142' },
   value => (inE164(value) ? undefined : 'invalid_phone'),
   value => inE164(value) ?? value.trim(),

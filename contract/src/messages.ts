@@ -16,7 +16,7 @@ import {
 export const MEDIA_KINDS = ['voice', 'photo'] as const;
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 
-export const MESSAGE_KINDS = ['text', ...MEDIA_KINDS] as const;
+const MESSAGE_KINDS = ['text', ...MEDIA_KINDS] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
 /** The part of a multipart message that holds the clip or the photo. */

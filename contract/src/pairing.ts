@@ -30,7 +30,7 @@ export const imei = stringRule(
   ungrouped,
 );
 
-export const pairingCode = stringRule(
+const pairingCode = stringRule(
   { pattern: '^[A-Za-z0-9]{6}$' },
   value => (/^[A-Z0-9]{6}$/.test(value) ? undefined : 'invalid_pairing_code'),
   value => ungrouped(value).toUpperCase(),

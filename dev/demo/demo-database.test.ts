@@ -1,20 +1,14 @@
 import { randomBytes } from 'node:crypto';
-import pg from 'pg';
 import { afterEach, expect, test } from 'vitest';
-import { dropDatabase, ensureDatabase } from '../database';
+import { dropDatabase, ensureDatabase, queryOnce } from '../database';
 import { openDemoDatabase } from './demo-database';
 
 const name = `mitaine_test_demo_${randomBytes(6).toString('hex')}`;
 
-async function run(url, sql) {
-  const client = new pg.Client(url);
-  await client.connect();
-  return client.query(sql).finally(() => client.end());
-}
-const addTable = url => run(url, 'CREATE TABLE notes ()');
+const addTable = url => queryOnce(url, 'CREATE TABLE notes ()');
 const hasTable = async url =>
-  (await run(url, "SELECT FROM pg_tables WHERE tablename = 'notes'"))
-    .rowCount === 1;
+  (await queryOnce(url, "SELECT FROM pg_tables WHERE tablename = 'notes'"))
+    .length === 1;
 
 afterEach(() => dropDatabase(name));
 

@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { Advice } from '../command-line';
-import { dropDatabase, ensureDatabase } from '../database';
+import { dropDatabase, ensureDatabase, queryOnce } from '../database';
 
 // Kept as the database's comment, which leaves its schema to the server.
 const SEEDING = 'Mitaine demo, being seeded';
@@ -10,16 +10,6 @@ export interface DemoDatabase {
   url: string;
   seeded: boolean;
   markSeeded(): Promise<void>;
-}
-
-async function query<Row extends object>(url: string, sql: string) {
-  const client = new pg.Client(url);
-  await client.connect();
-  try {
-    return (await client.query<Row>(sql)).rows;
-  } finally {
-    await client.end();
-  }
 }
 
 /**
@@ -32,13 +22,13 @@ export async function openDemoDatabase(
 ): Promise<DemoDatabase> {
   const { url } = await ensureDatabase(name);
   async function mark(text: string): Promise<void> {
-    await query(
+    await queryOnce(
       url,
       `COMMENT ON DATABASE ${pg.escapeIdentifier(name)} IS ${pg.escapeLiteral(text)}`,
     );
   }
 
-  const [found] = await query<{ mark: string | null; hasTables: boolean }>(
+  const [found] = await queryOnce<{ mark: string | null; hasTables: boolean }>(
     url,
     `SELECT shobj_description(oid, 'pg_database') AS mark,
             EXISTS (SELECT FROM pg_stat_user_tables) AS "hasTables"

@@ -9,14 +9,13 @@ import { buildPreview } from '../preview-build';
 import { FakePushGateway } from '../push/fake-gateway';
 import { localEnvironment } from '../settings';
 import { holdTurnPort } from '../turn/held-port';
-import type { WatchOptions } from '../watch/features';
 import { newIdentity } from '../watch/identity';
 import { SimulatedWatch } from '../watch/simulated-watch';
 import { stockWatches } from '../watch/stock';
 import { CHILD_KEYS, CHILDREN, IDENTITIES, LOGINS } from './family';
 import { openFront } from './front';
 import { Panel } from './panel';
-import type { PanelLogin, PanelPath } from './panel-protocol';
+import type { PanelPath } from './panel-protocol';
 import { acceptReplay, REPLAY_PATH } from './replay';
 import { seedDemo } from './seed';
 import { skipAhead } from './skip-ahead';
@@ -43,10 +42,9 @@ export interface Demo {
   databaseUrl: string;
   mailbox: Mailbox;
   pushGateway: FakePushGateway;
-  logins: PanelLogin[];
   watches: DemoWatches;
   /** One more watch, fresh from the factory and connected. */
-  addWatch(options?: WatchOptions): Promise<SimulatedWatch>;
+  addWatch(): Promise<SimulatedWatch>;
   close(): Promise<void>;
 }
 
@@ -128,10 +126,9 @@ async function assemble(options: DemoOptions, cleanup: Cleanup): Promise<Demo> {
     databaseUrl,
     mailbox,
     pushGateway,
-    logins: LOGINS,
     watches,
-    async addWatch(watchOptions) {
-      const watch = new SimulatedWatch(serverUrl, newIdentity(), watchOptions);
+    async addWatch() {
+      const watch = new SimulatedWatch(serverUrl, newIdentity());
       await stockWatches(databaseUrl, [watch.identity]);
       await switchOn(watch);
       watch.startClock();

@@ -19,3 +19,7 @@ export const newIdentity = (): WatchIdentity => ({
   pairingCode: pairingCode(),
   secret: nanoid(LIMITS.watchSecretMinLength),
 });
+
+/** The header with which a watch signs its HTTP requests. */
+export const authorizationOf = ({ imei, secret }: WatchIdentity) =>
+  `Basic ${btoa(`${imei}:${secret}`)}`;

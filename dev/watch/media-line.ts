@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { authorizationOf } from './identity';
 import type { WatchLink } from './link';
 import { RESEND_AFTER_MS } from './outbox';
 
@@ -9,8 +10,7 @@ export class MediaLine {
   private pairings = 0;
 
   constructor(private readonly link: WatchLink) {
-    const { imei, secret } = link.identity;
-    this.authorization = `Basic ${btoa(`${imei}:${secret}`)}`;
+    this.authorization = authorizationOf(link.identity);
     link.on('pairingChanged', () => this.pairings++);
   }
 

@@ -2,6 +2,7 @@ export { expect } from '@playwright/test';
 export * from './accounts';
 export * from './calls';
 export * from './families';
+export * from './fixes';
 export * from './fixtures';
 export * from './gestures';
 export * from './invitations';

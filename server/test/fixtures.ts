@@ -62,6 +62,13 @@ export const pairingForm = ({ imei, pairingCode }, fields = {}) => ({
   ...fields,
 });
 
+/** The body that sets a child's photo. It claims to hold a JPEG, whatever it holds. */
+export function portraitForm(content) {
+  const form = new FormData();
+  form.set('photo', new Blob([content], { type: 'image/jpeg' }), 'photo.jpg');
+  return form;
+}
+
 /** A newly paired Watch, with its `secret` and the `path` of its routes. */
 export async function pairWatch(server, admin, fields = {}) {
   const stock = await stockWatch(server);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE } from '@mitaine/contract';
 import { hum, snapshot } from '@mitaine/dev/watch/sample-media';
 import { LiveEvents } from '../src/realtime/live-events';
-import { pairWatch, signUp } from './fixtures';
+import { pairWatch, portraitForm, signUp } from './fixtures';
 import { ok } from './http-client';
 import { invite } from './invitations';
 import { connectPhone } from './phone-client';
@@ -46,9 +46,7 @@ async function gather(server, unique) {
 async function setUp(server, { admin, relative, watch, path, place }) {
   const add = (list, draft) =>
     write(admin, 'POST', `${watch.path}/${list}`, draft);
-  const photo = new FormData();
-  photo.append('photo', new Blob([await snapshot()]));
-  await ok(admin.put(`${watch.path}/photo`, photo));
+  await ok(admin.put(`${watch.path}/photo`, portraitForm(await snapshot())));
   const zone = await write(admin, 'POST', `${path}/zones`, {
     name: 'Maison',
     ...place,
@@ -69,17 +67,16 @@ async function setUp(server, { admin, relative, watch, path, place }) {
   await add('alarms', anAlarm());
   await add('arrivals', anArrival(zone, { enabled: false }));
   await add('class-schedules', aSchedule({ enabled: false }));
-  const day = new Date(+server.clock.now() + 9 * DAY)
-    .toISOString()
-    .slice(0, 10);
+  const day = server.clock.ago(-9 * DAY).slice(0, 10);
   await add('days-off', { firstDay: day, lastDay: day });
 }
 
 async function spendADay(server, { admin, relative, path, link, place }) {
-  const ago = minutes =>
-    new Date(+server.clock.now() - minutes * MINUTE).toISOString();
   for (const minutes of [30, 20, 10, 0])
-    await link.sendFix({ ...place, recordedAt: ago(minutes) });
+    await link.sendFix({
+      ...place,
+      recordedAt: server.clock.ago(minutes * MINUTE),
+    });
   await link.send('status', { battery: 10 });
   await write(admin, 'POST', `${path}/sos-test`);
   await link.pressSos({ position: undefined });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mediaForm } from '@mitaine/dev/multipart';
+import { authorizationOf } from '@mitaine/dev/watch/identity';
 import { httpClient, ok } from './http-client';
 
 /** A member's thread of this type, with ways to use it as that member. */
@@ -25,8 +26,8 @@ export async function threadOf(user, family, type = 'child') {
 }
 
 /** The routes by which a watch's media travels, called with its credentials. */
-export function watchRoutes(server, { imei, secret }) {
-  const headers = { authorization: `Basic ${btoa(`${imei}:${secret}`)}` };
+export function watchRoutes(server, watch) {
+  const headers = { authorization: authorizationOf(watch) };
   const { get, post } = httpClient(server);
   return {
     download: path => get(path, undefined, headers),

@@ -1,22 +1,11 @@
-import type {
-  PairWatchDto,
-  SignedIn,
-  SignUpDto,
-  Watch,
-} from '@mitaine/contract';
-import { apiClient } from '../../api-client';
+import type { PairWatchDto, Watch } from '@mitaine/contract';
 import { CAMILLE, CHILDREN, TIME_ZONE, type ChildKey } from '../family';
 import type { FoundedFamily, Stage } from './context';
+import { signUp } from './sign-up';
 
 /** Signs up the admin and pairs both children's watches. */
 export async function foundFamily(stage: Stage): Promise<FoundedFamily> {
-  const { email, password, displayName } = CAMILLE;
-  const { token, user } = await apiClient(stage.serverUrl)<SignedIn>(
-    'POST',
-    '/auth/signup',
-    { email, password, displayName, language: 'fr' } satisfies SignUpDto,
-  );
-  const api = apiClient(stage.serverUrl, token);
+  const { user, api } = await signUp(stage.serverUrl, CAMILLE, 'fr');
 
   async function pair(child: ChildKey, familyId?: string): Promise<Watch> {
     const { identity, link } = stage.watches[child];

@@ -1,9 +1,9 @@
-import type { InviteDto, Me, SignedIn, SignUpDto } from '@mitaine/contract';
-import { apiClient } from '../../api-client';
+import type { InviteDto, Me } from '@mitaine/contract';
 import { INVITATION_LINK } from '../../mailbox';
 import { LOUISE, SAM } from '../family';
 import type { PanelLogin } from '../panel-protocol';
 import type { FoundedFamily, SeedContext, SeededMember } from './context';
+import { signUp } from './sign-up';
 
 /** Brings in a grandparent and a caregiver, each by the link in their invitation. */
 export async function inviteRelatives(
@@ -12,21 +12,12 @@ export async function inviteRelatives(
   const { serverUrl, familyPath, mailbox } = family;
 
   async function bringIn(
-    { email, password, displayName }: PanelLogin,
+    login: PanelLogin,
     invite: Omit<InviteDto, 'email'>,
   ): Promise<SeededMember> {
+    const { email } = login;
     await family.api('POST', `${familyPath}/invites`, { email, ...invite });
-    const { token } = await apiClient(serverUrl)<SignedIn>(
-      'POST',
-      '/auth/signup',
-      {
-        email,
-        password,
-        displayName,
-        language: invite.language,
-      } satisfies SignUpDto,
-    );
-    const api = apiClient(serverUrl, token);
+    const { api } = await signUp(serverUrl, login, invite.language);
     await api('POST', '/invites/accept', {
       token: await mailbox.untilMailed(email, INVITATION_LINK),
     });

@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '@mitaine/contract';
 import { snapshot } from '@mitaine/dev/watch/sample-media';
 import { beforeEach, expect, test } from 'vitest';
-import { addMember } from '../../test/fixtures';
+import { addMember, portraitForm } from '../../test/fixtures';
 import { httpClient, ok } from '../../test/http-client';
 import { connectPhone } from '../../test/phone-client';
 import { routesOf } from '../../test/rights/inventory';
@@ -103,15 +103,13 @@ test('each change is logged once, with no value but a zone’s name, and a refus
   const { admin, sam, watch, path } = family;
   const addZone = () =>
     ok(admin.call('POST', `${path}/zones`, ZONE, { 'idempotency-key': 'k' }));
-  const photo = new FormData();
-  photo.append('photo', new Blob([await snapshot()]));
 
   const zone = await addZone();
   await addZone();
   await ok(admin.patch(watch.path, { classModeEnabled: false }));
   await ok(admin.patch(watch.path, { timeZone: 'America/Regina' }));
   await ok(admin.post(`${watch.path}/alarms`, anAlarm()));
-  await ok(admin.put(`${watch.path}/photo`, photo));
+  await ok(admin.put(`${watch.path}/photo`, portraitForm(await snapshot())));
   await ok(admin.post(`${watch.path}/follow`, { minutes: 0 }));
   await ok(
     admin.patch(`${path}/zones/${zone.id}`, { name: 'Chalet', lng: -73.6 }),

@@ -1,17 +1,14 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
-import { newFamily } from '../../test/fixtures';
+import { newFamily, portraitForm } from '../../test/fixtures';
 import { useServer } from '../../test/test-server';
 
 const server = useServer();
 const picture = (width, height) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } });
 
-function upload({ admin, watch }, bytes) {
-  const form = new FormData();
-  form.set('photo', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
-  return admin.put(`${watch.path}/photo`, form);
-}
+const upload = ({ admin, watch }, bytes) =>
+  admin.put(`${watch.path}/photo`, portraitForm(bytes));
 
 it('stores a photo encrypted, and serves it upright without its EXIF', async () => {
   const family = await newFamily(server);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@mitaine/contract';
 import { mediaForm } from '@mitaine/dev/multipart';
+import { authorizationOf } from '@mitaine/dev/watch/identity';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -196,7 +197,7 @@ describe('a watch', () => {
 
   it('and a phone have each damaged upload taken or refused', async () => {
     const { admin, watch } = family;
-    const authorization = `Basic ${btoa(`${watch.imei}:${watch.secret}`)}`;
+    const authorization = authorizationOf(watch);
     const damage = fc.tuple(fc.nat(photo.length - 1), fc.nat(255));
     for (const [path, fields, credentials] of [
       ['/watch/messages', { to: admin.id }, { authorization }],

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { pairingForm, stockWatch } from '../../fixtures';
+import { pairingForm, portraitForm, stockWatch } from '../../fixtures';
 import { ok } from '../../http-client';
 import { ADMIN, MEMBERS, SIGNED_IN, WITH_LOCATION } from '../people';
 
@@ -7,9 +7,7 @@ const WATCH = '/families/:familyId/watches/:watchId';
 
 async function photoForm() {
   const create = { width: 8, height: 8, channels: 3, background: 'red' };
-  const form = new FormData();
-  form.append('photo', new Blob([await sharp({ create }).jpeg().toBuffer()]));
-  return form;
+  return portraitForm(await sharp({ create }).jpeg().toBuffer());
 }
 
 export const arrange = async ({ admin, watch }) =>
