@@ -1,5 +1,4 @@
 import { LIMITS } from './limits';
-import type { WatchItem } from './sync';
 import { localHour, weekdays } from './validation/calendar';
 import { Field, partialOf } from './validation/dto';
 import { flag, line, oneOf, optional } from './validation/rules';
@@ -25,8 +24,6 @@ export class AlarmDto {
 }
 
 export class AlarmChangesDto extends partialOf(AlarmDto) {}
-
-export type Alarm = WatchItem & Required<AlarmDto>;
 
 /** An alarm as the watch keeps it. */
 export type AlarmEntry = Required<AlarmDto> & { id: string };

@@ -30,8 +30,6 @@ export class ClassScheduleDto {
 
 export class ClassScheduleChangesDto extends partialOf(ClassScheduleDto) {}
 
-export type ClassSchedule = WatchItem & Required<ClassScheduleDto>;
-
 const lastDay = endOfRange(localDate, 'firstDay', (first, last) =>
   last >= first ? undefined : 'last_day_before_first',
 );

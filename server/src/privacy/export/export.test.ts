@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { DAY, LIMITS, SECOND } from '@mitaine/contract';
+import { DAY, LIMITS } from '@mitaine/contract';
 import { hum } from '@mitaine/dev/watch/sample-media';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { addMember, newFamily, signUp } from '../../../test/fixtures';
