@@ -1,5 +1,5 @@
 import 'reflect-metadata';
-import { LIMITS } from '@mitaine/contract';
+import { LIMITS, SECOND } from '@mitaine/contract';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { RequestHandler } from 'express';
@@ -17,6 +17,9 @@ export interface RunningServer {
   /** Stops taking work, finishes what was taken, then lets go of the database. */
   close: () => Promise<void>;
 }
+
+/** Longer than Caddy's two minutes, or a request could meet a connection as we close it, and get a 502. */
+const IDLE_CONNECTION_MS = 130 * SECOND;
 
 /** A phone's HTTP cache would outlive a sign-out. */
 const forbidCaching: RequestHandler = (_request, response, next) => {
@@ -50,6 +53,7 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
     app.use(helmet(), forbidCaching);
     app.useBodyParser('json', { limit: LIMITS.bodyBytes });
     serveOpenApi(app);
+    app.getHttpServer().keepAliveTimeout = IDLE_CONNECTION_MS;
     await app.listen(settings.PORT, settings.HOST);
     return { url: await app.getUrl(), app, close };
   } catch (error) {

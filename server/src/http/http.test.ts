@@ -21,6 +21,11 @@ it('is healthy, and describes its bodies in OpenAPI', async () => {
   });
 });
 
+it('keeps an idle connection longer than the proxy does', async () => {
+  const { headers } = await nobody.get('/health');
+  expect(headers.get('keep-alive')).toBe('timeout=130');
+});
+
 it.each([
   ['broken JSON', '{"email":', 400, 'malformed_body'],
   ['a list', '[]', 400, 'invalid_input'],
