@@ -65,16 +65,16 @@ export class TestServer {
   async settle() {
     const queues = [...this.cluster].flatMap(one => one.get(Jobs).queues);
     const names = queues.map(queue => queue.options.name);
-    const isBusy = async () =>
-      (
-        await this.sql(
-          `select from pgboss.job
-           where name = any($1) and state <= 'active' and start_after <= now()`,
-          [names],
-        )
-      ).length > 0;
-    while (await isBusy()) {
-      for (const queue of queues) queue.wake();
+    for (;;) {
+      const due = await this.sql(
+        `select distinct name from pgboss.job
+         where name = any($1) and state <= 'active' and start_after <= now()`,
+        [names],
+      );
+      if (due.length === 0) break;
+      for (const queue of queues) {
+        if (due.some(({ name }) => name === queue.options.name)) queue.wake();
+      }
       await Promise.all(queues.map(queue => queue.idle()));
     }
     for (const one of this.cluster) await one.get(Looks).stored();
