@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   LIMITS,
   type AlertDetails,
@@ -8,6 +7,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { sql, type ExpressionBuilder } from 'kysely';
 import { Clock, later } from '../config/clock';
+import { builtOnce, type BlankOf } from '../database/built-once';
 import { Database } from '../database/database';
 import { anyId, json } from '../database/sql';
 import type { Tables } from '../database/tables';
@@ -50,6 +50,43 @@ export function alertNames({
 
 @Injectable()
 export class AlertsRepository {
+  private readonly insertAll = builtOnce(
+    (blank: BlankOf<{ alerts: string; now: Date }>) =>
+      this.db.query
+        .insertInto('alerts')
+        .columns([
+          'id',
+          'createdAt',
+          'familyId',
+          'watchId',
+          'type',
+          'zoneId',
+          'occurredAt',
+          'onceKey',
+          'details',
+          'lat',
+          'lng',
+          'accuracyM',
+          'positionAt',
+        ])
+        .expression(
+          sql`
+            select gen_random_uuid(), ${blank('now')}, "familyId", "watchId", type, "zoneId",
+              "occurredAt", "onceKey", coalesce(details, '{}'),
+              lat, lng, ceil("accuracyM"), "recordedAt"
+            from json_to_recordset(${blank('alerts')}) as alert (
+              "familyId" uuid, "watchId" uuid, type text, "zoneId" uuid,
+              "occurredAt" timestamptz, "onceKey" text, details json, position json
+            ), json_to_record(coalesce(position, '{}')) as fix (
+              lat float8, lng float8, "accuracyM" float8, "recordedAt" timestamptz
+            )
+          `,
+        )
+        .onConflict(conflict => conflict.doNothing())
+        .returningAll()
+        .returning(alertNames),
+  );
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -57,27 +94,10 @@ export class AlertsRepository {
 
   /** Answers those that were not raised before, in order. */
   insert(alerts: NewAlert[]): Promise<AlertRow[]> {
-    const createdAt = this.clock.now();
-    return this.db.query
-      .insertInto('alerts')
-      .values(
-        alerts.map(({ position, details = {}, ...alert }) => ({
-          ...alert,
-          id: randomUUID(),
-          details: json(details),
-          createdAt,
-          ...(position && {
-            lat: position.lat,
-            lng: position.lng,
-            accuracyM: Math.ceil(position.accuracyM),
-            positionAt: new Date(position.recordedAt),
-          }),
-        })),
-      )
-      .onConflict(conflict => conflict.doNothing())
-      .returningAll()
-      .returning(alertNames)
-      .execute();
+    return this.insertAll(this.db, {
+      alerts: JSON.stringify(alerts),
+      now: this.clock.now(),
+    });
   }
 
   /** Answers those that were still open. */

@@ -38,9 +38,11 @@ export class Batcher<Item, Result = void> {
     this.draining = undefined;
   });
 
-  /** `write` is all or nothing, and answers each item's result in the items' order. */
+  /** `write` is all or nothing, and answers each item's result in the items' order, or the error that refuses it. */
   constructor(
-    private readonly write: (items: Item[]) => Promise<Result[] | void>,
+    private readonly write: (
+      items: Item[],
+    ) => Promise<(Result | Error)[] | void>,
     private readonly size = BATCH_SIZE,
   ) {}
 
@@ -61,9 +63,11 @@ export class Batcher<Item, Result = void> {
   private async settle(batch: Waiting<Item, Result>[]): Promise<void> {
     try {
       const results = await this.write(batch.map(({ item }) => item));
-      batch.forEach(({ resolve }, index) =>
-        resolve(results?.[index] as Result),
-      );
+      batch.forEach(({ resolve, reject }, index) => {
+        const result = results?.[index];
+        if (result instanceof Error) reject(result);
+        else resolve(result as Result);
+      });
     } catch (error) {
       if (batch.length === 1) return batch[0]?.reject(error);
       // One bad item must not take the others with it.

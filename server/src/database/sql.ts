@@ -1,5 +1,5 @@
 import type { IsoTime } from '@mitaine/contract';
-import { sql, type ColumnType } from 'kysely';
+import { sql, type ColumnType, type Expression } from 'kysely';
 
 /** A json column: read as `T`, written with `json(value)`. */
 export type Json<T> = ColumnType<T, T | undefined, T>;
@@ -8,7 +8,7 @@ export type Json<T> = ColumnType<T, T | undefined, T>;
 export const json = <T>(value: T) => sql<T>`${JSON.stringify(value)}::json`;
 
 /** For `where(column, '=', anyId(ids))`: one parameter, however many ids, none included. */
-export const anyId = (ids: readonly string[]) =>
+export const anyId = (ids: readonly string[] | Expression<string[]>) =>
   sql<string>`any(${ids}::uuid[])`;
 
 /** Selects a time as `toISOString` writes it. Over thousands of rows, a `Date` each is the slow part. */

@@ -1,5 +1,6 @@
 import type { Membership } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
+import type { Expression } from 'kysely';
 import { Clock } from '../config/clock';
 import { Database } from '../database/database';
 import { accessOf, type Member } from './member';
@@ -12,7 +13,7 @@ export class FamiliesRepository {
   ) {}
 
   /** Everyone who is in a family now. Each question of rights starts from this query. */
-  members() {
+  members(now: Date | Expression<Date> = this.clock.now()) {
     return this.db.query
       .selectFrom('memberships')
       .select([
@@ -26,7 +27,7 @@ export class FamiliesRepository {
         is('memberships.accessUntil', 'is', null).or(
           'memberships.accessUntil',
           '>',
-          this.clock.now(),
+          now,
         ),
       );
   }

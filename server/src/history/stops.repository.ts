@@ -20,21 +20,18 @@ export class StopsRepository {
 
   async save(spans: (StopSpan & { watchId: string })[]): Promise<void> {
     if (spans.length === 0) return;
-    await this.db.query
-      .insertInto('stops')
-      .values(
-        spans.map(({ watchId, arrivedMs, leftMs }) => ({
-          watchId,
-          arrivedAt: new Date(arrivedMs),
-          leftAt: leftMs === null ? null : new Date(leftMs),
-        })),
+    const stops = spans.map(({ watchId, arrivedMs, leftMs }) => ({
+      watchId,
+      arrivedAt: new Date(arrivedMs),
+      leftAt: leftMs === null ? null : new Date(leftMs),
+    }));
+    await sql`
+      insert into stops (watch_id, arrived_at, left_at)
+      select * from json_to_recordset(${json(stops)}) as stop (
+        "watchId" uuid, "arrivedAt" timestamptz, "leftAt" timestamptz
       )
-      .onConflict(conflict =>
-        conflict
-          .columns(['watchId', 'arrivedAt'])
-          .doUpdateSet(({ ref }) => ({ leftAt: ref('excluded.leftAt') })),
-      )
-      .execute();
+      on conflict (watch_id, arrived_at) do update set left_at = excluded.left_at
+    `.execute(this.db.query);
   }
 
   async lockMemory(watchId: string): Promise<RuleMemory | undefined> {

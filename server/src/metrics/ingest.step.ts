@@ -15,13 +15,13 @@ export class IngestMetricsStep implements TrackStep {
 
   follow(tracks: Track[]): void {
     this.db.afterCommit(() => {
-      const nowMs = this.clock.now().getTime();
-      for (const { fixes } of tracks) {
-        if (!fixes[0]) continue;
-        const receivedMs = Date.parse(fixes[0].position.receivedAt);
-        this.metrics.fixes.inc(fixes.length);
-        this.metrics.fixDelay.observe((nowMs - receivedMs) / SECOND);
-      }
+      const fixes = tracks.flatMap(track => track.fixes);
+      if (!fixes[0]) return;
+      const receivedMs = Date.parse(fixes[0].position.receivedAt);
+      this.metrics.fixes.inc(fixes.length);
+      this.metrics.fixDelay.observe(
+        (this.clock.now().getTime() - receivedMs) / SECOND,
+      );
     });
   }
 }

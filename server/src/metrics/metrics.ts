@@ -16,7 +16,7 @@ export class Metrics {
 
   readonly fixDelay = new Histogram({
     name: 'mitaine_fix_delay_seconds',
-    help: "From receiving a watch's fixes to their commit.",
+    help: 'From receiving the first fix of a batch to its commit.',
     buckets: DELAY_BUCKETS_S,
     registers: [this.registry],
   });

@@ -60,7 +60,7 @@ export class PushQueues {
     this.everyday = jobs.define({
       ...PACE,
       name: 'push',
-      gatherMs: 50,
+      gatherMs: 200,
       slowRetry: this.slowerAfter(MINUTE),
       handle: async job => this.deliver(job, await this.lookups.add(job)),
     });

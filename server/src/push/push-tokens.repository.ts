@@ -2,6 +2,7 @@ import { LIMITS, type PushTokenDto } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../auth/caller';
 import { Clock } from '../config/clock';
+import { builtOnce, type BlankOf } from '../database/built-once';
 import { Database } from '../database/database';
 import { anyId } from '../database/sql';
 import { FamiliesRepository } from '../families/families.repository';
@@ -10,6 +11,17 @@ import type { Phone } from './push-gateway';
 
 @Injectable()
 export class PushTokensRepository {
+  private readonly memberPhones = builtOnce(
+    (blank: BlankOf<{ familyIds: string[]; now: Date }>) =>
+      this.families
+        .members(blank('now'))
+        .innerJoin('users', 'users.id', 'memberships.userId')
+        .innerJoin('pushTokens', 'pushTokens.userId', 'memberships.userId')
+        .select(['users.language', 'users.notifications'])
+        .select(['token', 'platform', 'ringsWhenSilenced'])
+        .where('familyId', '=', anyId(blank('familyIds'))),
+  );
+
   constructor(
     private readonly db: Database,
     private readonly families: FamiliesRepository,
@@ -64,15 +76,8 @@ export class PushTokensRepository {
 
   /** The phones of these families' present members, by family. */
   async phonesOf(familyIds: string[]): Promise<Map<string, MemberPhone[]>> {
-    const phones = await this.db.query
-      .selectFrom(this.families.members().as('member'))
-      .innerJoin('users', 'users.id', 'member.userId')
-      .innerJoin('pushTokens', 'pushTokens.userId', 'member.userId')
-      .selectAll('member')
-      .select(['users.language', 'users.notifications'])
-      .select(['token', 'platform', 'ringsWhenSilenced'])
-      .where('member.familyId', '=', anyId(familyIds))
-      .execute();
+    const now = this.clock.now();
+    const phones = await this.memberPhones(this.db, { familyIds, now });
     const byFamily = new Map(familyIds.map(id => [id, [] as MemberPhone[]]));
     for (const phone of phones) byFamily.get(phone.familyId)?.push(phone);
     return byFamily;

@@ -1,7 +1,8 @@
-import type { FrameErrorCode, Position } from '@mitaine/contract';
+import type { IsoTime, Position } from '@mitaine/contract';
 import { Inject, Injectable } from '@nestjs/common';
 import { Clock } from '../config/clock';
 import { Database } from '../database/database';
+import { FrameRefusal } from '../watch-link/frame';
 import { HandledFrames } from '../watch-link/handled-frames';
 import { spendQuota } from './quota';
 import { extend, type Track, type TrackStep } from './track';
@@ -19,14 +20,27 @@ export interface Report {
 }
 
 /** Why a report was refused, if it was. */
-export type Verdict = FrameErrorCode | undefined;
+type Verdict = FrameRefusal | undefined;
 
 function admit(track: Track | undefined, now: Date): Verdict {
-  if (!track) return 'not_paired';
+  if (!track) return new FrameRefusal('not_paired');
   const quota = spendQuota(track.memory.quota, now.getTime());
-  if (!quota) return 'rate_limited';
+  if (!quota) return new FrameRefusal('rate_limited');
   track.memory.quota = quota;
   return undefined;
+}
+
+/** The watches with a fix that is no newer than the one before. Only those can have sent a duplicate. */
+function outOfOrder(reports: Report[], tracks: Map<string, Track>) {
+  const watchIds = new Set<string>();
+  const latest = new Map<string, IsoTime>();
+  for (const { watchId, position } of reports) {
+    if (!position) continue;
+    const before = latest.get(watchId) ?? tracks.get(watchId)?.newestAt;
+    if (before && position.recordedAt <= before) watchIds.add(watchId);
+    latest.set(watchId, position.recordedAt);
+  }
+  return watchIds;
 }
 
 /** Writes a batch of reports, and all that follows from them, in one transaction. */
@@ -42,20 +56,20 @@ export class BatchWriter {
 
   write(reports: Report[]): Promise<Verdict[]> {
     return this.db.atomically(async () => {
-      const tracks = await this.repository.lockTracks(
-        reports.map(({ watchId }) => watchId),
-      );
-      const trackOf = new Map(tracks.map(track => [track.watchId, track]));
+      const trackOf = await this.repository.lockTracks([
+        ...new Set(reports.map(({ watchId }) => watchId)),
+      ]);
       const now = this.clock.now();
       const verdicts = reports.map(report =>
         admit(trackOf.get(report.watchId), now),
       );
 
       const admitted = reports.filter((_, index) => !verdicts[index]);
-      for (const report of await this.storeNew(admitted)) {
+      for (const report of await this.keepNew(admitted, trackOf)) {
         const track = trackOf.get(report.watchId);
         if (track) extend(track, report.position, report.battery);
       }
+      const tracks = [...trackOf.values()];
       for (const step of this.steps) await step.follow(tracks);
       await this.repository.saveTracks(tracks, now);
       return verdicts;
@@ -63,16 +77,19 @@ export class BatchWriter {
   }
 
   /** A fix is known by its time and place; a status has only its frame's id. */
-  private async storeNew(reports: Report[]): Promise<Report[]> {
+  private async keepNew(reports: Report[], tracks: Map<string, Track>) {
+    const doubted = outOfOrder(reports, tracks);
     const newPositionIds = await this.repository.insertPositions(
-      reports.flatMap(({ position }) => position ?? []),
+      reports
+        .filter(({ watchId }) => doubted.has(watchId))
+        .flatMap(({ position }) => position ?? []),
     );
     const newStatuses = new Set(
       await this.handled.keepNew(reports.filter(({ position }) => !position)),
     );
     return reports.filter(report =>
       report.position
-        ? newPositionIds.has(report.position.id)
+        ? !doubted.has(report.watchId) || newPositionIds.has(report.position.id)
         : newStatuses.has(report),
     );
   }

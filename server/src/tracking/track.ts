@@ -7,8 +7,8 @@ export interface NewFix {
   isLate: boolean;
 }
 
-/** One watch, locked for the length of a batch, with what the batch brought it. */
-export interface Track {
+/** What a watch's row holds from one batch to the next. */
+export interface TrackState {
   watchId: string;
   familyId: string;
   /** When the watch's newest fix was recorded. */
@@ -17,7 +17,11 @@ export interface Track {
   battery: number | null;
   /** Steps change it in place, and the batch saves it. */
   memory: RuleMemory;
-  /** In order of arrival, without duplicates, and already in `positions`. */
+}
+
+/** One watch, locked for the length of a batch, with what the batch brought it. */
+export interface Track extends TrackState {
+  /** In order of arrival, without duplicates. */
   fixes: NewFix[];
   /** Each battery level that counts, in order, with the time of the fix that bore it. */
   batteryLevels: { percent: number; recordedAt?: string }[];
@@ -27,6 +31,18 @@ export interface Track {
 export interface TrackStep {
   follow(tracks: Track[]): Promise<void> | void;
 }
+
+/** The track that the watch's next batch starts from. */
+export const emptyTrack = (state: TrackState): Track => ({
+  watchId: state.watchId,
+  familyId: state.familyId,
+  newestAt: state.newestAt,
+  lastSosAt: state.lastSosAt,
+  battery: state.battery,
+  memory: state.memory,
+  fixes: [],
+  batteryLevels: [],
+});
 
 /** Adds a fix, a battery level or both to a watch's track. */
 export function extend(

@@ -1,69 +1,108 @@
-import type { IsoTime, Position } from '@mitaine/contract';
+import type { Position } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { Database } from '../database/database';
 import { anyId, json } from '../database/sql';
-import { lockedWatches } from '../watches/locked-watches';
-import type { Track } from './track';
+import { Recent } from './recent';
+import { emptyTrack, type Track, type TrackState } from './track';
+
+interface Saved {
+  track: Track;
+  /** The transaction that wrote the row, which PostgreSQL keeps in `xmin` until the next one. */
+  version: string;
+}
+
+type ReadRow = TrackState | { watchId: string; familyId: null };
+
+const insertFixes = (source: RawBuilder<unknown>) => sql`
+  insert into positions (
+    id, watch_id, lat, lng, accuracy_m, source, recorded_at, received_at
+  )
+  select fix.* from ${source} as fix (
+    id uuid, "watchId" uuid, lat float8, lng float8, "accuracyM" integer,
+    source text, "recordedAt" timestamptz, "receivedAt" timestamptz
+  )
+  on conflict do nothing
+`;
 
 /** Each method is one statement, whatever the size of the batch. */
 @Injectable()
 export class TrackingRepository {
+  private readonly saved = new Recent<Saved>();
+
   constructor(private readonly db: Database) {}
 
-  async lockTracks(watchIds: string[]): Promise<Track[]> {
-    const rows = await lockedWatches(this.db)
-      .select(['familyId', 'lastSosAt', 'battery', 'ruleMemory'])
-      .select(sql<IsoTime | null>`last_position->>'recordedAt'`.as('newestAt'))
-      .where('id', '=', anyId(watchIds))
-      .execute();
-    return rows.map(row => ({
-      watchId: row.id,
-      familyId: row.familyId,
-      newestAt: row.newestAt,
-      lastSosAt: row.lastSosAt,
-      battery: row.battery,
-      memory: row.ruleMemory,
-      fixes: [],
-      batteryLevels: [],
-    }));
+  /** Locks every row, but reads only those that have changed since this server saved them. */
+  async lockTracks(watchIds: string[]): Promise<Map<string, Track>> {
+    const tracks = new Map<string, Track>();
+    const versions = watchIds.map(watchId => {
+      const saved = this.saved.get(watchId);
+      // Steps change it in place, so it is only kept again if they commit.
+      this.saved.delete(watchId);
+      if (saved) tracks.set(watchId, saved.track);
+      return saved?.version ?? '0';
+    });
+    const { rows } = await sql<ReadRow>`
+      with locked as (
+        select xmin as version, * from watches where id = ${anyId(watchIds)}
+        order by id for no key update
+      )
+      select id as watch_id, family_id, last_sos_at, battery, rule_memory as memory,
+        last_position->>'recordedAt' as newest_at
+      from unnest(${watchIds}::uuid[], ${versions}::xid[]) as known (id, version)
+        left join locked using (id)
+      where locked.version is distinct from known.version
+    `.execute(this.db.query);
+
+    for (const row of rows) {
+      if (row.familyId === null) tracks.delete(row.watchId);
+      else tracks.set(row.watchId, emptyTrack(row));
+    }
+    return tracks;
   }
 
   /** Answers the ids of those that were not duplicates. */
   async insertPositions(positions: Position[]): Promise<Set<string>> {
     if (positions.length === 0) return new Set();
     const { rows } = await sql<{ id: string }>`
-      insert into positions (
-        id, watch_id, lat, lng, accuracy_m, source, recorded_at, received_at
-      )
-      select * from json_to_recordset(${json(positions)}) as fix (
-        id uuid, "watchId" uuid, lat float8, lng float8, "accuracyM" integer,
-        source text, "recordedAt" timestamptz, "receivedAt" timestamptz
-      )
-      on conflict do nothing
-      returning id
+      ${insertFixes(sql`json_to_recordset(${json(positions)})`)} returning id
     `.execute(this.db.query);
     return new Set(rows.map(({ id }) => id));
   }
 
+  /** Saves each watch, and those of its fixes that are not late. */
   async saveTracks(tracks: Track[], seenAt: Date): Promise<void> {
-    const states = tracks.map(({ watchId, fixes, battery, memory }) => ({
+    const changes = tracks.map(({ watchId, fixes, battery, memory }) => ({
       watchId,
-      newest: fixes.findLast(({ isLate }) => !isLate)?.position,
+      fixes: fixes.filter(fix => !fix.isLate).map(fix => fix.position),
       battery,
       memory,
     }));
-    await sql`
-      update watches set
-        last_position = coalesce(track.newest, last_position),
-        battery = track.battery,
-        rule_memory = track.memory,
-        last_seen_at = ${seenAt}
-      from json_to_recordset(${json(states)}) as track (
-        "watchId" uuid, newest json, battery integer, memory json
+    const { rows } = await sql<{ version: string }>`
+      with track as (
+        select * from json_to_recordset(${json(changes)}) as track (
+          "watchId" uuid, fixes json, battery integer, memory json
+        )
+      ), inserted as (
+        ${insertFixes(sql`track, json_to_recordset(track.fixes)`)}
+      ), updated as (
+        update watches set
+          last_position = coalesce(track.fixes -> -1, last_position),
+          battery = track.battery,
+          rule_memory = track.memory,
+          last_seen_at = ${seenAt}
+        from track
+        where id = track."watchId"
+          and id = ${anyId(tracks.map(({ watchId }) => watchId))}
       )
-      where id = track."watchId"
-        and id = ${anyId(tracks.map(({ watchId }) => watchId))}
+      select pg_current_xact_id()::xid as version
     `.execute(this.db.query);
+
+    const version = rows[0]?.version ?? '0';
+    this.db.afterCommit(() => {
+      for (const track of tracks.map(emptyTrack)) {
+        this.saved.set(track.watchId, { track, version });
+      }
+    });
   }
 }

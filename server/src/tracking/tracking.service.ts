@@ -14,18 +14,19 @@ import {
   type PairedWatch,
 } from '../watch-link/frame';
 import { FrameRoutes } from '../watch-link/frame-routes';
-import { BatchWriter, type Report, type Verdict } from './batch-writer';
+import { BatchWriter, type Report } from './batch-writer';
+import { inUtc, isoTimeOf } from './iso-times';
 import { implausibility } from './plausibility';
 
 /** While PostgreSQL writes one lane's batch, this process prepares another's. */
-const LANES = 2;
+const LANES = 3;
 /** Only backlogs fill it. A larger one would keep an SOS waiting for the event loop. */
 const BATCH_SIZE = 500;
 
 /** Takes in what watches report. A watch keeps to one lane, so its reports keep their order. */
 @Injectable()
 export class TrackingService {
-  private readonly lanes: Batcher<Report, Verdict>[] = [];
+  private readonly lanes: Batcher<Report>[] = [];
 
   constructor(
     frames: FrameRoutes,
@@ -56,25 +57,24 @@ export class TrackingService {
       lng: fix.lng,
       accuracyM: Math.ceil(fix.accuracyM),
       source: fix.source,
-      recordedAt: new Date(fix.recordedAt).toISOString(),
-      receivedAt: now.toISOString(),
+      recordedAt: inUtc(fix.recordedAt),
+      receivedAt: isoTimeOf(now),
     };
   }
 
-  private async report(
+  private report(
     { watchId, imei }: PairedWatch,
     { id: frameId }: Frame,
     battery?: number,
     position?: Position,
   ): Promise<void> {
     const report = { watchId, imei, frameId, position, battery };
-    const verdict = await this.laneOf(watchId).add(report);
-    if (verdict) throw new FrameRefusal(verdict);
+    return this.laneOf(watchId).add(report);
   }
 
-  private laneOf(watchId: string): Batcher<Report, Verdict> {
+  private laneOf(watchId: string): Batcher<Report> {
     const index = parseInt(watchId.slice(-4), 16) % LANES;
-    return (this.lanes[index] ??= new Batcher(
+    return (this.lanes[index] ??= new Batcher<Report>(
       reports => this.writer.write(reports),
       BATCH_SIZE,
     ));

@@ -4,6 +4,7 @@ import { addMember, newFamily } from '../../test/fixtures';
 import { connectPhone } from '../../test/phone-client';
 import { useServer } from '../../test/test-server';
 import { connectWatch, HOME } from '../../test/watch-client';
+import { Database } from '../database/database';
 
 const server = useServer();
 
@@ -69,6 +70,64 @@ it('gives a resent frame its ack and no second effect', async () => {
   expect((await shown()).battery).toBe(60);
   expect(await stored()).toHaveLength(1);
   expect(await phone.received('position.new')).toHaveLength(1);
+});
+
+it('knows a duplicate however its time is spelled', async () => {
+  const { link, phone, stored } = await trackedChild();
+  const midnight = server.clock.ago(DAY).slice(0, 10);
+  const eve = server.clock.ago(2 * DAY).slice(0, 10);
+  for (const recordedAt of [
+    `${eve}T24:00:00.000Z`,
+    `${eve}T19:00-05:00`,
+    `${midnight}T00:00:00.000Z`,
+    `${midnight}T00:00:00Z`,
+  ]) {
+    expect((await link.sendFix({ recordedAt })).type).toBe('ack');
+  }
+  expect(await stored()).toHaveLength(1);
+  expect(await phone.received('position.new')).toMatchObject([
+    { recordedAt: `${midnight}T00:00:00.000Z` },
+  ]);
+});
+
+it('sees a change to the watch that commits while a batch waits for its row', async () => {
+  const { family, link, shown } = await trackedChild();
+  await link.sendFix({ battery: 80, recordedAt: server.clock.ago(MINUTE) });
+
+  const db = server.get(Database);
+  let answer;
+  await db.atomically(async () => {
+    await db.query
+      .updateTable('watches')
+      .set({ battery: 33 })
+      .where('id', '=', family.watch.id)
+      .execute();
+    answer = link.sendFix();
+    await expect
+      .poll(() =>
+        server.sql(
+          "select from pg_stat_activity where datname = current_database() and wait_event = 'transactionid'",
+        ),
+      )
+      .not.toEqual([]);
+  });
+  expect((await answer).type).toBe('ack');
+  expect((await shown()).battery).toBe(33);
+});
+
+it('keeps nothing in mind of a batch that failed', async () => {
+  const { family, link, phone, shown } = await trackedChild();
+  await link.sendFix({ battery: 80, recordedAt: server.clock.ago(2 * MINUTE) });
+  await server.sql(
+    `alter table positions add constraint refused
+     check (watch_id <> '${family.watch.id}' or accuracy_m <> 13) not valid`,
+  );
+  const failed = await link.sendFix({ battery: 10, accuracyM: 13 });
+  expect(failed).toMatchObject({ code: 'server_error', retry: true });
+
+  await link.sendFix({ recordedAt: server.clock.ago(MINUTE) });
+  expect((await shown()).battery).toBe(80);
+  expect(await phone.received('position.new')).toHaveLength(2);
 });
 
 it('never moves the marker or the battery back after a tunnel', async () => {

@@ -1,12 +1,10 @@
 import type { PlacedZone } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
+import { Recent } from '../tracking/recent';
 import type { Track } from '../tracking/track';
 import { unknownSides } from './crossing';
 import { newEdition, type ZoneMemory } from './zone-memory';
 import { ZonesRepository } from './zones.repository';
-
-/** Twice the watches that a server is meant to hold. */
-const EDITIONS_KEPT = 20_000;
 
 export interface FencedTrack {
   track: Track;
@@ -20,7 +18,7 @@ export interface FencedTrack {
  */
 @Injectable()
 export class ActiveZones {
-  private readonly editions = new Map<string, readonly PlacedZone[]>();
+  private readonly editions = new Recent<readonly PlacedZone[]>();
 
   constructor(private readonly zones: ZonesRepository) {}
 
@@ -47,16 +45,9 @@ export class ActiveZones {
         ...unknownSides(zones),
         edition: newEdition(),
       });
-      this.keep(memory.edition, zones);
+      this.editions.set(memory.edition, zones);
       fenced.push({ track, memory, zones });
     }
     return fenced;
-  }
-
-  private keep(edition: string, zones: readonly PlacedZone[]): void {
-    this.editions.set(edition, zones);
-    if (this.editions.size <= EDITIONS_KEPT) return;
-    const [oldest = ''] = this.editions.keys();
-    this.editions.delete(oldest);
   }
 }
