@@ -21,6 +21,10 @@ import {
   text,
 } from './validation/rules';
 
+export const LINK_PATH = '/watch';
+/** The same link, opened ahead of any crowd. For a watch that holds an SOS. */
+export const SOS_LINK_PATH = `${LINK_PATH}?sos`;
+
 const batteryPercent = integer(0, 100);
 
 export class HelloDto {

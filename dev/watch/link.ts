@@ -1,7 +1,9 @@
 import { EventEmitter, once } from 'node:events';
 import {
   LIMITS,
+  LINK_PATH,
   SECOND,
+  SOS_LINK_PATH,
   type HelloAckFrame,
   type ServerFrame,
   type WatchFrames,
@@ -22,8 +24,6 @@ interface LinkEvents {
   frame: [ServerFrame];
   /** The watch now belongs to another child, or to none. Its backlog is already gone. */
   pairingChanged: [];
-  /** The server has taken the connection, and the hello is on its way. */
-  opened: [];
   connected: [];
   disconnected: [];
 }
@@ -95,7 +95,10 @@ export class WatchLink extends EventEmitter<LinkEvents> {
     fields: WatchFrames[Type],
     { urgent, id = nanoid() }: SendOptions = {},
   ): Promise<Outcome> {
-    return this.outbox.add({ ...fields, id, type }, { urgent });
+    const isFirstSos = type === 'sos' && !this.outbox.holdsSos;
+    const outcome = this.outbox.add({ ...fields, id, type }, { urgent });
+    if (isFirstSos) this.hurry();
+    return outcome;
   }
 
   untilConnected(): Promise<void> {
@@ -115,20 +118,27 @@ export class WatchLink extends EventEmitter<LinkEvents> {
     }
   }
 
+  /** Waits neither for the next try nor for one under way, which a crowded server may keep in line. */
+  private hurry(): void {
+    if (!this.wanted || this.socket?.readyState === WebSocket.OPEN) return;
+    this.disable();
+    this.enable();
+  }
+
   private connect(): void {
-    const socket = new WebSocket(new URL('/watch', this.serverUrl), {
+    const path = this.outbox.holdsSos ? SOS_LINK_PATH : LINK_PATH;
+    const socket = new WebSocket(new URL(path, this.serverUrl), {
       handshakeTimeout: LIMITS.helloWithinMs,
     });
     const silence = setTimeout(() => socket.terminate(), SILENCE_MS);
     const { imei, secret } = this.identity;
     this.socket = socket;
 
-    socket.on('open', () => {
+    socket.on('open', () =>
       socket.send(
         JSON.stringify({ id: nanoid(), type: 'hello', imei, secret }),
-      );
-      this.emit('opened');
-    });
+      ),
+    );
     socket.on('ping', () => silence.refresh());
     socket.on('message', (data: Buffer) => {
       silence.refresh();

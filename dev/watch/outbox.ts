@@ -38,6 +38,10 @@ export class Outbox {
     return this.urgent.size + this.backlog.size;
   }
 
+  get holdsSos(): boolean {
+    return [...this.urgent.values()].some(({ frame }) => frame.type === 'sos');
+  }
+
   add(frame: OutgoingFrame, { urgent = false } = {}): Promise<Outcome> {
     return new Promise(settle => {
       const queue = urgent ? this.urgent : this.backlog;

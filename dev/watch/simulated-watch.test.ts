@@ -65,6 +65,20 @@ test('answers locate with a position, then the ack', async () => {
     ]);
 });
 
+test('connects at once for an SOS, and says that it holds one', async () => {
+  const [socket] = server.clients;
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  socket.terminate();
+  await once(watch.link, 'disconnected');
+
+  const pressedAt = new Date().toISOString();
+  const answer = watch.link.send('sos', { pressedAt }, { urgent: true });
+  const [, request] = await once(server, 'connection');
+  vi.useRealTimers();
+  expect(request.url).toBe('/watch?sos');
+  expect((await answer).type).toBe('ack');
+});
+
 test('keeps its fixes while out of coverage, and sends them after a new hello', async () => {
   setCoverage(false);
   report();

@@ -9,6 +9,7 @@ import { AppModule } from './app.module';
 import type { ServerParts } from './core.module';
 import { Database } from './database/database';
 import { migrate } from './database/migrate';
+import { listen } from './http/listen';
 import { serveOpenApi } from './http/openapi';
 
 export interface RunningServer {
@@ -54,8 +55,9 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
     app.useBodyParser('json', { limit: LIMITS.bodyBytes });
     serveOpenApi(app);
     app.getHttpServer().keepAliveTimeout = IDLE_CONNECTION_MS;
-    await app.listen(settings.PORT, settings.HOST);
-    return { url: await app.getUrl(), app, close };
+    await app.init();
+    app.flushLogs();
+    return { url: await listen(app.getHttpServer(), settings), app, close };
   } catch (error) {
     await close();
     throw error;

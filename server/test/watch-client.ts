@@ -6,8 +6,8 @@ import { Inbox } from './inbox';
 export const HOME = { lat: 45.5318, lng: -73.5848 };
 
 /** A link on which nothing has been said yet. */
-export async function openLink(server, options = {}) {
-  const socket = new WebSocket(`${server.url}/watch`, options);
+export async function openLink(server, { path = '/watch', ...options } = {}) {
+  const socket = new WebSocket(`${server.url}${path}`, options);
   const pushed = new Inbox();
   const awaited = new Map();
   socket.on('message', data => {

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { Batcher } from './batcher';
 
 it('writes what waits together, in order and 100 at most', async () => {
@@ -8,6 +8,15 @@ it('writes what waits together, in order and 100 at most', async () => {
   await Promise.all(items.map(item => batcher.add(item)));
   expect(batches.map(batch => batch.length)).toEqual([100, 100, 50]);
   expect(batches.flat()).toEqual(items);
+});
+
+it('refuses an item whose result is an error, and writes no other again', async () => {
+  const write = vi.fn(async () => ['A', new Error('refused')]);
+  const batcher = new Batcher(write);
+  expect(
+    await Promise.allSettled(['a', 'b'].map(item => batcher.add(item))),
+  ).toMatchObject([{ value: 'A' }, { reason: { message: 'refused' } }]);
+  expect(write).toHaveBeenCalledOnce();
 });
 
 it('fails only the item that cannot be written', async () => {

@@ -1,28 +1,18 @@
-import type { IsoTime, Position } from '@mitaine/contract';
+import type { IsoTime } from '@mitaine/contract';
 import { Inject, Injectable } from '@nestjs/common';
 import { Clock } from '../config/clock';
 import { Database } from '../database/database';
 import { FrameRefusal } from '../watch-link/frame';
 import { HandledFrames } from '../watch-link/handled-frames';
 import { spendQuota } from './quota';
+import type { Report } from './report';
 import { extend, type Track, type TrackStep } from './track';
 import { TrackingRepository } from './tracking.repository';
 
 export const TRACK_STEPS = Symbol('track steps');
 
-/** One `position` or `status` frame, checked and waiting to be written. */
-export interface Report {
-  watchId: string;
-  imei: string;
-  frameId: string;
-  position?: Position;
-  battery?: number;
-}
-
-/** Why a report was refused, if it was. */
-type Verdict = FrameRefusal | undefined;
-
-function admit(track: Track | undefined, now: Date): Verdict {
+/** Why the report is refused, if it is. */
+function admit(track: Track | undefined, now: Date): FrameRefusal | undefined {
   if (!track) return new FrameRefusal('not_paired');
   const quota = spendQuota(track.memory.quota, now.getTime());
   if (!quota) return new FrameRefusal('rate_limited');
@@ -54,17 +44,22 @@ export class BatchWriter {
     @Inject(TRACK_STEPS) private readonly steps: TrackStep[],
   ) {}
 
-  write(reports: Report[]): Promise<Verdict[]> {
-    return this.db.atomically(async () => {
+  /** Answers those that it refused. */
+  async write(reports: Report[]): Promise<Map<Report, FrameRefusal>> {
+    const refusals = new Map<Report, FrameRefusal>();
+    if (reports.length === 0) return refusals;
+    await this.db.atomically(async () => {
       const trackOf = await this.repository.lockTracks([
         ...new Set(reports.map(({ watchId }) => watchId)),
       ]);
       const now = this.clock.now();
-      const verdicts = reports.map(report =>
-        admit(trackOf.get(report.watchId), now),
-      );
+      const admitted: Report[] = [];
+      for (const report of reports) {
+        const refusal = admit(trackOf.get(report.watchId), now);
+        if (refusal) refusals.set(report, refusal);
+        else admitted.push(report);
+      }
 
-      const admitted = reports.filter((_, index) => !verdicts[index]);
       for (const report of await this.keepNew(admitted, trackOf)) {
         const track = trackOf.get(report.watchId);
         if (track) extend(track, report.position, report.battery);
@@ -72,8 +67,8 @@ export class BatchWriter {
       const tracks = [...trackOf.values()];
       for (const step of this.steps) await step.follow(tracks);
       await this.repository.saveTracks(tracks, now);
-      return verdicts;
     });
+    return refusals;
   }
 
   /** A fix is known by its time and place; a status has only its frame's id. */

@@ -138,7 +138,7 @@ export class Link {
     this.hear();
     const frame = readFrame(data.toString());
     if (!frame) this.refuse('', new FrameRefusal('malformed_frame'));
-    else if (this.stage === 'open') void this.handle(frame);
+    else if (this.stage === 'open') this.handle(frame);
     else if (this.stage === 'greeting') this.behindHello.push(frame);
     else void this.greet(frame);
 
@@ -156,25 +156,36 @@ export class Link {
       this.send(this.helloAck);
       this.stage = 'open';
       this.handlers.greeted(this);
-      for (const frame of this.behindHello.splice(0)) void this.handle(frame);
+      for (const frame of this.behindHello.splice(0)) this.handle(frame);
     } catch (error) {
       this.refuse(hello.id, error);
       this.close('hello_failed');
     }
   }
 
-  private async handle(frame: Frame): Promise<void> {
-    if (frame.type === 'hello' && frame.id === this.helloAck?.id) {
+  private handle(frame: Frame): void {
+    const { id, type } = frame;
+    if (type === 'hello' && id === this.helloAck?.id) {
       const serverTime = this.clock.now().toISOString();
       return this.send({ ...this.helloAck, serverTime });
     }
     this.unanswered++;
+    const refuse = (error: unknown) => {
+      this.refuse(id, error);
+      this.noteAnswer();
+    };
     try {
-      await this.handlers.dispatch(this, frame);
-      this.send({ type: 'ack', id: frame.id });
+      // An async function would take twice the memory for each frame that waits.
+      this.handlers.dispatch(this, frame).then(() => {
+        this.send({ type: 'ack', id });
+        this.noteAnswer();
+      }, refuse);
     } catch (error) {
-      this.refuse(frame.id, error);
+      refuse(error);
     }
+  }
+
+  private noteAnswer(): void {
     this.unanswered--;
     if (this.socket.isPaused && this.unanswered <= LIMITS.framesUnanswered) {
       this.socket.resume();

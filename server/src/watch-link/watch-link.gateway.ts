@@ -1,7 +1,13 @@
 import type { Server as HttpServer } from 'node:http';
 import type { Writable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HelloDto, LIMITS, SECOND } from '@mitaine/contract';
+import {
+  HelloDto,
+  LIMITS,
+  LINK_PATH,
+  SECOND,
+  SOS_LINK_PATH,
+} from '@mitaine/contract';
 import {
   Injectable,
   type OnApplicationBootstrap,
@@ -19,6 +25,7 @@ import {
   type PairedWatch,
 } from './frame';
 import { FrameRoutes } from './frame-routes';
+import { Handshakes } from './handshakes';
 import { Link } from './link';
 import { Presence } from './presence';
 import { WatchLinks } from './watch-links';
@@ -27,6 +34,8 @@ const PING_EVERY_MS = 30 * SECOND;
 const PRESENCE_WAIT_MS = SECOND / 2;
 const RETRY_EVERY_MS = 5 * SECOND;
 
+const ignore = () => undefined;
+
 /** The plain WebSocket at `/watch`. */
 @Injectable()
 export class WatchLinkGateway
@@ -34,7 +43,7 @@ export class WatchLinkGateway
 {
   private readonly sockets = new WebSocketServer({
     noServer: true,
-    path: '/watch',
+    path: LINK_PATH,
     maxPayload: LIMITS.bodyBytes,
   });
   private retrying?: NodeJS.Timeout;
@@ -49,6 +58,7 @@ export class WatchLinkGateway
     private readonly host: HttpAdapterHost,
     private readonly clock: Clock,
     private readonly credentials: WatchCredentials,
+    private readonly handshakes: Handshakes,
     private readonly routes: FrameRoutes,
     private readonly links: WatchLinks,
     private readonly presence: Presence,
@@ -56,11 +66,17 @@ export class WatchLinkGateway
 
   onApplicationBootstrap(): void {
     const http = this.host.httpAdapter.getHttpServer() as HttpServer;
+    http.on('connection', () => this.handshakes.noteConnection());
     http.on('upgrade', (request, socket, head) => {
       if (request.url?.startsWith('/socket.io/')) return;
-      this.sockets.handleUpgrade(request, socket, head, ws =>
-        this.accept(ws, socket),
-      );
+      const handshake = () =>
+        this.sockets.handleUpgrade(request, socket, head, ws =>
+          this.accept(ws, socket),
+        );
+      if (request.url === SOS_LINK_PATH) return handshake();
+      // Nothing else listens while it waits, and an unheard error ends the process.
+      socket.on('error', ignore);
+      this.handshakes.add(handshake);
     });
     this.retrying = setInterval(() => this.links.retry(), RETRY_EVERY_MS);
   }

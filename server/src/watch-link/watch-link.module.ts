@@ -2,6 +2,7 @@ import { Global, Module } from '@nestjs/common';
 import { WatchCredentials } from './credentials';
 import { FrameRoutes } from './frame-routes';
 import { HandledFrames } from './handled-frames';
+import { Handshakes } from './handshakes';
 import { Presence } from './presence';
 import { WatchLinkGateway } from './watch-link.gateway';
 import { WatchLinks } from './watch-links';
@@ -11,11 +12,18 @@ import { WatchLinks } from './watch-links';
   providers: [
     FrameRoutes,
     HandledFrames,
+    Handshakes,
     Presence,
     WatchCredentials,
     WatchLinkGateway,
     WatchLinks,
   ],
-  exports: [FrameRoutes, HandledFrames, WatchCredentials, WatchLinks],
+  exports: [
+    FrameRoutes,
+    HandledFrames,
+    Handshakes,
+    WatchCredentials,
+    WatchLinks,
+  ],
 })
 export class WatchLinkModule {}

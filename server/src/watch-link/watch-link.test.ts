@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { connect } from 'node:net';
+import { SOS_LINK_PATH } from '@mitaine/contract';
+import { expect, it, vi } from 'vitest';
 import { newFamily } from '../../test/fixtures';
 import { connectPhone } from '../../test/phone-client';
 import { useServer } from '../../test/test-server';
 import { connectWatch, openLink } from '../../test/watch-client';
 import { Heartbeat } from '../cluster/heartbeat';
+import { Handshakes } from './handshakes';
 import { WatchLinks } from './watch-links';
 
 const server = useServer();
@@ -28,6 +31,27 @@ it('handles frames sent right behind the hello', async () => {
   expect(
     await Promise.all([link.send('hello', { imei, secret }), link.sendFix()]),
   ).toMatchObject([{ type: 'ack' }, { type: 'ack' }]);
+});
+
+it('lets a watch with an SOS in ahead of a crowd, and outlives one that gives up in line', async () => {
+  const { watch } = await newFamily(server);
+  const line = [];
+  const held = vi
+    .spyOn(server.get(Handshakes), 'add')
+    .mockImplementation(handshake => line.push(handshake));
+  const patient = connectWatch(server, (await newFamily(server)).watch);
+  const impatient = connect(new URL(server.url).port, '127.0.0.1');
+  impatient.write(
+    'GET /watch HTTP/1.1\r\nHost: a\r\nConnection: upgrade\r\nUpgrade: websocket\r\n\r\n',
+  );
+  await expect.poll(() => line).toHaveLength(2);
+  impatient.resetAndDestroy();
+
+  const link = await connectWatch(server, watch, { path: SOS_LINK_PATH });
+  expect((await link.pressSos()).type).toBe('ack');
+  held.mockRestore();
+  for (const handshake of line) handshake();
+  expect((await patient).hello.type).toBe('ack');
 });
 
 it('acknowledges again a hello that is sent again', async () => {

@@ -5,6 +5,7 @@ import { Heartbeat } from '../cluster/heartbeat';
 import { Batcher } from '../database/batcher';
 import { logFailure } from '../logging/unattended';
 import type { PairedWatch } from './frame';
+import { Handshakes } from './handshakes';
 import type { Link } from './link';
 import { Presence } from './presence';
 
@@ -32,6 +33,7 @@ export class WatchLinks {
     bus: Bus,
     heartbeat: Heartbeat,
     private readonly presence: Presence,
+    private readonly handshakes: Handshakes,
   ) {
     this.send = bus.topic('watch-frames', (frames: Addressed[]) =>
       this.sendHere(frames),
@@ -100,6 +102,7 @@ export class WatchLinks {
   }
 
   private async sendWhatWaits(watches: PairedWatch[]): Promise<void> {
+    await this.handshakes.giveWay();
     for (const find of this.catchUps) this.sendHere(await find(watches));
   }
 
