@@ -17,7 +17,9 @@ function describeDtos(): void {
 export function serveOpenApi(app: INestApplication): void {
   const heading = new DocumentBuilder()
     .setTitle('Mitaine')
-    .setDescription('A refusal is `{code, message, fields?: {FIELD: CODE}}`.')
+    .setDescription(
+      'Only requests are described here: the answers are the records typed in `contract/src/`. A refusal is `{code, message, fields?: {FIELD: CODE}}`.',
+    )
     .setVersion('1')
     .addBearerAuth()
     .addSecurityRequirements('bearer')
