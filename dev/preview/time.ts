@@ -1,13 +1,13 @@
 import { SECOND } from '@mitaine/contract';
 import { useEffect, useState } from 'react';
 
-const HOURS_AND_MINUTES = new Intl.DateTimeFormat('en-CA', {
-  timeStyle: 'short',
-  hourCycle: 'h23',
-});
-
-export const timeOfDay = (instant: string | number) =>
-  HOURS_AND_MINUTES.format(new Date(instant));
+export function timeOfDay(instant: string | number): string {
+  const time = new Date(instant);
+  // `Intl` would add a tenth to the phone's start.
+  return [time.getHours(), time.getMinutes()]
+    .map(part => `${part}`.padStart(2, '0'))
+    .join(':');
+}
 
 export function useClock(): number {
   const [now, setNow] = useState(Date.now);

@@ -11,4 +11,5 @@ export const TIMING = {
   renewTokenAfterMs: DAY,
   locateWithinMs: 30 * SECOND,
   typingPauseMs: SECOND / 5,
+  buildTabEveryMs: SECOND / 2,
 } as const;

@@ -1,5 +1,8 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import type { PropsWithChildren } from 'react';
+import {
+  IsRestoringProvider,
+  QueryClientProvider,
+} from '@tanstack/react-query';
+import { useDeferredValue, type PropsWithChildren } from 'react';
 import type { Session } from '../services/session';
 import { requiredContext } from './requiredContext';
 
@@ -10,10 +13,14 @@ export function SessionProvider({
   session,
   children,
 }: PropsWithChildren<{ session: Session }>) {
+  // The first frame is drawn from the cache, before any request takes time.
+  const isFirstFrame = useDeferredValue(false, true);
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={session.cache.client}>
-        {children}
+        <IsRestoringProvider value={isFirstFrame}>
+          {children}
+        </IsRestoringProvider>
       </QueryClientProvider>
     </SessionContext>
   );

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Icon, type IconName } from '../components/Icon';
+import { TIMING } from '../config/timing';
 import { useAccount } from '../contexts/AccountContext';
 import { useThreadsAtHand, useUnreadTotal } from '../hooks/useThreads';
 import { ChatsScreen } from '../screens/Chats';
@@ -11,10 +12,18 @@ import { HistoryScreen } from '../screens/History';
 import { HomeScreen } from '../screens/Home';
 import { SettingsScreen } from '../screens/Settings';
 import { WatchScreen } from '../screens/Watch';
+import { BuiltAhead } from './BuiltAhead';
 import { FloatingTabs } from './FloatingTabs';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
+const BUILD_ORDER: (keyof TabParams)[] = [
+  'Map',
+  'Chats',
+  'History',
+  'Watch',
+  'Settings',
+];
 
 const tab = (
   title: string,
@@ -36,7 +45,15 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={props => <FloatingTabs {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={({ route, children }) => {
+        const rank = BUILD_ORDER.indexOf(route.name);
+        return (
+          <BuiltAhead afterMs={rank * TIMING.buildTabEveryMs}>
+            {children}
+          </BuiltAhead>
+        );
+      }}
     >
       <Tab.Screen
         name="Map"

@@ -46,8 +46,17 @@ function ScaledText({
 
   const ref = useRef<Text>(null);
   useLayoutEffect(() => {
-    if (adjustsFontSizeToFit && fontSize && ref.current instanceof HTMLElement)
-      shrinkToFit(ref.current, fontSize);
+    const element = ref.current;
+    if (!adjustsFontSizeToFit || !fontSize || !(element instanceof HTMLElement))
+      return;
+    // Once it is laid out, which on a hidden tab is at its first visit.
+    const observer = new ResizeObserver(() => {
+      if (element.clientWidth === 0) return;
+      observer.disconnect();
+      shrinkToFit(element, fontSize);
+    });
+    observer.observe(element);
+    return () => observer.disconnect();
   }, [adjustsFontSizeToFit, fontSize, props.children]);
 
   return (

@@ -2,6 +2,7 @@
   position: absolute;
   inset: 0;
   isolation: isolate;
+  overflow: clip;
   background: #e8edf2;
 }
 
@@ -11,6 +12,21 @@
 
 .map {
   height: 100%;
+}
+
+.pin {
+  position: absolute;
+  top: 0;
+  left: 0;
+  transform: translate(-50%, -50%);
+}
+
+.pin[data-anchor='bottom'] {
+  transform: translate(-50%, -100%);
+}
+
+.pin[data-pressable='false'] {
+  pointer-events: none;
 }
 
 .caption {

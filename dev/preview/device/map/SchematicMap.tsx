@@ -1,12 +1,19 @@
 import type { MapViewProps } from '@mitaine/app/src/device/map';
 import type { GeoJSONSource, MapMouseEvent } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, type CSSProperties } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  type CSSProperties,
+} from 'react';
 import { useSettings } from '../../phone/settings';
 import { cameraFor } from './camera';
-import { MarkerPortal } from './MarkerPortal';
+import { Pin } from './Pin';
 import styles from './SchematicMap.module.css';
 import { shapesOf } from './shapes';
 import { useMapLibre } from './useMapLibre';
+import { useSize } from './useSize';
 
 const GLIDE_MS = 300;
 
@@ -14,15 +21,13 @@ export function SchematicMap(props: MapViewProps) {
   const { focus, markers, circles, lines } = props;
   const { top = 0, bottom = 0 } = props.covered ?? {};
   const { tilesLoad } = useSettings().settings;
-  const { map, mount } = useMapLibre();
-  const placed = useRef(false);
-
-  useEffect(() => {
-    if (!map) return;
-    const camera = cameraFor(focus, map.getContainer(), { top, bottom });
-    map.easeTo({ ...camera, duration: placed.current ? GLIDE_MS : 0 });
-    placed.current = true;
-  }, [map, focus, top, bottom]);
+  const container = useRef<HTMLDivElement>(null);
+  const size = useSize(container);
+  const camera = useMemo(
+    () => size && cameraFor(focus, size, { top, bottom }),
+    [focus, size, top, bottom],
+  );
+  const { map, isDrawn } = useMapLibre(container, camera);
 
   useEffect(() => {
     const source = map?.getSource<GeoJSONSource>('shapes');
@@ -36,10 +41,9 @@ export function SchematicMap(props: MapViewProps) {
     if (map) onTiles(tilesLoad);
   }, [map, tilesLoad]);
 
-  const onClick = useEffectEvent(({ lngLat, originalEvent }: MapMouseEvent) => {
-    if ((originalEvent.target as Element).closest('[data-marker]')) return;
-    props.onPress?.({ lat: lngLat.lat, lng: lngLat.lng });
-  });
+  const onClick = useEffectEvent(({ lngLat }: MapMouseEvent) =>
+    props.onPress?.({ lat: lngLat.lat, lng: lngLat.lng }),
+  );
   const onMove = useEffectEvent((event: { originalEvent?: Event }) => {
     if (event.originalEvent) props.onPan?.();
   });
@@ -57,15 +61,17 @@ export function SchematicMap(props: MapViewProps) {
       aria-label={props.accessibilityLabel}
       className={styles.frame}
       data-tiles={tilesLoad}
+      // Screenshots wait for this.
+      data-map-drawn={isDrawn}
       style={{ '--covered': `${bottom}px` } as CSSProperties}
     >
-      <div ref={mount} className={styles.map} />
+      <div ref={container} className={styles.map} />
       <span className={styles.caption} aria-hidden>
         Schéma · Schematic
       </span>
-      {map &&
-        markers?.map((marker, rank) => (
-          <MarkerPortal key={marker.id} map={map} marker={marker} rank={rank} />
+      {camera &&
+        markers?.map(marker => (
+          <Pin key={marker.id} {...{ marker, map, camera }} />
         ))}
     </div>
   );

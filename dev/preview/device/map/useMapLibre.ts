@@ -1,34 +1,45 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-import { MapLibreMap, ScaleControl, setWorkerUrl } from 'maplibre-gl';
-import { useCallback, useState } from 'react';
-import { gridCell, MAP_STYLE } from './style';
+import type { MapLibreMap } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import type { Camera } from './camera';
 
-setWorkerUrl('/maplibre-gl-worker.mjs');
+const GLIDE_MS = 300;
 
-/** Puts a map in the element given to `mount`. `map` is set once it can take shapes. */
-export function useMapLibre() {
+const nextPaint = () =>
+  new Promise(painted => requestAnimationFrame(() => setTimeout(painted)));
+
+/**
+ * Puts a map in the container and keeps it on the camera. As on a phone, the
+ * screen does not wait for it. `map` is set once it can take shapes.
+ */
+export function useMapLibre(
+  container: RefObject<HTMLElement | null>,
+  camera?: Camera,
+) {
   const [map, setMap] = useState<MapLibreMap>();
+  const [isDrawn, setDrawn] = useState(false);
 
-  const mount = useCallback((container: HTMLDivElement) => {
-    const created = new MapLibreMap({
-      container,
-      style: MAP_STYLE,
-      attributionControl: false,
-      dragRotate: false,
-      maxZoom: 18,
-      // Each faded frame is a whole redraw, which software WebGL pays dearly for.
-      fadeDuration: 0,
+  const show = useEffectEvent((loaded: MapLibreMap) =>
+    setMap(loaded.jumpTo({ ...camera })),
+  );
+  const isWanted = !!camera;
+  useEffect(() => {
+    if (!isWanted) return;
+    const loading = nextPaint().then(async () => {
+      const { createMap } = await import('./createMap');
+      const created = container.current && createMap(container.current);
+      created?.on('style.load', () => show(created));
+      created?.on('load', () => setDrawn(true));
+      return created;
     });
-    created.addControl(new ScaleControl({ maxWidth: 80 }));
-    created.on('style.load', () => {
-      created.addImage('grid', gridCell());
-      setMap(created);
-    });
-    // Screenshots wait for this.
-    container.dataset.mapDrawn = 'false';
-    created.on('load', () => (container.dataset.mapDrawn = 'true'));
-    return () => created.remove();
-  }, []);
+    return () => void loading.then(created => created?.remove());
+  }, [container, isWanted]);
 
-  return { map, mount };
+  const glide = useEffectEvent((to: Camera) =>
+    map?.easeTo({ ...to, duration: GLIDE_MS }),
+  );
+  useEffect(() => {
+    if (camera) glide(camera);
+  }, [camera]);
+
+  return { map, isDrawn };
 }
