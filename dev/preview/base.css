@@ -32,3 +32,8 @@ dd {
 :focus-visible {
   outline-color: var(--navy);
 }
+
+/* A phone detaches the tabs behind. A browser would draw them, and let the keyboard into them. */
+div:has(+ [role='tablist']) > div > [aria-hidden='true'] {
+  visibility: hidden;
+}

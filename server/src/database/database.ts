@@ -111,6 +111,8 @@ export class Database {
 
   async close(): Promise<void> {
     await Promise.all(this.pools.splice(0).map(pool => pool.end()));
+    // Left on, it would slow every promise of the process.
+    this.scopes.disable();
   }
 
   private get scope(): Scope {

@@ -1,7 +1,7 @@
 import { HOUR } from '@mitaine/contract';
 
 /** Half as much again as a backlog of seven days. */
-export const FIXES_PER_HOUR = 30_000;
+const FIXES_PER_HOUR = 30_000;
 
 export interface Quota {
   sinceMs: number;

@@ -16,7 +16,7 @@ import {
   type PairedWatch,
 } from './frame';
 
-export const CLOSE_CODES = {
+const CLOSE_CODES = {
   server_stopping: 1001,
   hello_failed: 4001,
   pairing_changed: 4002,
