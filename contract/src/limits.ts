@@ -38,6 +38,7 @@ export const LIMITS = {
   sosRepeatEveryMs: 2 * MINUTE,
   sosWindowMs: 30 * MINUTE,
   practiceMs: DAY,
+  unusedAppMs: 60 * DAY,
   followMinutes: 30,
   followEveryMs: 10 * SECOND,
   contactsPerWatch: 20,

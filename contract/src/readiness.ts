@@ -17,11 +17,15 @@ export interface SosReadiness {
   phoneRegistered: boolean;
   notificationsAllowed: boolean;
   ringsWhenSilenced: boolean;
+  /** Unopened for so long that the phone may stop its pushes. */
+  appUnused: boolean;
   calls: CallReadiness[];
 }
 
 export const isReadyForSos = (contact: SosReadiness) =>
-  contact.notificationsAllowed && contact.calls.every(call => !call.obstacle);
+  contact.notificationsAllowed &&
+  !contact.appUnused &&
+  contact.calls.every(call => !call.obstacle);
 
 export interface PracticeRecipient {
   userId: string;

@@ -41,6 +41,7 @@ export class PushTokensRepository {
       allowed: phone.allowed ?? true,
       ringsWhenSilenced: phone.ringsWhenSilenced ?? false,
       registeredAt: this.clock.now(),
+      reminded: false,
     };
     await this.db.query
       .insertInto('pushTokens')

@@ -9,5 +9,7 @@ export interface PushTables {
     allowed: boolean;
     ringsWhenSilenced: boolean;
     registeredAt: Date;
+    /** Its owner has been asked to open the app again. */
+    reminded: boolean;
   };
 }

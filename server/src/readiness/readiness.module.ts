@@ -5,10 +5,16 @@ import { PracticeRepository } from './practice.repository';
 import { PracticeService } from './practice.service';
 import { ReadinessController } from './readiness.controller';
 import { ReadinessService } from './readiness.service';
+import { UnusedApps } from './unused-apps';
 
 @Module({
   imports: [AlertsModule, WatchesModule],
   controllers: [ReadinessController],
-  providers: [PracticeRepository, PracticeService, ReadinessService],
+  providers: [
+    PracticeRepository,
+    PracticeService,
+    ReadinessService,
+    UnusedApps,
+  ],
 })
 export class ReadinessModule {}

@@ -4,6 +4,7 @@ import { Database } from '../database/database';
 import { anyId } from '../database/sql';
 import { MembersRepository } from '../families/members.repository';
 import { WatchesRepository } from '../watches/watches.repository';
+import { UnusedApps } from './unused-apps';
 
 interface LinkedContact {
   allowVoice: boolean;
@@ -24,6 +25,7 @@ export class ReadinessService {
     private readonly db: Database,
     private readonly members: MembersRepository,
     private readonly watches: WatchesRepository,
+    private readonly unusedApps: UnusedApps,
   ) {}
 
   async of(familyId: string): Promise<SosReadiness[]> {
@@ -34,6 +36,7 @@ export class ReadinessService {
       this.contactsOf(familyId),
       this.phonesOf(alerted.map(({ userId }) => userId)),
     ]);
+    const { usedSince } = this.unusedApps;
     return alerted.map(({ userId, displayName }) => {
       const own = phones.filter(phone => phone.userId === userId);
       const showing = own.filter(phone => phone.allowed);
@@ -43,6 +46,9 @@ export class ReadinessService {
         phoneRegistered: own.length > 0,
         notificationsAllowed: showing.length > 0,
         ringsWhenSilenced: showing.some(phone => phone.ringsWhenSilenced),
+        appUnused:
+          showing.length > 0 &&
+          showing.every(phone => phone.registeredAt < usedSince),
         calls: watches.map(({ id: watchId, childName }) => {
           const contact = contacts.find(
             one => one.watchId === watchId && one.userId === userId,
@@ -75,7 +81,7 @@ export class ReadinessService {
   private phonesOf(userIds: string[]) {
     return this.db.query
       .selectFrom('pushTokens')
-      .select(['userId', 'allowed', 'ringsWhenSilenced'])
+      .select(['userId', 'allowed', 'ringsWhenSilenced', 'registeredAt'])
       .where('userId', '=', anyId(userIds))
       .execute();
   }

@@ -121,3 +121,40 @@ test('one practice too many in an hour is refused', async () => {
     await ok(start());
   expect((await start()).status).toBe(429);
 });
+
+test('an emergency contact who leaves the app unopened for 60 days is flagged, and mailed once each time', async () => {
+  const { admin, mamie, sam, path } = await sosFamily(server);
+  const open = user =>
+    ok(
+      user.put('/me/push-tokens', {
+        token: user.pushToken,
+        platform: 'android',
+      }),
+    );
+  const remindersTo = async ({ email }) =>
+    (await server.mailsTo(email)).filter(({ subject }) =>
+      /^(Open|Ouvrez) Mitaine/.test(subject),
+    ).length;
+
+  async function after(days) {
+    await server.sql(
+      `update push_tokens set registered_at = registered_at - $1 * interval '1 day'
+       where user_id = any($2)`,
+      [days, [admin.id, mamie.id, sam.id]],
+    );
+    await open(admin);
+    await server.sql("insert into pgboss.job (name) values ('unused-apps')");
+    const contacts = await ok(admin.get(`${path}/sos-readiness`));
+    return {
+      unused: contacts.map(({ appUnused }) => appUnused),
+      mails: await Promise.all([admin, mamie, sam].map(remindersTo)),
+    };
+  }
+
+  expect(await after(59)).toEqual({ unused: [false, false], mails: [0, 0, 0] });
+  expect(await after(2)).toEqual({ unused: [false, true], mails: [0, 1, 0] });
+  expect(await after(1)).toEqual({ unused: [false, true], mails: [0, 1, 0] });
+  await open(mamie);
+  expect(await after(1)).toEqual({ unused: [false, false], mails: [0, 1, 0] });
+  expect(await after(60)).toEqual({ unused: [false, true], mails: [0, 2, 0] });
+});

@@ -13,6 +13,7 @@ import { privacy } from './120-privacy';
 import { phoneNames } from './130-phone-names';
 import { watchfulness } from './140-watchfulness';
 import { assurance } from './150-assurance';
+import { unusedApps } from './160-unused-apps';
 
 /** In order of name. They only go forward: a released one is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -31,4 +32,5 @@ export const MIGRATIONS: Record<string, string> = {
   '130-phone-names': phoneNames,
   '140-watchfulness': watchfulness,
   '150-assurance': assurance,
+  '160-unused-apps': unusedApps,
 };

@@ -1,0 +1,3 @@
+export const unusedApps = `
+  alter table push_tokens add reminded boolean not null default false;
+`;
