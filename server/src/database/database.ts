@@ -5,8 +5,10 @@ import type pg from 'pg';
 import { logFailure, unattended } from '../logging/unattended';
 import { openPool, queryBuilder } from './pool';
 import type { Tables } from './tables';
+import { inTransaction } from './transaction';
 
 interface Scope {
+  pool: pg.Pool;
   pooled: Kysely<Tables>;
   open?: { transaction: Kysely<Tables>; afterCommit: (() => unknown)[] };
 }
@@ -37,8 +39,8 @@ export class Database {
   private readonly urgent: Scope;
 
   constructor(private readonly url: string) {
-    this.everyday = { pooled: queryBuilder(this.addPool({ min: 2, max: 10 })) };
-    this.urgent = { pooled: queryBuilder(this.addPool({ min: 3, max: 3 })) };
+    this.everyday = this.addScope({ min: 2, max: 10 });
+    this.urgent = this.addScope({ min: 3, max: 3 });
     this.sidePool = this.addPool({ min: 1, max: 4 });
   }
 
@@ -52,15 +54,12 @@ export class Database {
   async atomically<T>(work: () => Promise<T>): Promise<T> {
     if (this.scope.open) return work();
 
-    const scope: Scope = { pooled: this.scope.pooled };
+    const scope = { ...this.scope };
     const afterCommit: (() => unknown)[] = [];
-    const result = await scope.pooled
-      .transaction()
-      .execute(transaction => {
-        scope.open = { transaction, afterCommit };
-        return this.scopes.run(scope, work);
-      })
-      .finally(() => (scope.open = undefined));
+    const result = await inTransaction(scope.pool, transaction => {
+      scope.open = { transaction, afterCommit };
+      return this.scopes.run(scope, work);
+    }).finally(() => (scope.open = undefined));
     afterCommit.forEach(takeEffect);
     return result;
   }
@@ -99,11 +98,11 @@ export class Database {
     });
   }
 
-  addPool(size: { min: number; max: number }): pg.Pool {
+  addPool(config: pg.PoolConfig): pg.Pool {
     const pool = openPool({
       connectionString: this.url,
       application_name: this.serverId,
-      ...size,
+      ...config,
     });
     this.pools.push(pool);
     return pool;
@@ -113,6 +112,11 @@ export class Database {
     await Promise.all(this.pools.splice(0).map(pool => pool.end()));
     // Left on, it would slow every promise of the process.
     this.scopes.disable();
+  }
+
+  private addScope(size: { min: number; max: number }): Scope {
+    const pool = this.addPool({ ...size, pipeline: true });
+    return { pool, pooled: queryBuilder(pool) };
   }
 
   private get scope(): Scope {

@@ -1,5 +1,10 @@
 import { SECOND } from '@mitaine/contract';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+} from 'kysely';
 import pg from 'pg';
 import { logFailure } from '../logging/unattended';
 import type { Tables } from './tables';
@@ -25,7 +30,7 @@ export function openPool(config: pg.PoolConfig): pg.Pool {
   return pool;
 }
 
-export const queryBuilder = (pool: pg.Pool) =>
+export const queryBuilder = (pool: PostgresPool) =>
   new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     // Keys inside JSON stay as they are, so an object that SQL builds comes back in snake_case.

@@ -72,9 +72,11 @@ export class SosService {
   /** Waits for no lock that a batch of fixes or a change to the family holds. */
   private async raise(watch: PairedWatch, frame: Frame): Promise<void> {
     const { watchId, familyId } = watch;
-    const last = await this.repository.lastReport(watchId);
+    const [last, members] = await Promise.all([
+      this.repository.lastReport(watchId),
+      this.alerts.recipients([familyId]),
+    ]);
     if (!last) throw new FrameRefusal('not_paired');
-    const members = await this.alerts.recipients([familyId]);
     const now = this.clock.now();
     const { lastKnown, ...press } = readPress(frame, last.lastPosition, now);
     const details = {
@@ -90,9 +92,11 @@ export class SosService {
     if (!sos) return;
     const raised = { alertId: sos.id, watchId, familyId };
     const startMs = sosStartMs(sos);
-    await this.repository.markWatch(watchId, new Date(startMs), 'skip');
-    await this.schedule({ ...raised, repeat: 1 });
-    await this.followUps.enqueue([{ ...raised, startMs }]);
+    await Promise.all([
+      this.repository.markWatch(watchId, new Date(startMs), 'skip'),
+      this.schedule({ ...raised, repeat: 1 }),
+      this.followUps.enqueue([{ ...raised, startMs }]),
+    ]);
   }
 
   /** Each repeat schedules the next, so that they stay apart after an outage. */
