@@ -7,12 +7,12 @@ import { useMyContact } from './useWatchLists';
 /** How the user may call this child, if at all. */
 export function useCalling(child: Pick<Child, 'id' | 'familyId'>) {
   const switchboard = useSwitchboard();
-  const { contact, status } = useMyContact(child);
+  const { contact, isLoaded } = useMyContact(child);
   const isAdmin = useMay(child.familyId, 'manage');
   return {
     /** Voice first. */
     allowed: CALL_MEDIA.filter(media => allowsCall(contact, media)),
-    canAddSelf: isAdmin && status === 'ready' && !contact,
+    canAddSelf: isAdmin && isLoaded && !contact,
     dial: (media: CallMedia) => switchboard.dial(child.id, media),
   };
 }

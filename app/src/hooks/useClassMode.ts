@@ -20,7 +20,7 @@ export function useClassMode(child: Child) {
     daysOff: daysOff.records,
   };
   // Without the days off, a holiday would pass for a school day.
-  const known = daysOff.status === 'ready' ? plan : { ...plan, windows: [] };
+  const known = daysOff.isLoaded ? plan : { ...plan, windows: [] };
   return {
     now,
     today: readClock(child.clock, now).day,

@@ -26,7 +26,7 @@ async function mountPets() {
       outbox: useSession().outbox,
     };
   });
-  await waitFor(() => expect(pets.current.status).toBe('ready'));
+  await waitFor(() => expect(pets.current.isLoaded).toBe(true));
   const untilQueued = count =>
     waitFor(() => expect(pets.current.queued).toHaveLength(count));
   const create = petName =>

@@ -5,7 +5,6 @@ import { createIn, removeFrom, updateIn } from '../services/api/collections';
 import { listQuery, type Collection } from '../services/collection';
 import { newId } from '../services/ids';
 import { withEdits, type Identified } from '../services/outbox/effects';
-import { loadStatus } from './loadStatus';
 import { useOutboxItems } from './useOutbox';
 
 const NONE: never[] = [];
@@ -64,8 +63,9 @@ export function useCollection<T extends Identified, Draft extends object>(
   return {
     ...edits,
     records,
-    status: loadStatus(query),
-    reload: () => void query.refetch(),
+    isLoaded: query.data !== undefined,
+    error: query.error,
+    refetch: query.refetch,
     /** Also finds a record by the id that it had before the server took it. */
     find: (id: string) =>
       records.find(

@@ -11,7 +11,7 @@ import { useSession } from '../contexts/SessionContext';
 import * as api from '../services/api/privacy';
 import { keys } from '../services/cache/keys';
 import { familyCollection, listQuery } from '../services/collection';
-import { loadStatus } from './loadStatus';
+import { firstError } from './loading';
 import { useOnlineWrite } from './useOnlineWrite';
 
 /** What becomes of one of the user's families if they delete their account. */
@@ -47,12 +47,12 @@ export function useFates() {
       watches: watches[index]?.data ?? [],
     };
   });
+  const missing = [...members, ...watches].filter(({ data }) => !data);
   return {
     fates,
-    unready: [...members, ...watches]
-      .map(loadStatus)
-      .find(status => status !== 'ready'),
-    reload: () => cache.refresh(keys.families),
+    isLoaded: missing.length === 0,
+    error: firstError(missing),
+    refetch: () => cache.refresh(keys.families),
   };
 }
 

@@ -1,44 +1,17 @@
 import type { Thread } from '@mitaine/contract';
-import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
-import { useAccount } from '../contexts/AccountContext';
+import { useEffect } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
-import { listQuery } from '../services/collection';
-import { itemsFor, withEdits } from '../services/outbox/effects';
-import { messagesQuery, refOf, threadsOf, unreadIn } from '../services/threads';
-import { useOutboxItems } from './useOutbox';
+import { messagesQuery, refOf, unreadIn } from '../services/threads';
+import { useAcrossFamilies } from './useAcrossFamilies';
 
-function gather(families: UseQueryResult<Thread[]>[]) {
-  const isKnown = families.some(({ data }) => data);
-  return {
-    saved: isKnown ? families.flatMap(({ data = [] }) => data) : undefined,
-    error: families.find(({ error }) => error)?.error ?? null,
-  };
-}
+const threadsIn = (families: (Thread[] | undefined)[]) =>
+  families.some(Boolean)
+    ? families.flatMap((threads = []) => threads)
+    : undefined;
 
 /** The threads of all the user's families, in the shape that `QueryView` takes. */
-export function useThreads() {
-  const { http } = useServices();
-  const { cache } = useSession();
-  const { memberships } = useAccount().me;
-  const items = useOutboxItems();
-  const lists = useMemo(
-    () => memberships.map(({ familyId }) => threadsOf(familyId)),
-    [memberships],
-  );
-  const { saved, error } = useQueries({
-    queries: lists.map(list => listQuery<Thread>(http, list)),
-    combine: gather,
-  });
-  const data = useMemo(() => {
-    const receipts = lists.flatMap(list => itemsFor(items, list.queryKey));
-    return saved && withEdits(saved, receipts);
-  }, [saved, lists, items]);
-
-  const refetch = () => lists.forEach(list => cache.refresh(list.queryKey));
-  return { data, error, refetch };
-}
+export const useThreads = () => useAcrossFamilies('threads', threadsIn);
 
 export function useUnreadTotal(): number {
   const { data = [] } = useThreads();

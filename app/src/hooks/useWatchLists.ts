@@ -12,7 +12,6 @@ import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import type { WatchRef } from '../services/api/watches';
 import { listQuery, watchCollection } from '../services/collection';
-import { loadStatus } from './loadStatus';
 import { useCollection } from './useCollection';
 
 const useWatchList = <Dto extends object>(
@@ -48,6 +47,6 @@ export function useMyContact(watch: WatchRef) {
   );
   return {
     contact: query.data?.find(({ userId }) => userId === me.id),
-    status: loadStatus(query),
+    isLoaded: query.data !== undefined,
   };
 }

@@ -50,7 +50,7 @@ test('a slow refetch does not undo a fix that came meanwhile', async () => {
     const stale = handle();
     return new Promise(resolve => (release = () => resolve(stale)));
   });
-  hooks.current.children.reload();
+  hooks.current.children.refetch();
   await waitFor(() => expect(release).toBeDefined());
 
   const fix = aPosition(watch.id);

@@ -1,18 +1,13 @@
 import type { Watch, WatchStatus } from '@mitaine/contract';
-import {
-  useQueries,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
-import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
 import * as api from '../services/api/watches';
 import { familyCollection, listQuery } from '../services/collection';
-import { itemsFor, withEdits, type Shown } from '../services/outbox/effects';
-import { loadStatus, type LoadStatus } from './loadStatus';
-import { useOutboxItems } from './useOutbox';
+import { type Shown } from '../services/outbox/effects';
+import type { Loading } from './loading';
+import { useAcrossFamilies } from './useAcrossFamilies';
 
 type Live = WatchStatus & Pick<Watch, 'lastPosition'>;
 
@@ -25,10 +20,8 @@ export type ChildFace = Pick<
   'id' | 'familyId' | 'childName' | 'photoUrl'
 >;
 
-export interface Children {
+export interface Children extends Loading {
   watches: Child[];
-  status: LoadStatus;
-  reload: () => void;
 }
 
 const SILENT: Live = {
@@ -49,38 +42,19 @@ const withoutLive = ({
   ...child
 }: Watch) => child;
 
-function gather(families: UseQueryResult<Watch[]>[]) {
-  const saved: Child[] = families.flatMap(({ data = [] }) =>
-    data.map(withoutLive),
-  );
-  const unready = families.map(loadStatus).find(status => status !== 'ready');
-  const status: LoadStatus = unready && saved.length === 0 ? unready : 'ready';
-  return { saved, status };
+/** "No watch" is only true once every family has said so. */
+function childrenIn(families: (Watch[] | undefined)[]) {
+  const children = families.flatMap((watches = []) => watches.map(withoutLive));
+  return children.length > 0 || families.every(Boolean) ? children : undefined;
 }
 
 /** The children of all the user's families. Screens read them from `useChosenChild`. */
 export function useChildren(): Children {
-  const { http } = useServices();
-  const { cache } = useSession();
-  const { memberships } = useAccount().me;
-  const items = useOutboxItems();
-  const lists = useMemo(
-    () => memberships.map(({ familyId }) => watchesOf(familyId)),
-    [memberships],
+  const { data, error, refetch } = useAcrossFamilies('watches', childrenIn);
+  return useMemo(
+    () => ({ watches: data ?? [], isLoaded: !!data, error, refetch }),
+    [data, error, refetch],
   );
-  const { saved, status } = useQueries({
-    queries: lists.map(list => listQuery<Watch>(http, list)),
-    combine: gather,
-  });
-
-  return useMemo(() => {
-    const edits = lists.flatMap(list => itemsFor(items, list.queryKey));
-    return {
-      watches: withEdits(saved, edits),
-      status,
-      reload: () => lists.forEach(list => cache.refresh(list.queryKey)),
-    };
-  }, [saved, status, items, lists, cache]);
 }
 
 /** Renders again only when what `pick` takes has changed. */

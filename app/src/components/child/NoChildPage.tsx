@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { Page } from '../Page';
 import { EmptyView } from '../states/EmptyView';
-import { UnreadyView } from '../states/UnreadyView';
+import { PendingView } from '../states/PendingView';
 
 /** What a tab about a child shows while there is none: loading, failed, or an offer to pair. */
 export function NoChildPage({ title }: { title: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, reload } = useChosenChild();
+  const { isLoaded, error, refetch } = useChosenChild();
   return (
     <Page variant="tab" wash title={title}>
-      <UnreadyView status={status} onRetry={reload} />
-      {status === 'ready' && (
+      {isLoaded ? (
         <EmptyView
           icon="watch"
           title={t('watch.none.title')}
@@ -23,6 +22,8 @@ export function NoChildPage({ title }: { title: string }) {
             onPress: () => navigation.navigate('PairWatch'),
           }}
         />
+      ) : (
+        <PendingView error={error} refetch={refetch} />
       )}
     </Page>
   );

@@ -1,18 +1,6 @@
 import type { ReactNode } from 'react';
-import { failureCode } from '../../services/api/failure';
-import { ErrorView } from './ErrorView';
-import { LoadingView } from './LoadingView';
-
-interface Attempt {
-  error: Error | null;
-  refetch: () => unknown;
-}
-
-/** Stands for data that has not come: it is on its way, or this is why not. */
-export function PendingView({ error, refetch }: Attempt) {
-  if (!error) return <LoadingView />;
-  return <ErrorView code={failureCode(error)} onRetry={refetch} />;
-}
+import type { Attempt } from '../../hooks/loading';
+import { PendingView } from './PendingView';
 
 interface Props<Data> {
   query: Attempt & { data: Data | undefined };

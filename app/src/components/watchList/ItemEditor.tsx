@@ -15,7 +15,7 @@ import { useLeaveGuard } from '../form/useLeaveGuard';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
-import { UnreadyView } from '../states/UnreadyView';
+import { PendingView } from '../states/PendingView';
 import { useManagedWatch } from './forWatch';
 
 interface Props<Dto extends object> {
@@ -124,16 +124,17 @@ export function ItemEditor<Dto extends object>(props: Props<Dto>) {
   const [item, setItem] = useState(found);
   if (found && !item) setItem(found);
 
-  if (editable && (item || (!itemId && list.status === 'ready'))) {
+  if (editable && (item || (!itemId && list.isLoaded))) {
     return <ItemForm {...props} title={title} item={item} />;
   }
   return (
     <Page title={title}>
-      <UnreadyView status={list.status} onRetry={list.reload} />
-      {list.status === 'ready' && (
+      {list.isLoaded ? (
         <Notice
           message={t(editable ? 'errors.not_found' : 'watchList.readOnly')}
         />
+      ) : (
+        <PendingView {...list} />
       )}
     </Page>
   );

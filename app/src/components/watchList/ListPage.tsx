@@ -1,12 +1,12 @@
 import type { SettingName } from '@mitaine/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LoadStatus } from '../../hooks/loadStatus';
+import { firstError, type Loading } from '../../hooks/loading';
 import { useSyncState } from '../../hooks/useWatchSync';
 import { Button, type Action } from '../Button';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
-import { UnreadyView } from '../states/UnreadyView';
+import { PendingView } from '../states/PendingView';
 import { useManagedWatch } from './forWatch';
 import type { ListedItem } from './ItemSync';
 import { SyncNotice } from './SyncNotice';
@@ -15,7 +15,7 @@ interface Props {
   title: string;
   /** Left out for a list that is not sent to the watch. */
   setting?: SettingName;
-  lists: { records: ListedItem[]; status: LoadStatus; reload: () => void }[];
+  lists: (Loading & { records: ListedItem[] })[];
   add: Action & { disabledReason?: string };
   children: ReactNode;
 }
@@ -25,13 +25,13 @@ export function ListPage({ title, setting, lists, add, children }: Props) {
   const { t } = useTranslation();
   const watch = useManagedWatch();
   const state = useSyncState(watch.child, setting);
-  const unready = lists.find(({ status }) => status !== 'ready');
-  if (unready) {
+  const missing = lists.filter(({ isLoaded }) => !isLoaded);
+  if (missing.length > 0) {
     return (
       <Page title={title}>
-        <UnreadyView
-          status={unready.status}
-          onRetry={() => lists.forEach(list => list.reload())}
+        <PendingView
+          error={firstError(missing)}
+          refetch={() => missing.forEach(list => list.refetch())}
         />
       </Page>
     );

@@ -15,7 +15,7 @@ export function ArrivalsRow({ child }: { child: Child }) {
   const detail = next
     ? t('arrivals.name', { zone: next.zoneName, time: next.time })
     : t(named.length > 0 ? 'arrivals.allOff' : 'arrivals.purpose');
-  const isKnown = list.status === 'ready' && zones.status === 'ready';
+  const isKnown = list.isLoaded && zones.isLoaded;
   return (
     <ListRow
       icon="flag"

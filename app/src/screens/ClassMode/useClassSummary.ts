@@ -12,8 +12,7 @@ export function useClassSummary(child: Child): string | undefined {
     useClassMode(child);
 
   if (!child.classModeEnabled) return t('classMode.off');
-  if (schedules.status !== 'ready' || daysOff.status !== 'ready')
-    return undefined;
+  if (!schedules.isLoaded || !daysOff.isLoaded) return undefined;
   if (inClass) return t('classMode.until', { time: inClass.end });
   if (!coming) return t('classMode.noneActive');
   if (coming.startsAt <= now && child.classLiftedUntil) {

@@ -42,7 +42,7 @@ function ContactEditor({ itemId, self, userId: memberId }: Props) {
   return (
     <ItemEditor
       subject="contacts"
-      list={isLoading ? { ...contacts, status: 'loading' } : contacts}
+      list={isLoading ? { ...contacts, isLoaded: false } : contacts}
       itemId={itemId}
       dto={ContactDto}
       proposal={relinked(PLAIN_NUMBER, proposed)}

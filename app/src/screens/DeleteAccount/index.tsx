@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Page } from '../../components/Page';
 import { PointList } from '../../components/PointList';
-import { UnreadyView } from '../../components/states/UnreadyView';
+import { PendingView } from '../../components/states/PendingView';
 import { useFates } from '../../hooks/useDeletion';
 import { ExportFirst } from '../Export/ExportFirst';
 import { DeletionForm } from './DeletionForm';
@@ -10,13 +10,13 @@ import { FamilyFate } from './FamilyFate';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const { fates, unready, reload } = useFates();
+  const { fates, isLoaded, ...attempt } = useFates();
   const title = t('deleteAccount.title');
 
-  if (unready) {
+  if (!isLoaded) {
     return (
       <Page title={title}>
-        <UnreadyView status={unready} onRetry={reload} />
+        <PendingView {...attempt} />
       </Page>
     );
   }

@@ -86,10 +86,10 @@ function Steps({
 
 /** What an admin has left to do after pairing. It stays until someone can call the watch. */
 export const SetUpCard = memo(function SetUpCard({ child }: { child: Child }) {
-  const { kept, status } = useContacts(child);
+  const { kept, isLoaded } = useContacts(child);
   const isReachable = kept.some(one => one.allowVoice || one.allowVideo);
   const isAdmin = useMay(child.familyId, 'manage');
-  if (!isAdmin || status !== 'ready' || isReachable) return null;
+  if (!isAdmin || !isLoaded || isReachable) return null;
   return <Steps child={child} hasContacts={kept.length > 0} />;
 });
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
-import { PendingView } from '../../components/states/QueryView';
+import { PendingView } from '../../components/states/PendingView';
 import { useMembers } from '../../hooks/useMembers';
 import { useMay } from '../../hooks/useMembership';
 import type { FamilyScreenProps } from '../../navigation/types';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
-import { PendingView } from '../../components/states/QueryView';
+import { PendingView } from '../../components/states/PendingView';
 import { useServices } from '../../contexts/ServicesContext';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
 import { EmptyView } from '../../components/states/EmptyView';
-import { PendingView } from '../../components/states/QueryView';
+import { PendingView } from '../../components/states/PendingView';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useSos } from '../../hooks/useSos';
 import { useNoBannerFor } from '../../navigation/notices/SosBanners';

@@ -23,9 +23,7 @@ export function SettingTiles({ child }: { child: Child }) {
       <GradientTile
         icon="book"
         title={t('contacts.title')}
-        detail={
-          contacts.status === 'ready' ? t('contacts.used', count) : undefined
-        }
+        detail={contacts.isLoaded ? t('contacts.used', count) : undefined}
         onPress={() => navigation.navigate('Contacts', { watchId })}
       />
       <GradientTile
@@ -37,7 +35,7 @@ export function SettingTiles({ child }: { child: Child }) {
       <GradientTile
         icon="bell"
         title={t('alarms.title')}
-        detail={alarms.status === 'ready' ? alarmSummary : undefined}
+        detail={alarms.isLoaded ? alarmSummary : undefined}
         onPress={() => navigation.navigate('Alarms', { watchId })}
       />
     </>

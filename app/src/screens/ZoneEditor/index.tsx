@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { UnreadyView } from '../../components/states/UnreadyView';
+import { PendingView } from '../../components/states/PendingView';
 import { useZones } from '../../hooks/useZones';
 import type { FamilyScreenProps } from '../../navigation/types';
 import { ZoneForm } from './ZoneForm';
@@ -18,12 +18,12 @@ export function ZoneEditorScreen({ route }: FamilyScreenProps<'ZoneEditor'>) {
   }
   return (
     <Page title={title}>
-      {zones.status === 'ready' ? (
+      {zones.isLoaded ? (
         <Notice
           message={t(zones.editable ? 'zones.editor.gone' : 'zones.readOnly')}
         />
       ) : (
-        <UnreadyView status={zones.status} onRetry={zones.reload} />
+        <PendingView {...zones} />
       )}
     </Page>
   );

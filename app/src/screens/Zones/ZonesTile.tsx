@@ -7,13 +7,13 @@ import { useZones } from '../../hooks/useZones';
 export function ZonesTile({ familyId }: { familyId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { records, status } = useZones(familyId);
+  const { records, isLoaded } = useZones(familyId);
   const count = { used: records.length, limit: LIMITS.zonesPerFamily };
   return (
     <GradientTile
       icon="shield"
       title={t('zones.tile')}
-      detail={status === 'ready' ? t('zones.used', count) : undefined}
+      detail={isLoaded ? t('zones.used', count) : undefined}
       onPress={() => navigation.navigate('Zones', { familyId })}
     />
   );

@@ -5,7 +5,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { EmptyView } from '../../components/states/EmptyView';
-import { UnreadyView } from '../../components/states/UnreadyView';
+import { PendingView } from '../../components/states/PendingView';
 import { useZones } from '../../hooks/useZones';
 import type { FamilyScreenProps } from '../../navigation/types';
 import { ZoneRow } from './ZoneRow';
@@ -19,10 +19,10 @@ export function ZonesScreen({ route, navigation }: FamilyScreenProps<'Zones'>) {
   const open = (zoneId?: string) =>
     navigation.navigate('ZoneEditor', { familyId, zoneId });
 
-  if (zones.status !== 'ready') {
+  if (!zones.isLoaded) {
     return (
       <Page title={t('zones.title')}>
-        <UnreadyView status={zones.status} onRetry={zones.reload} />
+        <PendingView {...zones} />
       </Page>
     );
   }
