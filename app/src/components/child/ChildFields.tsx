@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { TextField } from '../form/TextField';
 
-export function ChildFields({ onDone }: { onDone: () => void }) {
+/** `onDone` takes the place of sending the form, from the last field's return key. */
+export function ChildFields({ onDone }: { onDone?: () => void }) {
   const { t } = useTranslation();
   const yearInput = useRef<TextInput>(null);
   return (
@@ -14,8 +15,7 @@ export function ChildFields({ onDone }: { onDone: () => void }) {
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="next"
-        onSubmitEditing={() => yearInput.current?.focus()}
+        next={yearInput}
       />
       <TextField
         ref={yearInput}
@@ -23,8 +23,8 @@ export function ChildFields({ onDone }: { onDone: () => void }) {
         label={t('pairing.child.birthYear')}
         inputMode="numeric"
         autoComplete="off"
-        enterKeyHint="done"
-        onSubmitEditing={onDone}
+        next="submit"
+        {...(onDone && { onSubmitEditing: onDone })}
       />
     </>
   );

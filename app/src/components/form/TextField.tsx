@@ -1,4 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useFormikContext } from 'formik';
+import { useState, type ReactNode, type Ref, type RefObject } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, radius, sizes, space, typeScale } from '../../styles/theme';
 import { FieldFrame } from './FieldFrame';
@@ -13,7 +14,22 @@ export interface TextFieldProps extends Omit<
   hint?: string;
   /** A square control inside the field's right edge. */
   accessory?: ReactNode;
+  /** Where the keyboard's return key leads: to another field, or to sending the form. */
+  next?: RefObject<TextInput | null> | 'submit';
   ref?: Ref<TextInput>;
+}
+
+function useReturnKey(next: TextFieldProps['next']): TextInputProps {
+  const { submitForm } = useFormikContext();
+  if (!next) return {};
+  if (next === 'submit')
+    return { returnKeyType: 'go', onSubmitEditing: () => void submitForm() };
+  return {
+    returnKeyType: 'next',
+    // The keyboard stays up.
+    submitBehavior: 'submit',
+    onSubmitEditing: () => next.current?.focus(),
+  };
 }
 
 export function TextField({
@@ -21,6 +37,7 @@ export function TextField({
   label,
   hint,
   accessory,
+  next,
   ...input
 }: TextFieldProps) {
   const {
@@ -30,6 +47,7 @@ export function TextField({
     touch,
   } = useFormField<string | undefined>(name);
   const [focused, setFocused] = useState(false);
+  const returnKey = useReturnKey(next);
 
   function leave() {
     setFocused(false);
@@ -54,6 +72,7 @@ export function TextField({
             focused && styles.focused,
             !!error && styles.invalid,
           ]}
+          {...returnKey}
           {...input}
         />
         {!!accessory && <View style={styles.accessory}>{accessory}</View>}

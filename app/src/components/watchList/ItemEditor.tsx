@@ -1,6 +1,5 @@
 import type { DtoClass, FieldErrors } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
-import { FormikProvider } from 'formik';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { useCollection } from '../../hooks/useCollection';
@@ -8,9 +7,9 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { Failure } from '../../services/api/failure';
 import type { Identified } from '../../services/outbox/effects';
-import { Button } from '../Button';
 import { changesFrom } from '../form/changesFrom';
-import { FormError } from '../form/FormError';
+import { FormFrame } from '../form/FormFrame';
+import { SubmitButton } from '../form/SubmitButton';
 import { useLeaveGuard } from '../form/useLeaveGuard';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
@@ -51,7 +50,7 @@ function ItemForm<Dto extends object>({
   const ask = useConfirm();
   const navigation = useNavigation();
   const [isDone, setDone] = useState(false);
-  const { form, failure, submit } = useDtoForm({
+  const { form, failure } = useDtoForm({
     dto,
     initialValues: item ? { ...item, ...asTyped?.(item) } : proposal,
     async onSubmit(draft) {
@@ -85,7 +84,8 @@ function ItemForm<Dto extends object>({
   }
 
   return (
-    <Page
+    <FormFrame
+      form={form}
       title={title}
       action={
         item && (
@@ -98,18 +98,15 @@ function ItemForm<Dto extends object>({
         )
       }
       footer={
-        <>
-          <FormError code={failure} />
-          <Button
-            label={t('common.save')}
-            busy={form.isSubmitting || isDone}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          label={t('common.save')}
+          failure={failure}
+          busy={isDone}
+        />
       }
     >
-      <FormikProvider value={form}>{children}</FormikProvider>
-    </Page>
+      {children}
+    </FormFrame>
   );
 }
 

@@ -2,7 +2,6 @@ import { EmailChangeDto } from '@mitaine/contract';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { EmailField } from '../../components/form/EmailField';
 import { FormPage } from '../../components/form/FormPage';
 import { PasswordField } from '../../components/form/PasswordField';
@@ -21,27 +20,15 @@ export function EditEmailScreen() {
       // An address that was never confirmed is most often one letter off.
       initialValues={{ email: emailConfirmed ? '' : email, password: '' }}
       save={change.mutateAsync}
+      intro={t('account.email.intro', { email })}
     >
-      {submit => (
-        <>
-          <AppText color="textSoft">
-            {t('account.email.intro', { email })}
-          </AppText>
-          <EmailField
-            label={t('account.email.new')}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => password.current?.focus()}
-          />
-          <PasswordField
-            ref={password}
-            name="password"
-            label={t('account.password.current')}
-            returnKeyType="done"
-            onSubmitEditing={submit}
-          />
-        </>
-      )}
+      <EmailField label={t('account.email.new')} next={password} />
+      <PasswordField
+        ref={password}
+        name="password"
+        label={t('account.password.current')}
+        next="submit"
+      />
     </FormPage>
   );
 }

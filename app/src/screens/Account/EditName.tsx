@@ -1,7 +1,7 @@
 import { MeChangesDto } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '../../components/form/FormPage';
-import { TextField } from '../../components/form/TextField';
+import { OwnNameField } from '../../components/form/OwnNameField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useChangeMe } from '../../hooks/useMe';
 
@@ -17,17 +17,7 @@ export function EditNameScreen() {
       initialValues={{ displayName }}
       save={changes => changeMe(changes, title)}
     >
-      {submit => (
-        <TextField
-          name="displayName"
-          label={t('auth.signUp.name')}
-          hint={t('auth.signUp.nameHint')}
-          autoComplete="given-name"
-          autoCapitalize="words"
-          returnKeyType="done"
-          onSubmitEditing={submit}
-        />
-      )}
+      <OwnNameField next="submit" />
     </FormPage>
   );
 }

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormPage } from '../../components/form/FormPage';
 import { PasswordField } from '../../components/form/PasswordField';
@@ -45,29 +44,21 @@ export function EditPasswordScreen() {
       initialValues={{ password: '', newPassword: '' }}
       save={change.mutateAsync}
       onSaved={() => setDone(true)}
+      intro={t('account.password.intro')}
     >
-      {submit => (
-        <>
-          <AppText color="textSoft">{t('account.password.intro')}</AppText>
-          <PasswordField
-            name="password"
-            label={t('account.password.current')}
-            hint={t('account.password.forgot')}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => newPassword.current?.focus()}
-          />
-          <PasswordField
-            ref={newPassword}
-            isNew
-            name="newPassword"
-            label={t('auth.reset.password')}
-
-            returnKeyType="done"
-            onSubmitEditing={submit}
-          />
-        </>
-      )}
+      <PasswordField
+        name="password"
+        label={t('account.password.current')}
+        hint={t('account.password.forgot')}
+        next={newPassword}
+      />
+      <PasswordField
+        ref={newPassword}
+        isNew
+        name="newPassword"
+        label={t('auth.reset.password')}
+        next="submit"
+      />
     </FormPage>
   );
 }

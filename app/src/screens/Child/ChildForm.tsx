@@ -30,20 +30,16 @@ export function ChildForm({ child }: { child: Child }) {
       initialValues={{ ...opened, birthYear: String(opened.birthYear) }}
       save={draft => edits.update(changesFrom(opened, draft))}
     >
-      {submit => (
-        <>
-          <PhotoChooser
-            name={child.childName}
-            photo={photo}
-            onChange={file => void edits.setPhoto(file)}
-          />
-          <ChildFields onDone={submit} />
-          <TimeZoneField />
-          <ListGroup>
-            <UnpairRow child={child} />
-          </ListGroup>
-        </>
-      )}
+      <PhotoChooser
+        name={child.childName}
+        photo={photo}
+        onChange={file => void edits.setPhoto(file)}
+      />
+      <ChildFields />
+      <TimeZoneField />
+      <ListGroup>
+        <UnpairRow child={child} />
+      </ListGroup>
     </FormPage>
   );
 }

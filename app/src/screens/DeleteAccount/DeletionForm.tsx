@@ -1,9 +1,8 @@
 import { PasswordDto } from '@mitaine/contract';
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { FormError } from '../../components/form/FormError';
 import { PasswordField } from '../../components/form/PasswordField';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useDeleteAccount } from '../../hooks/useDeletion';
 import { useDtoForm } from '../../hooks/useDtoForm';
@@ -12,7 +11,7 @@ export function DeletionForm({ endsFamily }: { endsFamily: boolean }) {
   const { t } = useTranslation();
   const ask = useConfirm();
   const deleteAccount = useDeleteAccount();
-  const { form, failure, submit } = useDtoForm({
+  const { form, failure } = useDtoForm({
     dto: PasswordDto,
     initialValues: { password: '' },
     async onSubmit(deletion) {
@@ -33,15 +32,12 @@ export function DeletionForm({ endsFamily }: { endsFamily: boolean }) {
       <PasswordField
         name="password"
         label={t('deleteAccount.password')}
-        returnKeyType="go"
-        onSubmitEditing={submit}
+        next="submit"
       />
-      <FormError code={failure} />
-      <Button
+      <SubmitButton
         variant="danger"
         label={t('deleteAccount.title')}
-        busy={form.isSubmitting}
-        onPress={submit}
+        failure={failure}
       />
     </FormikProvider>
   );

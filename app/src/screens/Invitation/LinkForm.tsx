@@ -2,7 +2,7 @@ import { InviteTokenDto } from '@mitaine/contract';
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useDtoForm } from '../../hooks/useDtoForm';
@@ -10,7 +10,7 @@ import { useDtoForm } from '../../hooks/useDtoForm';
 export function LinkForm({ onToken }: { onToken: (token: string) => void }) {
   const { t } = useTranslation();
   const { email } = useAccount().me;
-  const { form, submit } = useDtoForm({
+  const { form } = useDtoForm({
     dto: InviteTokenDto,
     initialValues: { token: '' },
     onSubmit: ({ token }) => onToken(token),
@@ -26,10 +26,9 @@ export function LinkForm({ onToken }: { onToken: (token: string) => void }) {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="go"
-        onSubmitEditing={submit}
+        next="submit"
       />
-      <Button label={t('common.continue')} onPress={submit} />
+      <SubmitButton label={t('common.continue')} />
     </FormikProvider>
   );
 }

@@ -1,16 +1,14 @@
 import { InviteDto, type Relation } from '@mitaine/contract';
-import { FormikProvider } from 'formik';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { AccessFields } from '../../components/access/AccessFields';
 import { AdminsOnly } from '../../components/access/AdminsOnly';
-import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { EmailField } from '../../components/form/EmailField';
-import { FormError } from '../../components/form/FormError';
+import { FormFrame } from '../../components/form/FormFrame';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
-import { Page } from '../../components/Page';
 import { LANGUAGE_OPTIONS } from '../../config/languages';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useInviteWrites } from '../../hooks/useInvites';
@@ -23,7 +21,7 @@ export function InviteScreen({
 }: FamilyScreenProps<'Invite'>) {
   const { t } = useTranslation();
   const { send } = useInviteWrites(route.params.familyId);
-  const { form, failure, submit } = useDtoForm({
+  const { form, failure } = useDtoForm({
     dto: InviteDto,
     initialValues: {
       email: '',
@@ -57,31 +55,27 @@ export function InviteScreen({
   }
 
   return (
-    <FormikProvider value={form}>
-      <AdminsOnly familyId={route.params.familyId} title={t('members.invite')}>
-        <Page title={t('members.invite')}>
-          <EmailField
-            ref={emailInput}
-            autoComplete="off"
-            textContentType="none"
-            hint={t('members.form.emailHint')}
-          />
-          <ChoiceField
-            segmented
-            name="language"
-            label={t('members.form.language')}
-            options={LANGUAGE_OPTIONS}
-          />
-          <AccessFields proposalFor={proposalFor} />
-          <FormError code={hasFaults ? 'invalid_input' : failure} />
-          <Button
-            icon="send"
-            label={t('members.form.send')}
-            busy={form.isSubmitting}
-            onPress={submit}
-          />
-        </Page>
-      </AdminsOnly>
-    </FormikProvider>
+    <AdminsOnly familyId={route.params.familyId} title={t('members.invite')}>
+      <FormFrame form={form} title={t('members.invite')}>
+        <EmailField
+          ref={emailInput}
+          autoComplete="off"
+          textContentType="none"
+          hint={t('members.form.emailHint')}
+        />
+        <ChoiceField
+          segmented
+          name="language"
+          label={t('members.form.language')}
+          options={LANGUAGE_OPTIONS}
+        />
+        <AccessFields proposalFor={proposalFor} />
+        <SubmitButton
+          icon="send"
+          label={t('members.form.send')}
+          failure={hasFaults ? 'invalid_input' : failure}
+        />
+      </FormFrame>
+    </AdminsOnly>
   );
 }

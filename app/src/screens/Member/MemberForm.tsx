@@ -32,26 +32,22 @@ export function MemberForm({ member, everyone, onSaved }: Props) {
       save={draft => change.mutateAsync(changesFrom(opened, draft))}
       onSaved={onSaved}
     >
-      {() => (
-        <>
-          <ListGroup>
-            <ListRow
-              leading={<Portrait name={member.displayName} />}
-              title={member.displayName}
-              detail={member.email ?? undefined}
-            />
-          </ListGroup>
-          <AccessFields
-            isLastAdmin={isLastToHold(everyone, member.userId, 'manage')}
-            isLastEmergencyContact={isLastToHold(
-              everyone,
-              member.userId,
-              'receiveSos',
-            )}
-          />
-          <RemovalRow member={member} everyone={everyone} />
-        </>
-      )}
+      <ListGroup>
+        <ListRow
+          leading={<Portrait name={member.displayName} />}
+          title={member.displayName}
+          detail={member.email ?? undefined}
+        />
+      </ListGroup>
+      <AccessFields
+        isLastAdmin={isLastToHold(everyone, member.userId, 'manage')}
+        isLastEmergencyContact={isLastToHold(
+          everyone,
+          member.userId,
+          'receiveSos',
+        )}
+      />
+      <RemovalRow member={member} everyone={everyone} />
     </FormPage>
   );
 }

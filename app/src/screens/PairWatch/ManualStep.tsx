@@ -36,8 +36,7 @@ export function ManualStep({ pairing }: { pairing: Pairing }) {
           hint={t('pairing.manual.imeiHint')}
           inputMode="numeric"
           autoComplete="off"
-          enterKeyHint="next"
-          onSubmitEditing={() => codeInput.current?.focus()}
+          next={codeInput}
         />
         <TextField
           ref={codeInput}
@@ -47,8 +46,7 @@ export function ManualStep({ pairing }: { pairing: Pairing }) {
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          enterKeyHint="done"
-          onSubmitEditing={submit}
+          next="submit"
         />
       </FormikProvider>
       {pairing.camera === 'denied' ? (

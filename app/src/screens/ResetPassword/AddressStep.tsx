@@ -1,11 +1,8 @@
 import { ResetRequestDto } from '@mitaine/contract';
-import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { EmailField } from '../../components/form/EmailField';
-import { FormError } from '../../components/form/FormError';
-import { Page } from '../../components/Page';
+import { FormFrame } from '../../components/form/FormFrame';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useEntry } from '../../hooks/useEntry';
 
@@ -17,7 +14,7 @@ interface Props {
 export function AddressStep({ email, onSent }: Props) {
   const { t } = useTranslation();
   const { requestReset } = useEntry();
-  const { form, failure, submit } = useDtoForm({
+  const { form, failure } = useDtoForm({
     dto: ResetRequestDto,
     initialValues: { email },
     async onSubmit(request) {
@@ -27,17 +24,14 @@ export function AddressStep({ email, onSent }: Props) {
   });
 
   return (
-    <FormikProvider value={form}>
-      <Page title={t('auth.reset.title')} wash>
-        <AppText color="textSoft">{t('auth.reset.intro')}</AppText>
-        <EmailField returnKeyType="send" onSubmitEditing={submit} />
-        <FormError code={failure} />
-        <Button
-          label={t('auth.reset.send')}
-          busy={form.isSubmitting}
-          onPress={submit}
-        />
-      </Page>
-    </FormikProvider>
+    <FormFrame
+      form={form}
+      title={t('auth.reset.title')}
+      intro={t('auth.reset.intro')}
+      wash
+    >
+      <EmailField next="submit" />
+      <SubmitButton label={t('auth.reset.send')} failure={failure} />
+    </FormFrame>
   );
 }

@@ -3,9 +3,8 @@ import { FormikProvider } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { FormError } from '../../components/form/FormError';
 import { PasswordField } from '../../components/form/PasswordField';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { Page } from '../../components/Page';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useEntry } from '../../hooks/useEntry';
@@ -24,7 +23,7 @@ export function ConfirmSteps({ email, onBack, onSignInFailed }: Props) {
   const { t } = useTranslation();
   const { confirmReset, signIn } = useEntry();
   const [step, setStep] = useState<'code' | 'password'>('code');
-  const { form, failure, submit } = useDtoForm({
+  const { form, failure } = useDtoForm({
     dto: ResetConfirmDto,
     initialValues: { email, code: '', password: '' },
     async onSubmit(reset) {
@@ -61,16 +60,9 @@ export function ConfirmSteps({ email, onBack, onSignInFailed }: Props) {
             autoFocus
             name="password"
             label={t('auth.reset.password')}
-
-            returnKeyType="go"
-            onSubmitEditing={submit}
+            next="submit"
           />
-          <FormError code={failure} />
-          <Button
-            label={t('auth.reset.submit')}
-            busy={form.isSubmitting}
-            onPress={submit}
-          />
+          <SubmitButton label={t('auth.reset.submit')} failure={failure} />
         </Page>
       )}
     </FormikProvider>

@@ -1,7 +1,7 @@
 import { pairingLink } from '@mitaine/contract';
-import { SPARE_LABEL } from '@mitaine/dev/canned/records';
-import { screen } from '@testing-library/react-native';
-import { expectText, press, setUpPhone } from '../../../test/phone';
+import { PASSWORD, SPARE_LABEL } from '@mitaine/dev/canned/records';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { expectText, fill, press, setUpPhone } from '../../../test/phone';
 import { signInAs } from '../../../test/steps';
 
 test('Welcome starts in the phone’s language, and remembers another', async () => {
@@ -45,5 +45,16 @@ test('a link that started the app opens its screen after signing in', async () =
   await signInAs(world.me);
   await screen.findByRole('heading', { name: /Pair/ });
   await press('Back');
+  await expectText('Waiting for first position');
+});
+
+test('the keyboard’s return key leads to the password, then signs in', async () => {
+  const { launch, world } = await setUpPhone({ signedIn: false });
+  launch();
+  await press('Get started');
+  await fill('Email', world.me.email);
+  expect(screen.getByLabelText('Email')).toHaveProp('returnKeyType', 'next');
+  await fill('Password', PASSWORD);
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
   await expectText('Waiting for first position');
 });

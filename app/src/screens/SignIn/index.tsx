@@ -1,16 +1,15 @@
 import { SignInDto } from '@mitaine/contract';
-import { FormikProvider } from 'formik';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmailField } from '../../components/form/EmailField';
-import { FormError } from '../../components/form/FormError';
+import { FormFrame } from '../../components/form/FormFrame';
 import { PasswordField } from '../../components/form/PasswordField';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { Logo } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useEntry } from '../../hooks/useEntry';
 import { useIsInvited } from '../../hooks/useIsInvited';
@@ -21,7 +20,7 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const isInvited = useIsInvited();
   const password = useRef<TextInput>(null);
-  const { form, failure, submit } = useDtoForm({
+  const { form, failure } = useDtoForm({
     dto: SignInDto,
     initialValues: { email: '', password: '' },
     onSubmit: useEntry().signIn,
@@ -29,52 +28,40 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
   const { email } = form.values;
 
   return (
-    <FormikProvider value={form}>
-      <Page title={t('auth.signIn.title')} wash>
-        <View style={styles.greeting}>
-          <Logo size={72} />
-          <AppText color="textSoft" center>
-            {t(isInvited ? 'invitation.waiting' : 'auth.signIn.intro')}
-          </AppText>
-        </View>
-        {route.params?.passwordChanged && (
-          <Notice tone="success" message={t('auth.reset.done')} />
-        )}
-        <EmailField
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => password.current?.focus()}
-        />
-        <PasswordField
-          ref={password}
-          name="password"
-          label={t('auth.password')}
-          returnKeyType="go"
-          onSubmitEditing={submit}
-        />
-        <FormError code={failure} />
+    <FormFrame form={form} title={t('auth.signIn.title')} wash>
+      <View style={styles.greeting}>
+        <Logo size={72} />
+        <AppText color="textSoft" center>
+          {t(isInvited ? 'invitation.waiting' : 'auth.signIn.intro')}
+        </AppText>
+      </View>
+      {route.params?.passwordChanged && (
+        <Notice tone="success" message={t('auth.reset.done')} />
+      )}
+      <EmailField next={password} />
+      <PasswordField
+        ref={password}
+        name="password"
+        label={t('auth.password')}
+        next="submit"
+      />
+      <SubmitButton label={t('auth.signIn.submit')} failure={failure} />
+      <Button
+        variant="link"
+        label={t('auth.signIn.forgot')}
+        onPress={() => navigation.navigate('ResetPassword', { email })}
+      />
+      <View style={styles.newcomer}>
+        <AppText variant="detail" color="textSoft" center>
+          {t('auth.signIn.newcomer')}
+        </AppText>
         <Button
-          label={t('auth.signIn.submit')}
-          busy={form.isSubmitting}
-          onPress={submit}
+          variant="outlined"
+          label={t('auth.signUp.title')}
+          onPress={() => navigation.navigate('SignUp', { email })}
         />
-        <Button
-          variant="link"
-          label={t('auth.signIn.forgot')}
-          onPress={() => navigation.navigate('ResetPassword', { email })}
-        />
-        <View style={styles.newcomer}>
-          <AppText variant="detail" color="textSoft" center>
-            {t('auth.signIn.newcomer')}
-          </AppText>
-          <Button
-            variant="outlined"
-            label={t('auth.signUp.title')}
-            onPress={() => navigation.navigate('SignUp', { email })}
-          />
-        </View>
-      </Page>
-    </FormikProvider>
+      </View>
+    </FormFrame>
   );
 }
 

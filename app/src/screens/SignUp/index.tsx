@@ -1,16 +1,13 @@
 import { SignUpDto } from '@mitaine/contract';
-import { FormikProvider } from 'formik';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { EmailField } from '../../components/form/EmailField';
-import { FormError } from '../../components/form/FormError';
+import { FormFrame } from '../../components/form/FormFrame';
+import { OwnNameField } from '../../components/form/OwnNameField';
 import { PasswordField } from '../../components/form/PasswordField';
-import { TextField } from '../../components/form/TextField';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
-import { Page } from '../../components/Page';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useEntry } from '../../hooks/useEntry';
 import { useIsInvited } from '../../hooks/useIsInvited';
@@ -23,7 +20,7 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>) {
   const isInvited = useIsInvited();
   const email = useRef<TextInput>(null);
   const password = useRef<TextInput>(null);
-  const { form, failure, submit } = useDtoForm({
+  const { form, failure } = useDtoForm({
     dto: SignUpDto,
     initialValues: {
       displayName: '',
@@ -36,44 +33,23 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>) {
   useLeaveGuard(form.dirty && !form.isSubmitting);
 
   return (
-    <FormikProvider value={form}>
-      <Page title={t('auth.signUp.title')} wash>
-        <AppText color="textSoft">
-          {t(isInvited ? 'invitation.waiting' : 'auth.signUp.intro')}
-        </AppText>
-        <TextField
-          name="displayName"
-          label={t('auth.signUp.name')}
-          hint={t('auth.signUp.nameHint')}
-          autoComplete="given-name"
-          autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => email.current?.focus()}
-        />
-        <EmailField
-          ref={email}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => password.current?.focus()}
-        />
-        <PasswordField
-          ref={password}
-          isNew
-          name="password"
-          label={t('auth.password')}
-
-          returnKeyType="go"
-          onSubmitEditing={submit}
-        />
-        <FormError code={failure} />
-        <Button
-          label={t('auth.signUp.submit')}
-          busy={form.isSubmitting}
-          onPress={submit}
-        />
-        <PublicLinks />
-      </Page>
-    </FormikProvider>
+    <FormFrame
+      form={form}
+      title={t('auth.signUp.title')}
+      intro={t(isInvited ? 'invitation.waiting' : 'auth.signUp.intro')}
+      wash
+    >
+      <OwnNameField next={email} />
+      <EmailField ref={email} next={password} />
+      <PasswordField
+        ref={password}
+        isNew
+        name="password"
+        label={t('auth.password')}
+        next="submit"
+      />
+      <SubmitButton label={t('auth.signUp.submit')} failure={failure} />
+      <PublicLinks />
+    </FormFrame>
   );
 }

@@ -1,8 +1,7 @@
 import { isSameName, UnpairingDto } from '@mitaine/contract';
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { FormError } from '../../components/form/FormError';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { useUnpair } from '../../hooks/useDeletion';
 import { useDtoForm } from '../../hooks/useDtoForm';
@@ -17,7 +16,7 @@ interface Props {
 export function UnpairForm({ child, onDone }: Props) {
   const { t } = useTranslation();
   const unpair = useUnpair();
-  const { form, failure, submit } = useDtoForm({
+  const { form, failure } = useDtoForm({
     dto: UnpairingDto,
     initialValues: { childName: '' },
     async onSubmit({ childName }) {
@@ -38,12 +37,10 @@ export function UnpairForm({ child, onDone }: Props) {
         autoCorrect={false}
         returnKeyType="done"
       />
-      <FormError code={failure} />
-      <Button
+      <SubmitButton
         variant="danger"
         label={t('unpair.confirm')}
-        busy={form.isSubmitting}
-        onPress={submit}
+        failure={failure}
       />
     </FormikProvider>
   );

@@ -1,17 +1,15 @@
 import { ZoneDto, type Zone } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
-import { FormikProvider } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { changesFrom } from '../../components/form/changesFrom';
-import { FormError } from '../../components/form/FormError';
+import { FormFrame } from '../../components/form/FormFrame';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { ToggleField } from '../../components/form/ToggleField';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
-import { Page } from '../../components/Page';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useZoneRemoval } from '../../hooks/useZoneRemoval';
 import type { Zones } from '../../hooks/useZones';
@@ -42,7 +40,7 @@ export function ZoneForm({ title, familyId, zones, zone, start }: Props) {
     notifyEnter: zone?.notifyEnter ?? true,
     notifyExit: zone?.notifyExit ?? true,
   });
-  const { form, failure, submit } = useDtoForm({
+  const { form, failure } = useDtoForm({
     dto: ZoneDto,
     initialValues,
     async onSubmit(draft) {
@@ -60,53 +58,50 @@ export function ZoneForm({ title, familyId, zones, zone, start }: Props) {
   const hasNoRoom = !zone && zones.full && !form.isSubmitting;
 
   return (
-    <FormikProvider value={form}>
-      <Page
-        title={title}
-        action={
-          zone && (
-            <IconButton
-              variant="danger"
-              icon="trash-2"
-              label={t('zones.remove.action')}
-              onPress={() => void remove()}
-            />
-          )
-        }
-        footer={
-          <Button
-            label={t('common.save')}
-            busy={form.isSubmitting}
-            disabledReason={hasNoRoom ? t('errors.zone_limit') : undefined}
-            onPress={submit}
+    <FormFrame
+      form={form}
+      title={title}
+      action={
+        zone && (
+          <IconButton
+            variant="danger"
+            icon="trash-2"
+            label={t('zones.remove.action')}
+            onPress={() => void remove()}
           />
-        }
-      >
-        <FormError code={failure} />
-        <PlaceField child={child} />
-        <TextField
-          name="name"
-          label={t('zones.editor.name')}
-          autoCapitalize="sentences"
-          autoComplete="off"
-          returnKeyType="done"
+        )
+      }
+      footer={
+        <SubmitButton
+          label={t('common.save')}
+          failure={failure}
+          disabledReason={hasNoRoom ? t('errors.zone_limit') : undefined}
         />
-        <RadiusField />
-        <ListGroup>
-          <ToggleField
-            name="notifyEnter"
-            icon="log-in"
-            tint="green"
-            title={t('zones.editor.notifyEnter')}
-          />
-          <ToggleField
-            name="notifyExit"
-            icon="log-out"
-            tint="amber"
-            title={t('zones.editor.notifyExit')}
-          />
-        </ListGroup>
-      </Page>
-    </FormikProvider>
+      }
+    >
+      <PlaceField child={child} />
+      <TextField
+        name="name"
+        label={t('zones.editor.name')}
+        autoCapitalize="sentences"
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <RadiusField />
+      <ListGroup>
+        <ToggleField
+          name="notifyEnter"
+          icon="log-in"
+          tint="green"
+          title={t('zones.editor.notifyEnter')}
+        />
+        <ToggleField
+          name="notifyExit"
+          icon="log-out"
+          tint="amber"
+          title={t('zones.editor.notifyExit')}
+        />
+      </ListGroup>
+    </FormFrame>
   );
 }
