@@ -1,4 +1,3 @@
-import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
 import { useDevice } from '../contexts/DeviceContext';
 import {
@@ -8,18 +7,6 @@ import {
   type ColorName,
   type TextVariant,
 } from '../styles/theme';
-
-const MostGrowth = createContext<number>(textGrowth.most);
-
-/** Text in here grows less, since it takes its room from what scrolls. */
-export function Pinned({ children }: { children: ReactNode }) {
-  return <MostGrowth value={textGrowth.pinned}>{children}</MostGrowth>;
-}
-
-/** Lifts that limit for a sheet, which may open from something pinned. */
-export function Unpinned({ children }: { children: ReactNode }) {
-  return <MostGrowth value={textGrowth.most}>{children}</MostGrowth>;
-}
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -44,7 +31,7 @@ export function AppText({
   return (
     <Text
       role={heading ? 'heading' : undefined}
-      maxFontSizeMultiplier={Math.min(use(MostGrowth), toLargest)}
+      maxFontSizeMultiplier={Math.min(textGrowth.most, toLargest)}
       style={[
         typeScale[variant],
         { color: colors[color] },

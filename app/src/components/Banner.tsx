@@ -1,20 +1,22 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../styles/theme';
-import { Pinned } from './AppText';
+import { StyleSheet } from 'react-native';
+import { radius, space } from '../styles/theme';
 import { Notice } from './Notice';
+import { Pinned } from './Pinned';
 
-/** A notice pinned at the top of a screen, within the page's margins. */
+/** A notice that stays on screen, within the page's margins. */
 export function Banner(notice: ComponentProps<typeof Notice>) {
   return (
-    <View style={styles.banner}>
-      <Pinned>
-        <Notice {...notice} />
-      </Pinned>
-    </View>
+    <Pinned style={styles.banner}>
+      <Notice {...notice} />
+    </Pinned>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: space.xl, marginBottom: space.sm },
+  banner: {
+    marginHorizontal: space.xl,
+    marginBottom: space.sm,
+    borderRadius: radius.control,
+  },
 });

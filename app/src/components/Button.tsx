@@ -3,6 +3,7 @@ import { colors, radius, sizes, space } from '../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
+import { useIsCramped } from './useIsCramped';
 
 const LOOKS = {
   primary: { ground: colors.primary, edge: colors.primary, ink: 'onColor' },
@@ -34,6 +35,7 @@ export function Button({
 }: Props) {
   const { ground, edge, ink } = LOOKS[variant];
   const isLink = variant === 'link';
+  const isCramped = useIsCramped();
   return (
     <View style={styles.stack}>
       <Tappable
@@ -48,7 +50,9 @@ export function Button({
         ]}
       >
         {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
-        {!busy && icon && <Icon name={icon} size={18} color={colors[ink]} />}
+        {!busy && !isCramped && icon && (
+          <Icon name={icon} size={18} color={colors[ink]} />
+        )}
         <AppText
           variant={isLink ? 'label' : 'strong'}
           color={ink}

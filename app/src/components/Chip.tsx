@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, tones, type Tone } from '../styles/theme';
+import { useDevice } from '../contexts/DeviceContext';
+import { radius, space, tones, type Tone, textGrowth } from '../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -13,6 +14,8 @@ interface Props {
 
 export function Chip({ label, icon, tone = 'neutral', spokenAs }: Props) {
   const { ground, ink } = tones[tone];
+  const { useScale } = useDevice().text;
+  const iconSize = 14 * Math.min(useScale(), textGrowth.bar);
   return (
     <View
       accessible={!!spokenAs}
@@ -20,7 +23,7 @@ export function Chip({ label, icon, tone = 'neutral', spokenAs }: Props) {
       aria-label={spokenAs}
       style={[styles.chip, { backgroundColor: ground }]}
     >
-      {icon && <Icon name={icon} size={14} color={ink} />}
+      {icon && <Icon name={icon} size={iconSize} color={ink} />}
       <AppText variant="chip" style={[styles.label, { color: ink }]}>
         {label}
       </AppText>
@@ -34,8 +37,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 5,
-    paddingHorizontal: 10,
+    gap: space.xs,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.card,
   },

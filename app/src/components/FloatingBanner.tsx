@@ -3,18 +3,15 @@ import { colors, radius, shadows, sizes, space } from '../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
-
-const LINE = {
-  color: 'onColor',
-  numberOfLines: 1,
-  maxFontSizeMultiplier: 1.4,
-} as const;
+import { useIsCramped } from './useIsCramped';
 
 interface Props {
   icon: IconName;
   ground: string;
   title: string;
   detail: string;
+  /** What a tap does, for a screen reader. */
+  purpose?: string;
   onPress: () => void;
 }
 
@@ -24,21 +21,31 @@ export function FloatingBanner({
   ground,
   title,
   detail,
+  purpose,
   onPress,
 }: Props) {
+  // In large text the title alone shows, so that the screen under it stays usable.
+  const isCramped = useIsCramped();
   return (
     <Tappable
+      aria-label={[title, detail, purpose].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={[styles.banner, { backgroundColor: ground }]}
     >
-      <Icon name={icon} color={colors.onColor} />
+      {!isCramped && <Icon name={icon} color={colors.onColor} />}
       <View style={styles.texts}>
-        <AppText {...LINE} variant="strong">
+        <AppText
+          variant={isCramped ? 'label' : 'strong'}
+          color="onColor"
+          numberOfLines={1}
+        >
           {title}
         </AppText>
-        <AppText {...LINE} variant="detail">
-          {detail}
-        </AppText>
+        {!isCramped && (
+          <AppText variant="detail" color="onColor" numberOfLines={1}>
+            {detail}
+          </AppText>
+        )}
       </View>
       <Icon name="chevron-right" color={colors.onColor} />
     </Tappable>

@@ -3,6 +3,7 @@ import { radius, space, tones, type Tone } from '../styles/theme';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useIsCramped } from './useIsCramped';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'info',
@@ -11,6 +12,8 @@ const ICONS: Record<Tone, IconName> = {
   warning: 'alert-triangle',
   danger: 'alert-circle',
 };
+
+const URGENT: Tone[] = ['warning', 'danger'];
 
 /** Beside an action, a longer message would be a narrow column. */
 const LONG = 70;
@@ -21,6 +24,8 @@ interface Props {
   tone?: Tone;
   icon?: IconName;
   action?: Action;
+  /** Turns `action` down. */
+  dismiss?: Action;
 }
 
 export function Notice({
@@ -29,17 +34,24 @@ export function Notice({
   tone = 'info',
   icon = ICONS[tone],
   action,
+  dismiss,
 }: Props) {
   const { ground, ink } = tones[tone];
+  const isCramped = useIsCramped();
+  const isLong = message.length > LONG;
+  // A paragraph in bold would shout over the screen that it explains.
+  const alone = isLong && !URGENT.includes(tone) ? 'detail' : 'chip';
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.notice, { backgroundColor: ground }]}
     >
-      <Icon name={icon} size={16} color={ink} />
-      <View style={[styles.texts, message.length > LONG && styles.wide]}>
-        <AppText variant={detail ? 'label' : 'chip'} style={{ color: ink }}>
+      {!isCramped && <Icon name={icon} size={16} color={ink} />}
+      <View
+        style={[styles.texts, (isLong || isCramped || dismiss) && styles.wide]}
+      >
+        <AppText variant={detail ? 'label' : alone} style={{ color: ink }}>
           {message}
         </AppText>
         {!!detail && (
@@ -48,6 +60,7 @@ export function Notice({
           </AppText>
         )}
       </View>
+      {dismiss && <Button variant="link" {...dismiss} />}
       {action && <Button variant="link" {...action} />}
     </View>
   );

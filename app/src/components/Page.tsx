@@ -7,9 +7,11 @@ import {
 } from 'react-native';
 import { colors, space } from '../styles/theme';
 import { AppBanners } from './AppBanners';
-import { Pinned } from './AppText';
+import { AppText } from './AppText';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { Pinned } from './Pinned';
 import { useClearance } from './useClearance';
+import { useIsCramped } from './useIsCramped';
 import { Wash } from './Wash';
 
 interface Props extends PageHeaderProps {
@@ -23,16 +25,21 @@ interface Props extends PageHeaderProps {
   children: ReactNode;
 }
 
+/** In large text, a longer title would not fit on a line beside the back button. */
+const SHORT_TITLE = 13;
+
 /** The frame of every screen but the full-screen maps. */
 export function Page({
   variant = 'stack',
   wash,
   scroll = true,
+  title = '',
   footer,
   children,
   ...header
 }: Props) {
   const clearance = useClearance();
+  const titleScrolls = useIsCramped() && scroll && title.length > SHORT_TITLE;
   const end = { paddingBottom: footer ? space.lg : clearance.bottom };
   return (
     <View style={styles.page}>
@@ -42,7 +49,11 @@ export function Page({
         style={[styles.fill, { paddingTop: clearance.top }]}
       >
         {variant !== 'bare' && (
-          <PageHeader large={variant === 'tab'} {...header} />
+          <PageHeader
+            large={variant === 'tab'}
+            title={titleScrolls ? undefined : title}
+            {...header}
+          />
         )}
         <AppBanners />
         {scroll ? (
@@ -51,15 +62,23 @@ export function Page({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, end]}
           >
+            {titleScrolls && (
+              <AppText heading variant="title" color="primary">
+                {title}
+              </AppText>
+            )}
             {children}
           </ScrollView>
         ) : (
           <View style={[styles.fill, styles.content, end]}>{children}</View>
         )}
         {!!footer && (
-          <View style={[styles.footer, { paddingBottom: clearance.bottom }]}>
-            <Pinned>{footer}</Pinned>
-          </View>
+          <Pinned
+            style={{ marginBottom: clearance.bottom }}
+            contentContainerStyle={styles.footer}
+          >
+            {footer}
+          </Pinned>
         )}
       </KeyboardAvoidingView>
     </View>

@@ -4,13 +4,12 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCovered } from '../contexts/CoveredContext';
 import { useBackButton } from '../hooks/useBackButton';
 import { sizes, space } from '../styles/theme';
-import { AppText, Pinned } from './AppText';
-import { IconButton } from './IconButton';
+import { AppText } from './AppText';
+import { BackButton } from './BackButton';
 
 export interface PageHeaderProps {
   title?: string;
@@ -37,8 +36,6 @@ export function PageHeader({
   onBack,
   large,
 }: PageHeaderProps & { large?: boolean }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const route = useRoute();
   const isPushed = useNavigationState(
     state => state.type === 'stack' && state.routes[0]?.key !== route.key,
@@ -46,26 +43,18 @@ export function PageHeader({
   return (
     <View style={styles.header}>
       {onBack && <StepsBack onBack={onBack} />}
-      {(isPushed || onBack) && (
-        <IconButton
-          icon="chevron-left"
-          label={t('common.back')}
-          onPress={onBack ?? (() => navigation.goBack())}
-        />
-      )}
+      {(isPushed || onBack) && <BackButton onPress={onBack} />}
       <View style={styles.title}>
         {!!title && (
-          <Pinned>
-            <AppText
-              heading
-              variant={large ? 'largeTitle' : 'title'}
-              color="primary"
-              numberOfLines={large ? 1 : 2}
-              adjustsFontSizeToFit={large}
-            >
-              {title}
-            </AppText>
-          </Pinned>
+          <AppText
+            heading
+            variant={large ? 'largeTitle' : 'title'}
+            color="primary"
+            numberOfLines={large ? 1 : 2}
+            adjustsFontSizeToFit={large}
+          >
+            {title}
+          </AppText>
         )}
       </View>
       {action}

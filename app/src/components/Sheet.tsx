@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../styles/theme';
-import { AppText, Pinned, Unpinned } from './AppText';
+import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
@@ -36,16 +36,15 @@ export function Sheet({ visible, title, onClose, children }: Props) {
         />
         <View style={styles.sheet}>
           <View style={styles.header}>
-            <Pinned>
-              <AppText
-                heading
-                variant="title"
-                color="primary"
-                style={styles.title}
-              >
-                {title}
-              </AppText>
-            </Pinned>
+            <AppText
+              heading
+              variant="title"
+              color="primary"
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView
@@ -56,7 +55,7 @@ export function Sheet({ visible, title, onClose, children }: Props) {
               { paddingBottom: insets.bottom + space.xl },
             ]}
           >
-            <Unpinned>{children}</Unpinned>
+            {children}
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

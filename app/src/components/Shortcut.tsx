@@ -4,6 +4,7 @@ import { colors, radius, space } from '../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
+import { useIsCramped } from './useIsCramped';
 
 interface Props {
   icon: IconName;
@@ -17,12 +18,13 @@ interface Props {
 /** A quick action: a square icon over its label. */
 export function Shortcut({ icon, label, onPress, active, busy }: Props) {
   const ink = active ? colors.onColor : colors.accent;
+  const flexBasis = useIsCramped() ? '50%' : '25%';
   return (
     <Tappable
       aria-busy={busy}
       disabled={busy}
       onPress={() => onPress()}
-      style={styles.shortcut}
+      style={[styles.shortcut, { flexBasis }]}
     >
       <View style={[styles.square, active && styles.active]}>
         {busy ? (
@@ -31,7 +33,7 @@ export function Shortcut({ icon, label, onPress, active, busy }: Props) {
           <Icon name={icon} size={22} color={ink} />
         )}
       </View>
-      <AppText variant="caption" center maxFontSizeMultiplier={1.2}>
+      <AppText variant="caption" center>
         {label}
       </AppText>
     </Tappable>
@@ -45,7 +47,7 @@ export function ShortcutRow({ children }: { children?: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
-  shortcut: { flexGrow: 1, flexBasis: '25%', alignItems: 'center', gap: 6 },
+  shortcut: { flexGrow: 1, alignItems: 'center', gap: 6 },
   square: {
     width: 56,
     height: 56,

@@ -132,8 +132,8 @@ export type TextVariant = keyof typeof typeScale;
 /** How far text follows the phone's text size. */
 export const textGrowth = {
   most: 2,
-  /** For what stays on screen while the rest scrolls. */
-  pinned: 1.3,
+  /** For a toolbar's text and a map's labels, which the platforms limit too. */
+  bar: 1.4,
   /** In points. Titles are large already, and past this a word outgrows a small phone. */
   largest: 32,
 } as const;

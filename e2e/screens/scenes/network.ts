@@ -47,7 +47,7 @@ export const network: Scene = async (visit, stage) => {
   await atEachList(visit, LISTS.toReversed(), list =>
     visit.see(`${list}-failed`, 'common.loadFailed'),
   );
-  await visit.see('watch-failed');
+  await visit.see('home-failed');
 
   await visit.phone.unroute(FAMILY_DATA);
   await visit.phone.reload();

@@ -3,6 +3,9 @@ import type { ChildFace } from '../../hooks/useWatches';
 import { colors, radius, shadows } from '../../styles/theme';
 import { ChildPortrait } from './ChildPortrait';
 
+/** From its tip to the top of its shadow. */
+export const PIN_HEIGHT = 68;
+
 const STATE_COLORS = {
   fresh: undefined,
   stale: colors.stale,

@@ -32,7 +32,7 @@ export function ChildPill({ child, filled, icon, ...control }: Props) {
         variant="strong"
         color={filled ? 'onColor' : 'text'}
         numberOfLines={1}
-        maxFontSizeMultiplier={textGrowth.pinned}
+        maxFontSizeMultiplier={textGrowth.bar}
         style={styles.name}
       >
         {child.childName}

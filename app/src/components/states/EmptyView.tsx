@@ -3,6 +3,7 @@ import { colors, radius, space } from '../../styles/theme';
 import { AppText } from '../AppText';
 import { Button, type Action } from '../Button';
 import { Icon, type IconName } from '../Icon';
+import { useIsCramped } from '../useIsCramped';
 
 interface Props {
   icon: IconName;
@@ -13,11 +14,14 @@ interface Props {
 }
 
 export function EmptyView({ icon, title, message, action }: Props) {
+  const isCramped = useIsCramped();
   return (
     <View style={styles.state}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={32} />
-      </View>
+      {!isCramped && (
+        <View style={styles.disc}>
+          <Icon name={icon} size={32} />
+        </View>
+      )}
       <View style={styles.texts}>
         <AppText variant="title" color="primary" center>
           {title}
@@ -26,7 +30,11 @@ export function EmptyView({ icon, title, message, action }: Props) {
           {message}
         </AppText>
       </View>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -46,4 +54,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.selected,
   },
   texts: { alignSelf: 'stretch', gap: space.sm },
+  action: { minWidth: 160, maxWidth: '100%' },
 });

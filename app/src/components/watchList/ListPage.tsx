@@ -46,14 +46,13 @@ export function ListPage({ title, setting, lists, add, children }: Props) {
       footer={
         <>
           {setting && !isOnAnItem && <SyncNotice {...watch} state={state} />}
-          {watch.editable ? (
-            <Button icon="plus" {...add} />
-          ) : (
-            <Notice icon="lock" message={t('watchList.readOnly')} />
-          )}
+          {watch.editable && <Button icon="plus" {...add} />}
         </>
       }
     >
+      {!watch.editable && (
+        <Notice icon="lock" message={t('watchList.readOnly')} />
+      )}
       {children}
     </Page>
   );

@@ -7,7 +7,13 @@ import {
 } from '@mitaine/contract';
 import { StyleSheet, View } from 'react-native';
 import type { MapCircle, MapMarker } from '../../device/map';
-import { colors, radius, space, translucent } from '../../styles/theme';
+import {
+  colors,
+  radius,
+  space,
+  translucent,
+  textGrowth,
+} from '../../styles/theme';
 import { AppText } from '../AppText';
 
 export const zoneCircle = (zone: Circle & { id: string }): MapCircle => ({
@@ -39,7 +45,7 @@ export const zoneLabel = (zone: PlacedZone, child: LatLng): MapMarker => ({
         variant="chip"
         color="onColor"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={textGrowth.bar}
       >
         {zone.name}
       </AppText>

@@ -19,8 +19,9 @@ export const common: typeof fr = {
   hidePassword: 'Hide password',
   chooseChild: 'Choose a child',
   connection: {
-    offline: 'No connection. What you see may be out of date.',
-    slow: 'Slow connection. What you see may be out of date.',
+    offline: 'No connection',
+    slow: 'Slow connection',
+    outdated: 'This may be out of date.',
   },
   waiting: 'Waiting to be sent',
   sync: {

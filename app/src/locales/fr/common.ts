@@ -17,8 +17,9 @@ export const common = {
   hidePassword: 'Masquer le mot de passe',
   chooseChild: 'Choisir un enfant',
   connection: {
-    offline: 'Aucune connexion. Ce que vous voyez peut ne plus être à jour.',
-    slow: 'Connexion lente. Ce que vous voyez peut ne plus être à jour.',
+    offline: 'Aucune connexion',
+    slow: 'Connexion lente',
+    outdated: 'Ce que vous voyez peut dater.',
   },
   waiting: 'En attente d’envoi',
   sync: {

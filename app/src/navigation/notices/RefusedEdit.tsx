@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useSession } from '../../contexts/SessionContext';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import type { OutboxItem } from '../../services/outbox/edit';
-import { radius, shadows, sizes, space, tones } from '../../styles/theme';
+import { radius, shadows, sizes, space } from '../../styles/theme';
 
 /** A message shows its refusal in its thread, unless the user has lost that thread. */
 const isShownNowhereElse = ({ refusal, label }: OutboxItem) =>
@@ -27,19 +26,15 @@ export function RefusedEdit() {
         tone="danger"
         message={t('settings.refused.message', { label })}
         detail={field ? t(`fields.${field}`) : t(`errors.${item.refusal.code}`)}
+        dismiss={{
+          label: t('settings.refused.dismiss'),
+          onPress: () => void outbox.dismiss(item),
+        }}
+        action={{
+          label: t('common.retry'),
+          onPress: () => void outbox.retry(item),
+        }}
       />
-      <View style={styles.actions}>
-        <Button
-          variant="link"
-          label={t('settings.refused.dismiss')}
-          onPress={() => void outbox.dismiss(item)}
-        />
-        <Button
-          variant="link"
-          label={t('common.retry')}
-          onPress={() => void outbox.retry(item)}
-        />
-      </View>
     </View>
   );
 }
@@ -49,12 +44,6 @@ const styles = StyleSheet.create({
     marginTop: space.sm,
     marginHorizontal: sizes.floatingMargin,
     borderRadius: radius.control,
-    backgroundColor: tones.danger.ground,
     boxShadow: shadows.floating,
-  },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
   },
 });

@@ -13,7 +13,8 @@ function Bar(shown: ShownCall) {
       icon={CALL_ICONS[call.media]}
       ground={colors.success}
       title={child?.childName ?? t(`calls.kind.${call.media}`)}
-      detail={`${useCallStatus(shown)} · ${t('calls.return')}`}
+      detail={useCallStatus(shown)}
+      purpose={t('calls.return')}
       onPress={() => call.setMinimized(false)}
     />
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, radius, space, textGrowth } from '../../styles/theme';
 
 interface Props {
   icon: IconName;
@@ -44,9 +44,8 @@ export function CallKey({
         variant="caption"
         color="onColor"
         center
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+
+        maxFontSizeMultiplier={textGrowth.bar}
         style={styles.label}
       >
         {label}

@@ -9,31 +9,30 @@ import { ChildPortrait } from '../../components/child/ChildPortrait';
 import { Gradient } from '../../components/Gradient';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
+import { useIsCramped } from '../../components/useIsCramped';
 import type { ShownCall } from '../../contexts/CallContext';
 import { useBackButton } from '../../hooks/useBackButton';
-import { colors, radius, sizes, space } from '../../styles/theme';
+import { colors, radius, sizes, space, textGrowth } from '../../styles/theme';
 import { CallKeys } from './CallKeys';
 import { leavesByItself } from './outcomes';
 import { OwnPicture, TheirPicture } from './Pictures';
 import { useCallStatus } from './useCallStatus';
 
 const PASSING_MS = 2 * SECOND;
-const TEXT = {
-  color: 'onColor',
-  center: true,
-  maxFontSizeMultiplier: 1.5,
-} as const;
+const TEXT = { color: 'onColor', center: true } as const;
+const BAR_TEXT = { ...TEXT, maxFontSizeMultiplier: textGrowth.bar };
 
 /** The pictures then take the middle, and the heading goes to the top. */
 const isFilming = ({ view }: ShownCall) =>
   Boolean(view.ownVideo ?? view.theirVideo);
 
 function Heading({ compact, ...shown }: ShownCall & { compact?: boolean }) {
+  const text = compact ? BAR_TEXT : TEXT;
   return (
     <View style={styles.heading}>
       {shown.child && (
         <AppText
-          {...TEXT}
+          {...text}
           heading
           variant={compact ? 'title' : 'largeTitle'}
           numberOfLines={1}
@@ -42,7 +41,7 @@ function Heading({ compact, ...shown }: ShownCall & { compact?: boolean }) {
         </AppText>
       )}
       <AppText
-        {...TEXT}
+        {...text}
         variant={shown.view.outcome ? 'title' : 'body'}
         // A screen reader must not count the seconds aloud.
         aria-live={shown.view.stage === 'active' ? 'off' : 'assertive'}
@@ -60,9 +59,10 @@ function Correspondent(shown: ShownCall) {
     child,
     view: { outcome },
   } = shown;
+  const adviceNeedsRoom = useIsCramped() && !!outcome;
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.correspondent}>
-      {child && (
+      {child && !adviceNeedsRoom && (
         <View style={styles.halo}>
           <ChildPortrait child={child} size={112} />
         </View>
@@ -115,7 +115,7 @@ export function CallScreen(shown: ShownCall) {
             {isFilming(shown) ? (
               <Heading {...shown} compact />
             ) : (
-              <AppText {...TEXT} variant="detail">
+              <AppText {...BAR_TEXT} variant="detail">
                 {t('calls.private')}
               </AppText>
             )}

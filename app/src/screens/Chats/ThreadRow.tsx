@@ -65,7 +65,6 @@ export function ThreadRow({ thread, name, face }: Props) {
           <AppText
             variant="caption"
             color={failed ? 'danger' : 'textSecondary'}
-            maxFontSizeMultiplier={1.4}
           >
             {when}
           </AppText>
@@ -74,7 +73,7 @@ export function ThreadRow({ thread, name, face }: Props) {
           <AppText
             variant={count > 0 ? 'label' : 'detail'}
             color={count > 0 ? 'text' : 'textSecondary'}
-            numberOfLines={1}
+            numberOfLines={isCramped ? 2 : 1}
             style={styles.grow}
           >
             {line}

@@ -2,7 +2,7 @@ import { weekdayOf, type LocalDay } from '@mitaine/contract';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText, Pinned } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Tappable } from '../../components/Tappable';
 import { useFormat } from '../../hooks/useFormat';
 import { colors, radius, sizes, space } from '../../styles/theme';
@@ -43,14 +43,12 @@ export function DayPicker({ days, value, onChange }: Props) {
               onPress={() => onChange(day)}
               style={[styles.day, chosen && styles.chosen]}
             >
-              <Pinned>
-                <AppText variant="tiny" color={color}>
-                  {format.shortWeekday(weekdayOf(day))}
-                </AppText>
-                <AppText variant="title" color={color}>
-                  {date}
-                </AppText>
-              </Pinned>
+              <AppText variant="tiny" color={color}>
+                {format.shortWeekday(weekdayOf(day))}
+              </AppText>
+              <AppText variant="title" color={color}>
+                {date}
+              </AppText>
             </Tappable>
           );
         })}

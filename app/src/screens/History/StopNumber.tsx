@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Pinned } from '../../components/AppText';
-import { colors, radius, tints } from '../../styles/theme';
+import { AppText } from '../../components/AppText';
+import { colors, radius, tints, textGrowth } from '../../styles/theme';
 
 interface Props {
   /** Several where the child came back to one place. */
@@ -11,11 +11,14 @@ interface Props {
 export function StopNumber({ numbers, chosen }: Props) {
   return (
     <View style={[styles.disc, chosen && styles.chosen]}>
-      <Pinned>
-        <AppText variant="chip" color="onColor" numberOfLines={1}>
-          {numbers.join(' · ')}
-        </AppText>
-      </Pinned>
+      <AppText
+        variant="chip"
+        color="onColor"
+        numberOfLines={1}
+        maxFontSizeMultiplier={textGrowth.bar}
+      >
+        {numbers.join(' · ')}
+      </AppText>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import {
   setUpPhone,
 } from '../../../test/phone';
 import { untilCached } from '../../../test/steps';
+import { PIN_HEIGHT } from '../../components/child/ChildMarker';
 
 const LOCATE = 'POST /families/:familyId/watches/:watchId/locate';
 
@@ -94,6 +95,18 @@ test('the position is given as text while the tiles fail', async () => {
   await expectText(/45\.53180, -73\.58480/);
   fireEvent(map(), 'tiles', 'loaded');
   await expectNoText(/The map is not loading/);
+});
+
+test('where little of the map is free, the camera leaves room for the whole pin', async () => {
+  await homeWithFix();
+  function tipIn(height) {
+    fireEvent(screen.getByTestId('map-opening'), 'layout', {
+      nativeEvent: { layout: { height } },
+    });
+    return (map().props.covered.top + height) / 2;
+  }
+  expect(tipIn(400)).toBe(200);
+  expect(tipIn(100)).toBe(PIN_HEIGHT);
 });
 
 test('the camera follows until the user pans, and again after re-centring', async () => {

@@ -49,7 +49,12 @@ test('with every tab open, a new fix renders only the map and the card that show
   const { all, byThemselves, mounted } = rendered();
   expect(byThemselves).toEqual(['ChildOnMap']);
   expect(all).toEqual(expect.arrayContaining(['HomeMap', 'FixAge']));
-  for (const part of ['TopBar', 'HomeBanners', 'ChildShortcuts', 'SetUpCard']) {
+  for (const part of [
+    'TopBar',
+    'HomeNotices',
+    'ChildShortcuts',
+    'SetUpSteps',
+  ]) {
     expect(mounted).toContain(part);
     expect(all).not.toContain(part);
   }

@@ -2,9 +2,10 @@ import { readPairingLink } from '@mitaine/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Pinned } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useIsCramped } from '../../components/useIsCramped';
 import { useDevice } from '../../contexts/DeviceContext';
 import { CodeHelp } from './CodeHelp';
 import { InvitedButton } from './InvitedButton';
@@ -17,6 +18,8 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
   const { t } = useTranslation();
   const { Viewfinder } = useDevice().scanner;
   const isFocused = useIsFocused();
+  // Pinned in large text, three buttons would cover the viewfinder.
+  const isCramped = useIsCramped();
   const lastScanned = useRef<string>(undefined);
   const [isForeign, setIsForeign] = useState(false);
   const { form, failure, submit } = pairing.label;
@@ -30,25 +33,22 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
     if (label) pairing.checkScanned(label);
   }
 
+  const otherWays = (
+    <>
+      <Button
+        variant="outlined"
+        icon="edit-3"
+        label={t('pairing.scan.typeInstead')}
+        onPress={() => pairing.setEntry('manual')}
+      />
+      <InvitedButton />
+      <CodeHelp />
+    </>
+  );
   return (
-    <StepPage
-      step={1}
-      footer={
-        <>
-          <Button
-            variant="outlined"
-            icon="edit-3"
-            label={t('pairing.scan.typeInstead')}
-            onPress={() => pairing.setEntry('manual')}
-          />
-          <InvitedButton />
-          <CodeHelp />
-        </>
-      }
-    >
-      <Pinned>
-        <AppText color="textSecondary">{t('pairing.scan.intro')}</AppText>
-      </Pinned>
+    <StepPage step={1} footer={!isCramped && otherWays}>
+      <AppText color="textSecondary">{t('pairing.scan.intro')}</AppText>
+
       {isForeign ? (
         <Notice tone="warning" message={t('pairing.scan.notOurs')} />
       ) : (
@@ -59,6 +59,7 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
           <Viewfinder onScan={read} />
         )}
       </ScanFrame>
+      {isCramped && otherWays}
     </StepPage>
   );
 }

@@ -1,11 +1,12 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { BackButton } from '../../components/BackButton';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { useClearance } from '../../components/useClearance';
+import { useIsCramped } from '../../components/useIsCramped';
 import { useFormat } from '../../hooks/useFormat';
 import type { KnownAlert } from '../../services/api/alerts';
 import { colors, radius, space } from '../../styles/theme';
@@ -16,35 +17,24 @@ const SIGN_FROM_WIDTH = 360;
 export function SosHeader({ sos, now }: { sos: KnownAlert; now: number }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
   const clearance = useClearance();
   const isFocused = useIsFocused();
   const { width } = useWindowDimensions();
+  const isCramped = useIsCramped();
+  const when = format.moment(sos.occurredAt, now);
   return (
     <View style={[styles.header, { paddingTop: clearance.top }]}>
       {isFocused && <StatusBar style="light" />}
-      <IconButton
-        variant="onColor"
-        icon="chevron-left"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton variant="onColor" />
       <View style={styles.texts}>
-        <AppText
-          heading
-          variant="title"
-          color="onColor"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-        >
+        <AppText heading variant="title" color="onColor" numberOfLines={1}>
           {t('alerts.types.sos', { name: sos.childName })}
         </AppText>
-        <AppText variant="detail" color="onColor" maxFontSizeMultiplier={1.4}>
-          {format.moment(sos.occurredAt, now)} ·{' '}
-          {format.ago(sos.occurredAt, now)}
+        <AppText variant="detail" color="onColor">
+          {isCramped ? when : `${when} · ${format.ago(sos.occurredAt, now)}`}
         </AppText>
       </View>
-      {width >= SIGN_FROM_WIDTH && (
+      {width >= SIGN_FROM_WIDTH && !isCramped && (
         <Icon name="alert-triangle" size={28} color={colors.onColor} />
       )}
     </View>

@@ -1,17 +1,17 @@
-import { distanceM, isFresh, type LatLng } from '@mitaine/contract';
+import { distanceM, isFresh } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ChildMarker } from '../../components/child/ChildMarker';
-import { RecentreButton } from '../../components/child/RecentreButton';
-import { useFollowingCamera } from '../../components/child/useFollowingCamera';
-import { useDevice } from '../../contexts/DeviceContext';
-import type { MapMarker, MapViewProps } from '../../device/map';
+import {
+  FollowingMap,
+  type FollowingMapProps,
+} from '../../components/map/FollowingMap';
+import type { MapMarker } from '../../device/map';
 import type { ChildFace } from '../../hooks/useWatches';
 import type { Sighting } from '../../services/api/alerts';
-import { colors, radius, space, translucent } from '../../styles/theme';
+import { colors, radius, space } from '../../styles/theme';
 
-interface Props extends Required<Pick<MapViewProps, 'covered' | 'onTiles'>> {
+interface Props extends FollowingMapProps {
   child: ChildFace;
   /** Where the button was pressed, if the watch knew. */
   origin: Sighting | null;
@@ -19,8 +19,6 @@ interface Props extends Required<Pick<MapViewProps, 'covered' | 'onTiles'>> {
   latest: Sighting;
   now: number;
 }
-
-const pointOf = ({ lat, lng }: LatLng) => ({ lat, lng });
 
 export function SosMap({
   child,
@@ -31,30 +29,17 @@ export function SosMap({
   ...map
 }: Props) {
   const { t } = useTranslation();
-  const { MapView } = useDevice();
-  const camera = useFollowingCamera({
-    ...latest,
-    id: latest.recordedAt,
-    watchId: child.id,
-  });
   const fresh = isFresh(Date.parse(latest.recordedAt), now);
-
-  const markers: MapMarker[] = [
-    {
-      ...pointOf(latest),
-      id: child.id,
-      anchor: 'bottom',
-      view: <ChildMarker child={child} state={fresh ? 'sos' : 'stale'} />,
-    },
-  ];
+  const markers: MapMarker[] = [];
   // Any nearer, the child may not have moved, and the pin would hide the label.
   if (
     origin &&
     distanceM(origin, latest) > origin.accuracyM + latest.accuracyM
   ) {
-    markers.unshift({
-      ...pointOf(origin),
+    markers.push({
       id: 'origin',
+      lat: origin.lat,
+      lng: origin.lng,
       anchor: 'center',
       view: (
         <View style={styles.origin}>
@@ -65,38 +50,15 @@ export function SosMap({
       ),
     });
   }
-  const accuracyRing = {
-    ...pointOf(latest),
-    id: child.id,
-    radiusM: latest.accuracyM,
-    fill: translucent(fresh ? colors.danger : colors.stale, 0.2),
-  };
-  const trail = {
-    id: 'trail',
-    points: sightings.map(pointOf),
-    color: colors.danger,
-    dashed: true,
-  };
-
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <MapView
-        {...map}
-        accessibilityLabel={t('home.map', { name: child.childName })}
-        focus={camera.focus}
-        markers={markers}
-        circles={[accuracyRing]}
-        lines={sightings.length > 1 ? [trail] : []}
-        onPan={camera.pan}
-      />
-      {camera.panned && (
-        <RecentreButton
-          name={child.childName}
-          bottom={map.covered.bottom}
-          onPress={camera.recentre}
-        />
-      )}
-    </View>
+    <FollowingMap
+      {...map}
+      child={child}
+      position={{ ...latest, id: latest.recordedAt, watchId: child.id }}
+      state={fresh ? 'sos' : 'stale'}
+      trail={{ points: sightings, color: colors.danger, dashed: true }}
+      markers={markers}
+    />
   );
 }
 

@@ -1,10 +1,10 @@
 import { LIMITS } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Pinned } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { colors, sizes, space } from '../../styles/theme';
+import { colors, sizes, space, textGrowth } from '../../styles/theme';
 import { clipLength } from '../../utils/messageWording';
 
 interface Props {
@@ -31,21 +31,26 @@ export function RecordingStrip({ stage, seconds, onCancel }: Props) {
         ) : (
           <Icon name="check" size={18} color={colors.success} />
         )}
-        <Pinned>
-          <View style={styles.texts}>
-            <AppText role="timer" variant="label" style={styles.timer}>
-              {`${clipLength(seconds)} / ${clipLength(LIMITS.voiceSeconds)}`}
-            </AppText>
-            <AppText
-              aria-live="polite"
-              variant="tiny"
-              color="textSoft"
-              numberOfLines={1}
-            >
-              {t(`messages.voice.${stage}`)}
-            </AppText>
-          </View>
-        </Pinned>
+
+        <View style={styles.texts}>
+          <AppText
+            role="timer"
+            variant="label"
+            maxFontSizeMultiplier={textGrowth.bar}
+            style={styles.timer}
+          >
+            {`${clipLength(seconds)} / ${clipLength(LIMITS.voiceSeconds)}`}
+          </AppText>
+          <AppText
+            aria-live="polite"
+            variant="tiny"
+            color="textSoft"
+            numberOfLines={1}
+            maxFontSizeMultiplier={textGrowth.bar}
+          >
+            {t(`messages.voice.${stage}`)}
+          </AppText>
+        </View>
       </View>
     </>
   );

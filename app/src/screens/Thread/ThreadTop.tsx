@@ -1,18 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { BackButton } from '../../components/BackButton';
 import { ChildPortrait } from '../../components/child/ChildPortrait';
 import { GroupPortrait } from '../../components/GroupPortrait';
-import { IconButton } from '../../components/IconButton';
 import { useAccount } from '../../contexts/AccountContext';
 import type { Child } from '../../hooks/useWatches';
 import { useWatchLink } from '../../hooks/useWatchNow';
-import { colors, space, type ColorName } from '../../styles/theme';
+import { colors, space, type ColorName, textGrowth } from '../../styles/theme';
 import { groupName } from '../../utils/messageWording';
 import { CallButtons } from './CallButtons';
 
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: textGrowth.bar };
 
 function Title(props: { name: string; detail?: string; color?: ColorName }) {
   const { name, detail, color = 'textSecondary' } = props;
@@ -64,15 +63,9 @@ interface Props {
 }
 
 export function ThreadTop({ familyId, child, isGroup }: Props) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <View style={styles.top}>
-      <IconButton
-        icon="chevron-left"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       {child && <WithChild child={child} />}
       {isGroup && <WithFamily familyId={familyId} />}
     </View>

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { ChildPortrait } from '../../components/child/ChildPortrait';
-import { Wash } from '../../components/Wash';
+import { ChildPortrait } from '../child/ChildPortrait';
+import { Wash } from '../Wash';
 import type { MapViewProps } from '../../device/map';
-import type { Child } from '../../hooks/useWatches';
+import type { ChildFace } from '../../hooks/useWatches';
 import { colors, radius, translucent } from '../../styles/theme';
 
 interface Props extends Pick<MapViewProps, 'covered'> {
-  child: Child;
+  child: ChildFace;
 }
 
 /** In place of the map, which would suggest a place where the child may not be. */

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { Action } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { useInvites } from '../../hooks/useInvites';
@@ -53,7 +52,7 @@ function Steps({
   const { data: invites = [] } = useInvites(familyId);
   const hasInvited = members.length + invites.length > 1;
   return (
-    <Card variant="floating" style={styles.card}>
+    <View style={styles.steps}>
       <AppText heading aria-level={2} variant="strong" color="primary">
         {t('setUp.title')}
       </AppText>
@@ -71,7 +70,7 @@ function Steps({
           navigation.navigate(hasInvited ? 'Members' : 'Invite', { familyId })
         }
       />
-      {/* Last, since it is the step that ends the card. */}
+      {/* Last, since it is the step that ends the list. */}
       <Step
         label={t('setUp.contact')}
         onPress={() =>
@@ -80,12 +79,16 @@ function Steps({
             : navigation.navigate('ContactEditor', { watchId, self: true })
         }
       />
-    </Card>
+    </View>
   );
 }
 
 /** What an admin has left to do after pairing. It stays until someone can call the watch. */
-export const SetUpCard = memo(function SetUpCard({ child }: { child: Child }) {
+export const SetUpSteps = memo(function SetUpSteps({
+  child,
+}: {
+  child: Child;
+}) {
   const { kept, isLoaded } = useContacts(child);
   const isReachable = kept.some(one => one.allowVoice || one.allowVideo);
   const isAdmin = useMay(child.familyId, 'manage');
@@ -94,7 +97,12 @@ export const SetUpCard = memo(function SetUpCard({ child }: { child: Child }) {
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: space.md, paddingBottom: space.xs },
+  steps: {
+    marginBottom: -space.sm,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
   step: {
     minHeight: sizes.target,
     flexDirection: 'row',

@@ -1,15 +1,15 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Pinned } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { useIsCramped } from '../../components/useIsCramped';
 import { useLocate } from '../../hooks/useLocate';
 import { useMay } from '../../hooks/useMembership';
 import type { Child } from '../../hooks/useWatches';
 import type { WatchNow } from '../../hooks/useWatchNow';
 import { useWhereabouts } from '../../hooks/useZones';
 import { space } from '../../styles/theme';
-import { ChildShortcuts } from './ChildShortcuts';
 import { FixAge } from './FixAge';
 import { RefreshOutcome } from './RefreshOutcome';
 import { StatusChips } from './StatusChips';
@@ -17,9 +17,10 @@ import { StatusChips } from './StatusChips';
 interface Props {
   child: Child;
   watch: WatchNow;
+  notices: ReactNode;
 }
 
-export function ChildCard({ child, watch }: Props) {
+export function ChildStatus({ child, watch, notices }: Props) {
   const { t } = useTranslation();
   const { state, failure, locate } = useLocate(child);
   const watchOffline = watch.link === 'offline';
@@ -27,8 +28,12 @@ export function ChildCard({ child, watch }: Props) {
     state === 'sending' || (state === 'waiting' && !watchOffline);
   const seesLocation = useMay(child.familyId, 'seeLocation');
   const zone = useWhereabouts(child.familyId, watch.position);
+  // In large text the age of the fix needs the whole width, and a notice would push it out of sight.
+  const isCramped = useIsCramped();
+  const age = <FixAge watch={watch} zone={zone} seesLocation={seesLocation} />;
   return (
-    <Card variant="floating">
+    <>
+      {!isCramped && notices}
       <View style={styles.header}>
         <View style={styles.texts}>
           <AppText heading variant="title" color="primary" numberOfLines={2}>
@@ -36,7 +41,7 @@ export function ChildCard({ child, watch }: Props) {
               ? `${child.childName} · ${zone.name}`
               : child.childName}
           </AppText>
-          <FixAge watch={watch} zone={zone} seesLocation={seesLocation} />
+          {!isCramped && age}
         </View>
         {seesLocation && (
           <IconButton
@@ -47,16 +52,15 @@ export function ChildCard({ child, watch }: Props) {
           />
         )}
       </View>
-      <Pinned>
-        <StatusChips child={child} watch={watch} />
-        <RefreshOutcome
-          state={state}
-          failure={failure}
-          watchOffline={watchOffline}
-        />
-      </Pinned>
-      <ChildShortcuts child={child} />
-    </Card>
+      {isCramped && age}
+      {isCramped && notices}
+      <StatusChips child={child} watch={watch} />
+      <RefreshOutcome
+        state={state}
+        failure={failure}
+        watchOffline={watchOffline}
+      />
+    </>
   );
 }
 

@@ -1,26 +1,23 @@
 import type { Position } from '@mitaine/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppBanners } from '../../components/AppBanners';
-import { Banner } from '../../components/Banner';
+import { Notice } from '../../components/Notice';
 import { useFormat } from '../../hooks/useFormat';
-import { PushBanner } from './PushBanner';
+import { PushNotice } from './PushNotice';
 
 interface Props {
   /** The position, if the map's tiles have failed. */
   unmapped: Position | null;
 }
 
-export const HomeBanners = memo(function HomeBanners({ unmapped }: Props) {
+export const HomeNotices = memo(function HomeNotices({ unmapped }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <View>
-      <AppBanners />
-      <PushBanner />
+    <>
+      <PushNotice />
       {unmapped && (
-        <Banner
+        <Notice
           tone="warning"
           icon="map"
           message={t('home.tilesFailed', {
@@ -28,6 +25,6 @@ export const HomeBanners = memo(function HomeBanners({ unmapped }: Props) {
           })}
         />
       )}
-    </View>
+    </>
   );
 });

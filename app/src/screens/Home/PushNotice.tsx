@@ -1,6 +1,6 @@
 import { may } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
+import { Notice } from '../../components/Notice';
 import { STORAGE_KEYS } from '../../config/storage';
 import { useAccount } from '../../contexts/AccountContext';
 import { usePushStatus } from '../../contexts/PushContext';
@@ -8,16 +8,16 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { usePreference } from '../../hooks/usePreference';
 
 /** Stays for as long as an SOS would not arrive. */
-export function PushBanner() {
+export function PushNotice() {
   const { t } = useTranslation();
   const { reach, repair } = usePushStatus();
 
   if (reach === 'off' || reach === 'never')
-    return <SilenceBanner reach={reach} />;
+    return <SilenceNotice reach={reach} />;
   if (reach !== 'denied' && reach !== 'noToken') return null;
   const allow = { label: t('push.allow'), onPress: () => void repair() };
   return (
-    <Banner
+    <Notice
       tone="danger"
       icon="bell-off"
       message={t(`push.${reach}.title`)}
@@ -27,7 +27,7 @@ export function PushBanner() {
 }
 
 /** Stays until it is read, as some phones cannot be made to ring. Settings keeps saying it. */
-function SilenceBanner({ reach }: { reach: 'off' | 'never' }) {
+function SilenceNotice({ reach }: { reach: 'off' | 'never' }) {
   const { t } = useTranslation();
   const ask = useConfirm();
   const { me } = useAccount();
@@ -48,7 +48,7 @@ function SilenceBanner({ reach }: { reach: 'off' | 'never' }) {
   const receivesSos = me.memberships.some(one => may(one, 'receiveSos'));
   if (read !== null || !receivesSos) return null;
   return (
-    <Banner
+    <Notice
       tone="warning"
       icon="volume-x"
       message={t(`push.${reach}.title`)}

@@ -2,7 +2,10 @@ import type { Position } from '@mitaine/contract';
 import { useState } from 'react';
 import type { MapFocus } from '../../device/map';
 
-type Followed = Pick<Position, 'id' | 'watchId' | 'lat' | 'lng' | 'accuracyM'>;
+export type Followed = Pick<
+  Position,
+  'id' | 'watchId' | 'lat' | 'lng' | 'accuracyM'
+>;
 
 const NEIGHBOURHOOD_M = 350;
 const ROOM_AROUND_RING = 1.3;
