@@ -110,7 +110,7 @@ export function useMarkRead(thread: Thread, messages: ShownMessage[]) {
   }, [isSeen, hasUnread, sequence, outbox, familyId, threadId]);
 }
 
-/** What was typed and not sent. It is kept with the cache, so it outlives the screen but not the sign-in. */
+/** What was typed and not sent. It is kept with the cache, so it outlives the screen but not the thread or the sign-in. */
 export function useDraft(threadId: string) {
   const { client } = useSession().cache;
   const [draft, setDraft] = useState(

@@ -4,7 +4,7 @@ import { Refusal } from '@mitaine/dev/canned/routing';
 import { screen, waitFor } from '@testing-library/react-native';
 import { CLIP } from '../../../test/device';
 import { expectText, fill, press, setUpPhone } from '../../../test/phone';
-import { signInAs } from '../../../test/steps';
+import { savedCache, signInAs, untilCached } from '../../../test/steps';
 
 const SEND = 'POST /families/:familyId/threads/:threadId/messages';
 
@@ -32,6 +32,24 @@ test('a message counts on the tab until its thread is opened', async () => {
 
   await waitFor(() => expect(threadsIn(world)[0].readThrough).toBe(1));
   expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('a draft outlives a change of rights, but not removal from the family', async () => {
+  const { server, world } = await openThread();
+  const rightsChanged = ['rights.changed', { familyId: world.familyId }];
+  await fill('Message', 'Half a thought');
+  await press('Back');
+  world.watch.childName = 'Léonie';
+  await server.play(rightsChanged);
+  await untilCached(world.me, 'Léonie');
+  expect(await savedCache(world.me)).toContain('Half a thought');
+
+  world.me.memberships = [];
+  await server.play(rightsChanged);
+  await untilCached(world.me, '"memberships":[]');
+  await waitFor(async () =>
+    expect(await savedCache(world.me)).not.toContain('Half a thought'),
+  );
 });
 
 test('a message whose thread has gone is not dropped without a word', async () => {

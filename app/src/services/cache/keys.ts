@@ -13,6 +13,7 @@ export const keys = {
   unpairedChildren: ['unpaired-children'] as const,
   commands: ['commands'] as const,
   command: (commandId?: string) => ['commands', commandId] as const,
+  drafts: ['drafts'] as const,
   draft: (threadId: string) => ['drafts', threadId] as const,
   downloads: ['downloads'] as const,
   download: (path: string | null) => ['downloads', path] as const,

@@ -1,4 +1,5 @@
 import { followAlerts } from './alerts';
+import { followDrafts } from './drafts';
 import { followFamilies } from './families';
 import { followMessages } from './messages';
 import { followUnpairings } from './unpairings';
@@ -10,6 +11,7 @@ import { followZones } from './zones';
 export const FOLLOWERS = [
   // One to a file, beside this one.
   followAlerts,
+  followDrafts,
   followFamilies,
   followMessages,
   followUnpairings,
