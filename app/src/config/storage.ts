@@ -11,6 +11,9 @@ export const STORAGE_KEYS = {
   clockOffset: 'mitaine.clock-offset.v1',
   pushAsked: 'mitaine.push-asked.v1',
   silenceRead: (userId: string) => `mitaine.silence-read.v1.${userId}`,
+  firstOpened: (userId: string) => `mitaine.first-opened.v1.${userId}`,
+  contactOffered: (watchId: string, memberId: string) =>
+    `mitaine.contact-offered.v1.${watchId}.${memberId}`,
   anyCachePrefix: CACHES,
   cache: (userId: string) => `${CACHES}${userId}`,
   chosenChild: (userId: string) => `mitaine.chosen-child.v1.${userId}`,

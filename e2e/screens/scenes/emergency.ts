@@ -1,7 +1,7 @@
-import { allowCalls, sendFix } from '../../harness';
+import { allowCalls, invite, sendFix } from '../../harness';
 import { LONG_NAME, type Scene } from '../visit';
 
-/** An SOS and calls, from a child with the longest name, on a phone that refuses notifications. */
+/** An SOS, calls and a new member, with the longest names, on a phone that refuses notifications. */
 export const emergency: Scene = async (visit, stage) => {
   const family = await stage.newFamily({ child: { childName: LONG_NAME } });
   const { admin, watch } = family;
@@ -39,4 +39,10 @@ export const emergency: Scene = async (visit, stage) => {
   await visit.tap('calls.answer');
   await visit.see('call-video', 'calls.flip');
   await visit.tap('calls.hangUp');
+
+  const relative = await stage.signUp({ displayName: LONG_NAME });
+  const link = await invite(stage.demo, family, relative.email);
+  await relative.api('POST', '/invites/accept', { token: link });
+  await visit.back();
+  await visit.see('home-newcomer', 'contacts.newcomer.title');
 };

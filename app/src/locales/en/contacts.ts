@@ -13,6 +13,17 @@ export const contacts: typeof fr.contacts = {
   edit: 'Edit contact',
   deleteMessage:
     'This person and your child will no longer be able to call each other.',
+  newcomer: {
+    title: '{{name}} has joined the family',
+    detail: 'Add them as a contact so that they can call and message {{name}}.',
+    add: 'Add',
+    decline: 'No thanks',
+  },
+  missing: {
+    title: 'Other family members',
+    add: 'Add {{name}}',
+    detail: 'Cannot call the watch',
+  },
   link: 'Link to a family member',
   linkHint: 'A linked member can call and write from the app.',
   noLink: 'None: a plain phone number',

@@ -11,6 +11,18 @@ export const contacts = {
   new: 'Nouveau contact',
   edit: 'Modifier le contact',
   deleteMessage: 'Cette personne et votre enfant ne pourront plus s’appeler.',
+  newcomer: {
+    title: '{{name}} a rejoint la famille',
+    detail:
+      'Pour appeler {{name}} ou lui écrire, il faut être dans ses contacts.',
+    add: 'Ajouter',
+    decline: 'Non merci',
+  },
+  missing: {
+    title: 'Autres membres de la famille',
+    add: 'Ajouter {{name}}',
+    detail: 'Ne peut pas appeler la montre',
+  },
   link: 'Lier à un membre de la famille',
   linkHint: 'Un membre lié peut appeler et écrire à partir de l’application.',
   noLink: 'Aucun\u00A0: un simple numéro',

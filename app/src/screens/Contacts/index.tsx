@@ -9,6 +9,7 @@ import { ListPage } from '../../components/watchList/ListPage';
 import { useMembers } from '../../hooks/useMembers';
 import { useContacts } from '../../hooks/useWatchLists';
 import { ContactRow } from './ContactRow';
+import { MembersToAdd } from './MembersToAdd';
 
 export const ContactsScreen = forWatch(function Contacts() {
   const { t } = useTranslation();
@@ -18,6 +19,10 @@ export const ContactsScreen = forWatch(function Contacts() {
   const { data: members = [] } = useMembers(child.familyId);
   const name = child.childName;
   const count = { used: contacts.kept.length, limit: LIMITS.contactsPerWatch };
+  const isFull = count.used >= count.limit;
+  const missing = members.filter(
+    ({ userId }) => !contacts.kept.some(one => one.userId === userId),
+  );
   const open = (itemId?: string) =>
     navigation.navigate('ContactEditor', { watchId: child.id, itemId });
 
@@ -28,8 +33,7 @@ export const ContactsScreen = forWatch(function Contacts() {
       lists={[contacts]}
       add={{
         label: t('contacts.add'),
-        disabledReason:
-          count.used >= count.limit ? t('errors.contact_limit') : undefined,
+        disabledReason: isFull ? t('errors.contact_limit') : undefined,
         onPress: open,
       }}
     >
@@ -54,6 +58,7 @@ export const ContactsScreen = forWatch(function Contacts() {
           />
         ))}
       </ListGroup>
+      {editable && !isFull && <MembersToAdd members={missing} />}
     </ListPage>
   );
 });

@@ -34,7 +34,10 @@ export function ChildOnMap({ child }: { child: Child }) {
           child={child}
           watch={watch}
           notices={
-            <HomeNotices unmapped={tiles === 'failed' ? position : null} />
+            <HomeNotices
+              child={child}
+              unmapped={tiles === 'failed' ? position : null}
+            />
           }
         />
         <ChildShortcuts child={child} />
