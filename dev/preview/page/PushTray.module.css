@@ -30,6 +30,11 @@
   color: #991b1b;
 }
 
+.tray button[data-tone='practice'] {
+  background: #ccfbf1;
+  color: #115e59;
+}
+
 .tray button:hover {
   filter: brightness(0.96);
 }

@@ -47,7 +47,7 @@ export function PushTray({ pushes, send }: Props) {
             <li key={id}>
               <button
                 type="button"
-                data-tone={tone}
+                data-tone={data.type === 'sos_test' ? 'practice' : tone}
                 onClick={() => signalPhone('push', { data, tapped: true })}
               >
                 <span className={kit.strong}>{title}</span>

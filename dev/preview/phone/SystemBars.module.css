@@ -22,7 +22,6 @@ body:has(.bars) [style*='safe-area-inset'] {
   gap: 7px;
   height: var(--inset-top);
   padding: 0 30px 0 36px;
-  color: #0f172a;
   font: 15px var(--semibold);
 }
 
@@ -37,5 +36,4 @@ body:has(.bars) [style*='safe-area-inset'] {
   inset: auto 33% 8px;
   height: 5px;
   border-radius: 3px;
-  background: #0f172a;
 }
