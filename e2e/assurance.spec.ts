@@ -21,7 +21,7 @@ test('Follow counts down on Home and stops on the watch, and the admin sees who 
   await expect(shown(phone, /Following · 29.min/)).toBeVisible();
   expect(followedUntil()).not.toBeNull();
 
-  await press(phone, 'End Follow');
+  await press(phone, 'Stop following');
   await expect(shown(phone, /Following/)).toBeHidden();
   await expect.poll(followedUntil).toBeNull();
 

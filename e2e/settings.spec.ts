@@ -45,7 +45,7 @@ test('a mistyped address is corrected and confirmed, and a lost phone is signed 
 }) => {
   const { admin, phone, mailbox } = await openSettings(stage);
   const email = `right.${admin.email}`;
-  await press(phone, 'Correct');
+  await press(phone, 'Change email');
   await fill(phone, { 'New email': email, 'Current password': admin.password });
   await press(phone, 'Save');
   const reminder = shown(phone, `Open the link that we sent to ${email}`);

@@ -25,7 +25,7 @@ test('an edit made out of coverage is pending, then on the watch as soon as it r
   const coverage = cardOf(watch).getByRole('switch', { name: 'LTE coverage' });
   await coverage.click();
 
-  await press(phone, 'Add yourself as a contact, to call');
+  await press(phone, 'Add yourself as a contact');
   await fill(phone, {
     'Name on the watch': 'Maman',
     'Phone number': '514 555 0142',

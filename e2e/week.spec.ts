@@ -77,7 +77,7 @@ test('one family’s week, from signing up to deleting the account', async ({
   });
 
   await test.step('allow calls', async () => {
-    await press(phone, 'Add yourself as a contact, to call');
+    await press(phone, 'Add yourself as a contact');
     await fill(phone, { 'Phone number': '514 555 0142' });
     await press(phone, 'Save');
     await expect(shown(phone, 'Finish setting up')).toBeHidden();

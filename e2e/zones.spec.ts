@@ -72,7 +72,7 @@ test('acceptance check 12: a member who is no admin sees the zones read-only', a
   await press(phone, /^Zones/);
 
   await expect(shown(phone, /^200\sm · Arriving and leaving/)).toBeVisible();
-  await expect(shown(phone, /^Only the family’s admins/)).toBeVisible();
+  await expect(shown(phone, /^Only admins/)).toBeVisible();
   await expect(phone.getByRole('switch')).toHaveCount(0);
   await expect(
     phone.getByRole('button', { name: /Add a zone|Home/ }),

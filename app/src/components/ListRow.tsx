@@ -18,6 +18,8 @@ export interface RowProps {
   leading?: ReactNode;
   value?: string;
   trailing?: ReactNode;
+  /** Keeps `trailing` on the title's line, which leaves the detail the whole width. */
+  trailsTitle?: boolean;
   destructive?: boolean;
   /** Under the detail: a chip. Never another control. */
   children?: ReactNode;
@@ -32,14 +34,25 @@ function RowContent({
   leading,
   value,
   trailing,
+  trailsTitle,
   children,
 }: RowProps) {
   const isCramped = useIsCramped();
+  const titleText = (
+    <AppText variant="strong" color={destructive ? 'danger' : 'text'}>
+      {title}
+    </AppText>
+  );
   const texts = (
     <>
-      <AppText variant="strong" color={destructive ? 'danger' : 'text'}>
-        {title}
-      </AppText>
+      {trailsTitle && !isCramped ? (
+        <View style={styles.titleLine}>
+          <View style={styles.texts}>{titleText}</View>
+          {trailing}
+        </View>
+      ) : (
+        titleText
+      )}
       {!!detail && (
         <AppText variant="detail" color="textSecondary">
           {detail}
@@ -79,7 +92,7 @@ function RowContent({
       {icon ? <IconTile icon={icon} tint={tint} /> : leading}
       <View style={styles.texts}>{texts}</View>
       {valueText}
-      {trailing}
+      {!trailsTitle && trailing}
     </>
   );
 }
@@ -187,6 +200,7 @@ const styles = StyleSheet.create({
   tight: { gap: space.xs, paddingHorizontal: space.md },
   wrapped: { flexWrap: 'wrap' },
   texts: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   stacked: { flexGrow: 1, flexShrink: 1 },
   marks: {
     flexDirection: 'row',

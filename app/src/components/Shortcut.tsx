@@ -9,6 +9,8 @@ import { useIsCramped } from './useIsCramped';
 interface Props {
   icon: IconName;
   label: string;
+  /** What a screen reader says, when the label leans on its icon. */
+  spokenAs?: string;
   onPress: () => void;
   /** Filled while its mode is on. The label should say so too. */
   active?: boolean;
@@ -16,11 +18,19 @@ interface Props {
 }
 
 /** A quick action: a square icon over its label. */
-export function Shortcut({ icon, label, onPress, active, busy }: Props) {
+export function Shortcut({
+  icon,
+  label,
+  spokenAs,
+  onPress,
+  active,
+  busy,
+}: Props) {
   const ink = active ? colors.onColor : colors.accent;
   const flexBasis = useIsCramped() ? '50%' : '25%';
   return (
     <Tappable
+      aria-label={spokenAs}
       aria-busy={busy}
       disabled={busy}
       onPress={() => onPress()}

@@ -26,7 +26,7 @@ async function mountWatch() {
   });
   const until = expected =>
     waitFor(() => expect(hooks.current).toMatchObject(expected));
-  await until({ children: { status: 'ready' }, fetching: 0 });
+  await until({ children: { isLoaded: true }, fetching: 0 });
   return { ...phone, watch, hooks, until };
 }
 

@@ -26,10 +26,23 @@ test('rounding carries into the larger unit', () => {
   expect([0, 23, 59.6, 800].map(en.duration).map(spaced)).toEqual([
     '0 min',
     '23 min',
-    '1 h 00',
-    '13 h 20',
+    '1 h',
+    '13 h 20 min',
   ]);
   expect(spaced(en.distance(999.6))).toBe('1 km');
+});
+
+test('an age is brief under an hour, and never in the future', () => {
+  const at = '2027-01-07T12:00:00.000Z';
+  const after = seconds => spaced(fr.ago(at, Date.parse(at) + seconds * 1000));
+  expect([-5, 59, 60, 3599, 3600, 200_000].map(after)).toEqual([
+    'il y a 1 s',
+    'il y a 59 s',
+    'il y a 1 min',
+    'il y a 59 min',
+    'il y a 1 heure',
+    'il y a 2 jours',
+  ]);
 });
 
 test('weekday 1 is Monday', () => {

@@ -1,4 +1,6 @@
 import {
+  HOUR,
+  MINUTE,
   SECOND,
   type IsoTime,
   type Language,
@@ -53,13 +55,20 @@ export function createFormat(language: Language) {
     beside: (at: Instant, other: Instant) =>
       isSameDay(at, other) ? t('common.at', { time: time(at) }) : dated(at),
 
-    /** "20 seconds ago". A clock that is ahead never puts it in the future. */
-    ago: (at: IsoTime, nowMs: number) =>
-      formatDistanceStrict(Math.min(Date.parse(at), nowMs - SECOND), nowMs, {
-        locale,
-        addSuffix: true,
-        roundingMethod: 'floor',
-      }),
+    /** "20 s ago", "5 min ago" or "3 hours ago". A clock that is ahead never puts it in the future. */
+    ago(at: IsoTime, nowMs: number): string {
+      const ms = Math.max(SECOND, nowMs - Date.parse(at));
+      const brief =
+        ms < MINUTE
+          ? unbroken(Math.floor(ms / SECOND), 's')
+          : unbroken(Math.floor(ms / MINUTE), 'min');
+      const span =
+        ms < HOUR
+          ? brief
+          : formatDistanceStrict(0, ms, { locale, roundingMethod: 'floor' });
+      return t('common.ago', { span });
+    },
+
     /** "14:05", "Yesterday" or "Jan 5". */
     timeOrDay(at: Instant, now: Instant): string {
       if (isSameDay(at, now)) return time(at);
@@ -83,12 +92,12 @@ export function createFormat(language: Language) {
     shortWeekday: (weekday: number) =>
       format(setISODay(0, weekday), 'EEE', { locale }),
 
-    /** "23 min" or "13 h 20". */
+    /** "23 min" or "13 h 20 min": in French, "13 h 20" is a time of day. */
     duration(minutes: number): string {
       const whole = Math.round(minutes);
       if (whole < 60) return unbroken(whole, 'min');
-      const rest = String(whole % 60).padStart(2, '0');
-      return unbroken(Math.floor(whole / 60), 'h', rest);
+      const hours = unbroken(Math.floor(whole / 60), 'h');
+      return whole % 60 === 0 ? hours : unbroken(hours, whole % 60, 'min');
     },
 
     /** "12 m" or "1.8 km". */

@@ -7,14 +7,14 @@ export const account: typeof fr.account = {
     detail:
       'Open the link that we sent to {{email}}. This is where we write about an SOS or a forgotten password.',
     resend: 'Resend',
-    correct: 'Correct',
+    correct: 'Change email',
     resent: 'A new link is on its way. Check your junk folder too.',
   },
   email: {
     title: 'Change your email',
     new: 'New email',
     intro:
-      'You sign in with {{email}}. We will tell that address of the change, and send the new one a link to confirm.',
+      'You sign in with {{email}}. We will notify that address, and send a confirmation link to the new one.',
   },
   password: {
     current: 'Current password',

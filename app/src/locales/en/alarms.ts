@@ -2,7 +2,7 @@ import type * as fr from '../fr/alarms';
 
 export const alarms: typeof fr.alarms = {
   title: 'Alarms',
-  titleOf: '{{name}}’s alarms',
+  titleOf: 'Alarms for {{name}}',
   next: 'Next: {{label}}, {{when}}',
   allOff: 'No alarm is on',
   none: 'No alarms yet',

@@ -4,12 +4,12 @@ export const arrivals: typeof fr.arrivals = {
   title: 'Expected arrivals',
   name: '{{zone}} by {{time}}',
   purpose: 'An alert if the child is late',
-  allOff: 'None is on',
+  allOff: 'All turned off',
   none: 'No expected arrivals',
   noneHelp:
     'Choose a zone and a time: an alert is sent if {{name}} is not there by then.',
   zoneFirst:
-    'A safe zone, such as the school, comes first. An alert can then be sent if {{name}} is not there on time.',
+    'First add a safe zone, such as school. You can then be alerted if {{name}} is not there on time.',
   effect:
     'If {{name}} is not there on time, members who see the location are alerted, except on days off.',
   dayOff: 'Today is a day off: no arrival is checked.',

@@ -31,7 +31,7 @@ export const auth: typeof fr = {
     send: 'Send the code',
     codeTitle: 'Check your email',
     codeIntro:
-      'If {{email}} has an account, we have just sent it a code with {{digits}} digits.',
+      'If {{email}} has an account, we have just sent it a code of {{digits}}\u00A0digits.',
     code: 'Code',
     codeHint: 'It works for {{minutes}} minutes. Check your junk folder too.',
     resend: 'Send a new code',

@@ -2,7 +2,7 @@ import type * as fr from '../fr/classMode';
 
 export const classMode: typeof fr.classMode = {
   title: 'Class mode',
-  titleOf: '{{name}}’s class mode',
+  titleOf: 'Class mode for {{name}}',
   effect: 'Only SOS and emergency contacts get through.',
   until: 'In class until {{time}}',
   next: 'Next: {{when}}',

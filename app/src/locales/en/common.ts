@@ -13,6 +13,7 @@ export const common: typeof fr = {
   today: 'Today',
   yesterday: 'Yesterday',
   yesterdayAt: 'yesterday at {{time}}',
+  ago: '{{span}} ago',
   at: 'at {{time}}',
   dayAt: '{{day}} at {{time}}',
   showPassword: 'Show password',

@@ -2,12 +2,12 @@ import type * as fr from '../fr/contacts';
 
 export const contacts: typeof fr.contacts = {
   title: 'Contacts',
-  titleOf: '{{name}}’s contacts',
+  titleOf: 'Contacts for {{name}}',
   used: '{{used}} of {{limit}}',
   intro:
     'Only these people can reach the watch. The SOS alert goes to family members, in the app, never to a plain phone number.',
   none: 'No contacts yet',
-  noneHelp: 'Nobody can call {{name}} until a first contact is added.',
+  noneHelp: 'Nobody can call {{name}} until a contact is added.',
   add: 'Add a contact',
   new: 'New contact',
   edit: 'Edit contact',
@@ -25,7 +25,7 @@ export const contacts: typeof fr.contacts = {
     detail: 'Cannot call the watch',
   },
   link: 'Link to a family member',
-  linkHint: 'A linked member can call and write from the app.',
+  linkHint: 'A linked member can call and message from the app.',
   noLink: 'None: a plain phone number',
   name: 'Name on the watch',
   phone: 'Phone number',
@@ -49,7 +49,7 @@ export const contacts: typeof fr.contacts = {
     video: 'Video',
     noCalls: 'No calls',
     emergency: 'Even in class',
-    sos: 'Gets the SOS alert',
+    sos: 'Gets SOS',
     noSos: 'No SOS alert',
   },
   sos: {

@@ -9,7 +9,7 @@ export const errors: typeof fr.errors = {
   clip_too_long: `A voice message lasts at most ${LIMITS.voiceSeconds} seconds.`,
   not_a_photo: 'This file is not a complete JPEG, PNG or WebP photo.',
   unauthorized: 'You were signed out. Sign in again.',
-  wrong_credentials: 'The email or the password is incorrect.',
+  wrong_credentials: 'The email or password is incorrect.',
   forbidden: 'You are not allowed to do this. Ask the family’s admin.',
   not_found: 'This item no longer exists.',
   already_member: 'This person is already in the family.',

@@ -7,7 +7,7 @@ export const history: typeof fr = {
   wholeDay: 'Show the whole day',
   summary_one: '{{count}} stop · {{distance}}',
   summary_other: '{{count}} stops · {{distance}}',
-  sinceEve: 'Since the day before',
+  sinceEve: 'Overnight',
   since: 'Since {{day}}',
   left: 'left\u00A0{{when}}',
   stillThere: 'still there',

@@ -5,14 +5,13 @@ export const home: typeof fr = {
   waiting: 'Waiting for first position',
   waitingHelp: 'Turn the watch on and put it outside or near a window.',
   hidden: 'Location is not shared with you',
-  hiddenHelp: 'The family’s admin can give you access to it.',
+  hiddenHelp: 'A family admin can give you access.',
   fresh: 'Position from {{time}}',
   stale: 'Last seen {{when}}',
   battery: 'Battery at {{percent}}',
   accuracy: 'Accurate to {{distance}}',
   recentre: 'Re-centre on {{name}}',
-  tilesFailed:
-    'The map is not loading. This is the last position received: {{coordinates}}.',
+  tilesFailed: 'The map is not loading. Last position: {{coordinates}}.',
   refresh: {
     action: 'Refresh',
     asking: 'Asking the watch…',

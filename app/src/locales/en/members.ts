@@ -6,8 +6,8 @@ export const members: typeof fr.members = {
   familyOf: '{{name}}’s family',
   people_one: '{{count}} person',
   people_other: '{{count}} people',
-  receiveSos_one: '{{count}} receives SOS',
-  receiveSos_other: '{{count}} receive SOS',
+  receiveSos_one: '{{count}}\u00A0receives SOS',
+  receiveSos_other: '{{count}}\u00A0receive SOS',
   you: '{{name}} (you)',
   invite: 'Invite someone',
   edit: 'Edit access',
@@ -80,7 +80,7 @@ export const members: typeof fr.members = {
     action: 'Leave the family',
     title: 'Leave this family?',
     message:
-      'You will lose access to the children, their SOS and the chats. It takes a new invitation to come back.',
+      'You will lose access to the children, their SOS and the chats. You will need a new invitation to come back.',
     confirm: 'Leave',
   },
 };
@@ -94,9 +94,9 @@ export const invitation: typeof fr.invitation = {
     'Tap the link in the invitation email, or copy it and paste it here.',
   link: 'Invitation link',
   linkHint: 'No email? Ask the family to invite {{email}}.',
-  from: '{{name}} invites you to their family',
+  from: '{{name}} invites you to join their family',
   shared:
-    'The family will see your first name, and its admins your email address.',
+    'The family will see your first name. Its admins will also see your email address.',
   access: 'Your access',
   accept: 'Accept the invitation',
   switchAccount: 'Switch account',

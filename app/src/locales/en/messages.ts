@@ -4,7 +4,7 @@ export const messages: typeof fr = {
   title: 'Chats',
   shortcut: 'Message',
   children: 'Children',
-  adults: 'Between adults',
+  adults: 'Adults only',
   group: 'Family',
   groupOf: '{{name}}’s family',
   you: 'You',
@@ -19,7 +19,7 @@ export const messages: typeof fr = {
     gone: 'This chat no longer exists. Your others are in the Chats tab.',
   },
   empty: {
-    child: 'Write to {{name}}, or send your voice or a photo.',
+    child: 'Write to {{name}}, or send a voice message or a photo.',
     group: 'Write to the family’s adults. Watches do not get these messages.',
   },
   kinds: { voice: 'Voice message ({{length}})', photo: 'Photo' },

@@ -21,7 +21,7 @@ export const practice: typeof fr.practice = {
   tally_other: '{{count}} of {{total}} have confirmed',
   confirmed: 'Confirmed',
   unconfirmed: 'Has not confirmed',
-  confirm: 'I got the practice',
+  confirm: 'I received it',
   advice:
     'If a phone did not sound, it would not sound for a real SOS either. Check its volume and its notification settings.',
   none: 'No recent practice',
@@ -34,9 +34,9 @@ export const readiness: typeof fr.readiness = {
   summary_one: 'Emergency contacts ready: {{count}} of {{total}}',
   summary_other: 'Emergency contacts ready: {{count}} of {{total}}',
   intro:
-    'As each phone reported when Mitaine was last opened on it. A practice tells you for sure.',
+    'Based on what each phone reported when Mitaine was last opened on it. Send a practice SOS to be sure.',
   ready: 'Ready',
-  toFix: 'To fix',
+  toFix: 'Needs attention',
   fix: 'Fix',
   phone: 'Phone registered',
   allowed: 'Notifications allowed',

@@ -1,7 +1,7 @@
 import type * as fr from '../fr/watchSettings';
 
 export const watchList: typeof fr.watchList = {
-  readOnly: 'Only a family admin can change these settings.',
+  readOnly: 'Only admins can change these settings.',
   setByAdmin: 'Read-only',
   watchGone: 'This watch is no longer paired with your family.',
   days: 'Days',
@@ -13,7 +13,7 @@ export const watchList: typeof fr.watchList = {
   removing: 'Being removed from the watch',
   stillThere: 'Deleted, but still on the watch',
   summary: {
-    synced: 'all changes synced',
+    synced: 'up to date',
     pending: 'changes waiting',
     failed: 'changes not received',
   },
@@ -30,7 +30,7 @@ export const ring: typeof fr.ring = {
 
 export const setUp: typeof fr.setUp = {
   title: 'Finish setting up',
-  contact: 'Add yourself as a contact, to call',
+  contact: 'Add yourself as a contact',
   zone: 'Add a safe zone',
   invite: 'Invite someone',
   done: '{{step}}: done',

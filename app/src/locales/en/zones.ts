@@ -6,9 +6,8 @@ export const zones: typeof french = {
   used: '{{used}} of {{limit}}',
   add: 'Add a zone',
   empty: 'No safe zones yet',
-  emptyHelp:
-    'Add home or school to hear when your child gets there and leaves.',
-  readOnly: 'Only the family’s admins can add or change zones.',
+  emptyHelp: 'Add home or school to know when your child arrives and leaves.',
+  readOnly: 'Only admins can add or change zones.',
   alerts: {
     both: 'Arriving and leaving',
     enter: 'Arriving only',
@@ -40,6 +39,6 @@ export const zones: typeof french = {
     west: 'Move west',
     east: 'Move east',
   },
-  since: 'Since {{since}} · position from {{time}}',
+  since: 'Since {{since}} · position from\u00A0{{time}}',
   lastSeenIn: 'Zone at that time: {{name}}',
 };

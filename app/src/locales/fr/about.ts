@@ -15,7 +15,7 @@ export const about = {
     write: 'Nous écrire',
     cannotOpen:
       'Ce téléphone n’a pas pu l’ouvrir. Essayez avec une autre application ou un autre appareil.',
-    questions: 'Questions courantes',
+    questions: 'Questions fréquentes',
     oldPosition: {
       question: 'Pourquoi le repère est-il gris?',
       answer:
@@ -61,7 +61,7 @@ export const about = {
 export const privacyInfo = {
   group: 'Vos données',
   title: 'Vie privée',
-  detail: 'Ce que nous gardons, et qui le voit',
+  detail: 'Ce que nous gardons, et qui y a accès',
   summary:
     'Aucune publicité, aucun traceur. Vous décidez qui voit votre enfant.',
   collected: {
@@ -73,12 +73,12 @@ export const privacyInfo = {
       'Sur votre famille\u00A0: ses membres, zones, contacts, horaires, alarmes et messages, et la liste des appels. Les appels ne sont jamais enregistrés, et personne ne peut écouter par la montre sans que l’enfant réponde.',
   },
   kept: {
-    title: 'Combien de temps nous le gardons',
+    title: 'Durée de conservation',
     places: `Les positions et les arrêts sont gardés ${LIMITS.historyMs / DAY} jours; les alertes, ${LIMITS.alertLifeMs / DAY} jours; le journal d’activité, ${LIMITS.activityMs / DAY} jours. Ils sont ensuite effacés.`,
     rest: 'Les messages et les réglages restent jusqu’à la dissociation de la montre ou à la suppression du compte, qui les effacent aussitôt.',
   },
   seen: {
-    title: 'Qui le voit',
+    title: 'Qui y a accès',
     location: `Seules les personnes invitées par un admin entrent dans la famille. La position est vue par les admins et par les membres qu’ils autorisent. Après un SOS, les contacts d’urgence voient d’où il a été lancé, et la position de l’enfant pendant ${LIMITS.sosWindowMs / MINUTE} minutes.`,
     log: activity.told,
     messages:

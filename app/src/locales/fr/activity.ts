@@ -1,9 +1,9 @@
 export const activity = {
   title: 'Qui a regardé',
-  detail: 'Consultations et changements, sur 30 jours',
+  detail: 'Consultations et changements, sur 30\u00A0jours',
   intro:
     'Une consultation est notée dès que le téléphone d’un membre reçoit une position, même à la simple ouverture de l’application : une entrée par personne et par heure. Les membres en sont informés.',
-  told: 'Les admins voient, pendant 30 jours, qui a consulté la position ou l’historique d’un enfant, et qui a changé quoi.',
+  told: 'Les admins voient, pendant 30\u00A0jours, qui a consulté la position ou l’historique d’un enfant, et qui a changé quoi.',
   empty: 'Rien depuis 30 jours',
   emptyHelp:
     'Dès qu’un membre consulte une position ou change un réglage, vous le voyez ici.',

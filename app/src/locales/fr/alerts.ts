@@ -40,7 +40,7 @@ export const sos = {
   call911: 'Appeler le 911',
   cannotDial:
     'Cet appareil ne peut pas appeler. Composez le 911 sur un téléphone.',
-  share: 'Partager la position',
+  share: 'Partager',
   cannotShare: 'Le partage a échoué. Copiez les coordonnées ci-dessus.',
   shared:
     'SOS {{name, de}}. Position\u00A0: {{coordinates}} (±\u00A0{{distance}}), {{when}}.',

@@ -5,7 +5,7 @@ export const auth = {
   welcome: {
     tagline: 'Toujours un fil entre vous et votre enfant.',
     start: 'Commencer',
-    promise: 'Données hébergées au Canada, jamais vendues',
+    promise: 'Données hébergées au Canada, jamais\u00A0vendues',
   },
   signIn: {
     title: 'Connexion',
@@ -29,7 +29,7 @@ export const auth = {
     send: 'Envoyer le code',
     codeTitle: 'Consultez vos courriels',
     codeIntro:
-      'Si un compte existe pour {{email}}, nous venons d’y envoyer un code de {{digits}} chiffres.',
+      'Si un compte existe pour {{email}}, nous venons d’y envoyer un code de {{digits}}\u00A0chiffres.',
     code: 'Code',
     codeHint:
       'Il est valide {{minutes}} minutes. Vérifiez aussi vos courriels indésirables.',

@@ -14,7 +14,7 @@ export const classMode = {
   new: 'Nouvel horaire',
   edit: 'Modifier l’horaire',
   deleteMessage: 'Cet horaire ne mettra plus la montre en mode classe.',
-  wholeDay: 'Nous proposons toute la journée d’école.',
+  wholeDay: 'Nous suggérons toute la journée d’école.',
   wholeDayWhy:
     'Les écoles du Québec interdisent ces appareils du début à la fin des cours, récréations et dîner compris.',
   start: 'Début',

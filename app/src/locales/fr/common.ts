@@ -11,6 +11,7 @@ export const common = {
   today: 'Aujourd’hui',
   yesterday: 'Hier',
   yesterdayAt: 'hier à {{time}}',
+  ago: 'il y a {{span}}',
   at: 'à {{time}}',
   dayAt: '{{day}} à {{time}}',
   showPassword: 'Afficher le mot de passe',

@@ -41,8 +41,7 @@ export const contacts = {
   voice: 'Appels vocaux',
   video: 'Appels vidéo',
   emergency: 'Contact d’urgence',
-  emergencyDetail:
-    'Ses appels passent même en mode classe. La montre compose son numéro après un SOS.',
+  emergencyDetail: 'Peut appeler en classe. La montre l’appelle après un SOS.',
   marks: {
     voice: 'Voix',
     video: 'Vidéo',

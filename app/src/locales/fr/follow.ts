@@ -1,6 +1,7 @@
 export const follow = {
   start: 'Suivre',
-  stop: 'Fin du suivi',
+  stop: 'Arrêter',
+  stopSpoken: 'Arrêter le suivi',
   running: 'Suivi · encore {{minutes}} min {{seconds}} s',
   waiting: 'Suivi : en attente de la montre · {{minutes}} min {{seconds}} s',
 };

@@ -10,7 +10,7 @@ export const home = {
   accuracy: 'Précision de {{distance}}',
   recentre: 'Recentrer sur {{name}}',
   tilesFailed:
-    'La carte ne se charge pas. Voici la dernière position reçue\u00A0: {{coordinates}}.',
+    'La carte ne se charge pas. Dernière position\u00A0: {{coordinates}}.',
   refresh: {
     action: 'Actualiser',
     asking: 'Demande envoyée à la montre…',

@@ -17,7 +17,7 @@ export const messages = {
     gone: 'Cette conversation n’existe plus. Les autres sont dans l’onglet Messages.',
   },
   empty: {
-    child: 'Écrivez à {{name}}, ou envoyez-lui votre voix ou une photo.',
+    child: 'Écrivez à {{name}}, ou envoyez-lui un message vocal ou une photo.',
     group:
       'Écrivez aux adultes de la famille. Les montres ne reçoivent pas ces messages.',
   },

@@ -18,7 +18,7 @@ export const pairing = {
   },
   help: {
     title: 'Où trouver le code?',
-    text: 'Retournez la montre. Le code QR est au dos du boîtier. L’IMEI de 15 chiffres et le code de jumelage de 6 caractères sont inscrits juste en dessous.',
+    text: 'Retournez la montre. Le code QR est au dos du boîtier. L’IMEI de 15\u00A0chiffres et le code de jumelage de 6\u00A0caractères sont inscrits juste en dessous.',
   },
   alreadyPairedHelp:
     'Demandez à la personne qui l’a jumelée de vous inviter dans sa famille ou de la dissocier.',

@@ -29,7 +29,7 @@ export const ring = {
 export const setUp = {
   title: 'Terminez la configuration',
   contact: 'Vous ajouter comme contact',
-  zone: 'Ajouter une zone de sécurité',
+  zone: 'Créer une zone de sécurité',
   invite: 'Inviter un proche',
   done: '{{step}}\u00A0: fait',
 };

@@ -1,6 +1,6 @@
 export const dataExport = {
   title: 'Exporter mes données',
-  first: 'Exporter d’abord mes données',
+  first: 'Garder une copie d’abord',
   intro:
     'Obtenez une copie de vos données dans un seul fichier JSON, à enregistrer ou à envoyer où vous voulez.',
   holds: 'Dans le fichier',
@@ -8,7 +8,7 @@ export const dataExport = {
   messages: 'Vos conversations, avec leurs photos et messages vocaux',
   children: 'Les membres, zones, alertes et réglages des montres',
   positions:
-    'Les positions et arrêts des 7 derniers jours, si vous y avez accès',
+    'Les positions et arrêts des 7\u00A0derniers jours, si vous y avez accès',
   lacks: 'Jamais dans le fichier',
   secrets: 'Votre mot de passe et les codes des montres',
   others: 'Les conversations des autres membres avec l’enfant',

@@ -38,6 +38,6 @@ export const zones = {
     west: 'Déplacer vers l’ouest',
     east: 'Déplacer vers l’est',
   },
-  since: 'Depuis {{since}} · position de {{time}}',
+  since: 'Depuis {{since}} · position\u00A0de\u00A0{{time}}',
   lastSeenIn: 'Zone à ce moment-là\u00A0: {{name}}',
 };

@@ -30,7 +30,7 @@ export const ArrivalsScreen = forWatch(function Arrivals() {
       title={t('arrivals.title')}
       lists={[list, zones]}
       add={{
-        label: t(hasZone ? 'arrivals.add' : 'setUp.zone'),
+        label: t(hasZone ? 'arrivals.add' : 'zones.add'),
         disabledReason: isFull ? t('errors.arrival_limit') : undefined,
         onPress: hasZone ? open : addZone,
       }}

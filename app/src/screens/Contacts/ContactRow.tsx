@@ -36,7 +36,7 @@ export function ContactRow({ contact, member, onOpen }: Props) {
           />
         }
         title={name}
-        detail={`${relationName(contact.relation)} · ${displayPhone(contact.phone)}`}
+        detail={`${relationName(contact.relation)}\n${displayPhone(contact.phone)}`}
         onPress={removing ? undefined : onOpen}
       />
       {!removing && (

@@ -65,8 +65,8 @@ test('says that a deleted contact is still on the watch, and offers Retry', asyn
 
 test('is read-only for a member', async () => {
   await openContacts([{ ...MARC, syncState: 'failed' }], 'member');
-  await expectText('Relative · (438) 555-0119');
-  await expectText('Only a family admin can change these settings.');
+  await expectText('Relative (438) 555-0119');
+  await expectText('Only admins can change these settings.');
   for (const name of [/Marc/, 'Retry', 'Add a contact']) {
     expect(screen.queryByRole('button', { name })).toBeNull();
   }

@@ -45,6 +45,7 @@ export function StopRow({
             <Chip label={duration} tone={ongoing ? 'success' : 'neutral'} />
           </View>
         }
+        trailsTitle
         chevron={false}
         onPress={() => onChoose(chosen ? undefined : stop.id)}
       >

@@ -17,6 +17,7 @@ export function FollowShortcut({ child }: { child: Child }) {
         active={active}
         busy={isPending}
         label={t(active ? 'follow.stop' : 'follow.start')}
+        spokenAs={active ? t('follow.stopSpoken') : undefined}
         onPress={() => mutate(active ? 0 : LIMITS.followMinutes)}
       />
       {error && (

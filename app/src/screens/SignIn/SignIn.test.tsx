@@ -26,7 +26,7 @@ test('a wrong password says so, and keeps what was typed', async () => {
   const { launch, world } = await setUpPhone({ signedIn: false });
   launch();
   await signInAs(world.me, 'not this one');
-  await expectText('The email or the password is incorrect.');
+  await expectText('The email or password is incorrect.');
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(world.me.email);
 });
 

@@ -1,7 +1,12 @@
 import { SignInDto } from '@mitaine/contract';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextInput,
+} from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmailField } from '../../components/form/EmailField';
@@ -16,9 +21,13 @@ import { useIsInvited } from '../../hooks/useIsInvited';
 import type { AuthScreenProps } from '../../navigation/types';
 import { space } from '../../styles/theme';
 
+/** Any lower, and the logo would push "Create an account" out of sight. */
+const LOGO_FROM_HEIGHT = 720;
+
 export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const isInvited = useIsInvited();
+  const { height } = useWindowDimensions();
   const password = useRef<TextInput>(null);
   const { form, failure } = useDtoForm({
     dto: SignInDto,
@@ -30,7 +39,7 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
   return (
     <FormFrame form={form} title={t('auth.signIn.title')} wash>
       <View style={styles.greeting}>
-        <Logo size={72} />
+        {height >= LOGO_FROM_HEIGHT && <Logo size={72} />}
         <AppText color="textSoft" center>
           {t(isInvited ? 'invitation.waiting' : 'auth.signIn.intro')}
         </AppText>

@@ -29,7 +29,7 @@ test('a last known position is grey and says its age; 911 and sharing are a tap 
   const positionAt = new Date(Date.now() - 40.5 * MINUTE).toISOString();
   const { device } = await openSos({ lastKnown: true, positionAt });
 
-  await expectText(/Last known position before the SOS: .*40 minutes ago/);
+  await expectText(/Last known position before the SOS: .*40 min ago/);
   expect(screen.getByTestId('child-marker-stale')).toBeOnTheScreen();
 
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('a tablet'));

@@ -48,12 +48,11 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
         label={t('auth.welcome.start')}
         onPress={() => navigation.navigate('SignIn')}
       />
-      <View style={styles.promise}>
+      <AppText variant="detail" color="textSoft" center>
         <Icon name="lock" size={14} color={colors.textSoft} />
-        <AppText variant="detail" color="textSoft" style={styles.promiseText}>
-          {t('auth.welcome.promise')}
-        </AppText>
-      </View>
+        {'  '}
+        {t('auth.welcome.promise')}
+      </AppText>
       <PublicLinks />
     </Page>
   );
@@ -69,11 +68,4 @@ const styles = StyleSheet.create({
   },
   name: { marginTop: space.md },
   tagline: { maxWidth: 230 },
-  promise: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-  },
-  promiseText: { flexShrink: 1 },
 });

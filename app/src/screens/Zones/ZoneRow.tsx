@@ -32,7 +32,11 @@ export function ZoneRow({ zone, zones, onOpen }: Props) {
     tint: zone.enabled ? 'sky' : 'slate',
     title: zone.name,
     detail: `${format.distance(zone.radiusM)} · ${t(`zones.alerts.${alertsOf(zone)}`)}`,
-    children: zone.waiting && <WaitingMark />,
+    children: zone.waiting && (
+      <View style={styles.mark}>
+        <WaitingMark />
+      </View>
+    ),
   };
   if (!zones.editable) return <ListRow {...row} />;
 
@@ -67,5 +71,6 @@ export function ZoneRow({ zone, zones, onOpen }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.lg },
+  mark: { marginTop: space.xs },
   opener: { flex: 1 },
 });
