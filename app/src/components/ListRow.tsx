@@ -198,7 +198,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   tight: { gap: space.xs, paddingHorizontal: space.md },
-  wrapped: { flexWrap: 'wrap' },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   texts: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   stacked: { flexGrow: 1, flexShrink: 1 },

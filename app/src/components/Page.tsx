@@ -22,6 +22,8 @@ interface Props extends PageHeaderProps {
   scroll?: boolean;
   /** Pinned under the content, and above the keyboard. */
   footer?: ReactNode;
+  /** For a footer of several controls: in large text it follows the content instead. */
+  bulkyFooter?: boolean;
   children: ReactNode;
 }
 
@@ -35,12 +37,15 @@ export function Page({
   scroll = true,
   title = '',
   footer,
+  bulkyFooter,
   children,
   ...header
 }: Props) {
   const clearance = useClearance();
-  const titleScrolls = useIsCramped() && scroll && title.length > SHORT_TITLE;
-  const end = { paddingBottom: footer ? space.lg : clearance.bottom };
+  const isCramped = useIsCramped();
+  const titleScrolls = isCramped && scroll && title.length > SHORT_TITLE;
+  const footerIsPinned = !!footer && !(isCramped && bulkyFooter);
+  const end = { paddingBottom: footerIsPinned ? space.lg : clearance.bottom };
   return (
     <View style={styles.page}>
       {wash && <Wash />}
@@ -68,11 +73,12 @@ export function Page({
               </AppText>
             )}
             {children}
+            {!footerIsPinned && footer}
           </ScrollView>
         ) : (
           <View style={[styles.fill, styles.content, end]}>{children}</View>
         )}
-        {!!footer && (
+        {footerIsPinned && (
           <Pinned
             style={{ marginBottom: clearance.bottom }}
             contentContainerStyle={styles.footer}

@@ -6,6 +6,7 @@ import type { CameraProps, PhotoPicker } from '../device/parts';
 import { gradients, radius, space } from '../styles/theme';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { useIsCramped } from './useIsCramped';
 
 type Shutter = PhotoPicker['pick'];
 
@@ -17,6 +18,7 @@ interface Props {
 export function PhotoCamera({ onShutter, onFailed }: Props) {
   const { t } = useTranslation();
   const { Camera } = useDevice().photoPicker;
+  const height = useIsCramped() ? 280 : 360;
   const [facing, setFacing] = useState<CameraProps['facing']>('back');
   const [shutter, setShutter] = useState<Shutter>();
   const onReady = useCallback((ready: Shutter) => setShutter(() => ready), []);
@@ -33,7 +35,7 @@ export function PhotoCamera({ onShutter, onFailed }: Props) {
 
   return (
     <>
-      <View style={styles.viewfinder}>
+      <View style={[styles.viewfinder, { height }]}>
         {/* Mounted anew, so that the other lens says when it is ready. */}
         <Camera
           key={facing}
@@ -61,8 +63,7 @@ export function PhotoCamera({ onShutter, onFailed }: Props) {
 const styles = StyleSheet.create({
   viewfinder: {
     alignSelf: 'center',
-    width: 270,
-    height: 360,
+    aspectRatio: 3 / 4,
     alignItems: 'flex-end',
     padding: space.md,
     borderRadius: radius.card,

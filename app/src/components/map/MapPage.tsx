@@ -6,15 +6,20 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 import type { MapViewProps } from '../../device/map';
+import type { ChildFace } from '../../hooks/useWatches';
 import { colors, radius, sizes, space } from '../../styles/theme';
 import { AppBanners } from '../AppBanners';
 import { Card } from '../Card';
 import { PIN_HEIGHT } from '../child/ChildMarker';
 import { useClearance } from '../useClearance';
+import { Wash } from '../Wash';
+import { NoPosition } from './NoPosition';
 
 export type Covered = NonNullable<MapViewProps['covered']>;
 
 interface Props {
+  child: ChildFace;
+  /** Gives nothing while there is no position. */
   map: (covered: Covered) => ReactNode;
   /** It keeps itself clear of the status bar. */
   header: ReactNode;
@@ -29,17 +34,18 @@ function useHeight() {
 }
 
 /** A full-screen map under a header and a card. The card scrolls before it would hide the pin. */
-export function MapPage({ map, header, children }: Props) {
+export function MapPage({ child, map, header, children }: Props) {
   const clearance = useClearance();
   const [top, measureTop] = useHeight();
   const [opening, measureOpening] = useHeight();
   const [bottom, measureBottom] = useHeight();
   // The camera centres the pin's tip, so in a low opening it must aim lower to show the head.
   const headroom = opening && Math.max(0, 2 * PIN_HEIGHT - opening);
+  const drawn = map({ top: top + headroom, bottom });
 
   return (
     <View style={styles.screen}>
-      {map({ top: top + headroom, bottom })}
+      {drawn ?? <Wash />}
       <View style={styles.top} onLayout={measureTop}>
         {header}
         <AppBanners />
@@ -48,7 +54,9 @@ export function MapPage({ map, header, children }: Props) {
         testID="map-opening"
         style={styles.opening}
         onLayout={measureOpening}
-      />
+      >
+        {!drawn && <NoPosition child={child} />}
+      </View>
       <View
         style={[styles.foot, { paddingBottom: clearance.bottom }]}
         onLayout={measureBottom}
@@ -70,7 +78,7 @@ export function MapPage({ map, header, children }: Props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  top: { gap: space.sm, pointerEvents: 'box-none' },
+  top: { zIndex: 1, gap: space.sm, pointerEvents: 'box-none' },
   opening: {
     flexGrow: 1,
     minHeight: PIN_HEIGHT + space.xxl,

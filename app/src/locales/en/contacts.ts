@@ -20,7 +20,7 @@ export const contacts: typeof fr.contacts = {
     decline: 'No thanks',
   },
   missing: {
-    title: 'Other family members',
+    title: 'Members to add',
     add: 'Add {{name}}',
     detail: 'Cannot call the watch',
   },

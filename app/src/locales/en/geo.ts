@@ -3,6 +3,7 @@ import type { geo as fr } from '../fr/geo';
 export const geo: typeof fr = {
   search: 'Search for an address',
   placeholder: 'Address or postal code',
+  shortPlaceholder: 'Address',
   clear: 'Clear the search',
   searching: 'Searching…',
   none: 'No match yet. Finish the address, try the postal code or tap the map.',

@@ -19,7 +19,7 @@ export const contacts = {
     decline: 'Non merci',
   },
   missing: {
-    title: 'Autres membres de la famille',
+    title: 'Membres à ajouter',
     add: 'Ajouter {{name}}',
     detail: 'Ne peut pas appeler la montre',
   },

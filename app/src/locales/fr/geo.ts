@@ -1,6 +1,7 @@
 export const geo = {
   search: 'Chercher une adresse',
   placeholder: 'Adresse ou code postal',
+  shortPlaceholder: 'Adresse',
   clear: 'Effacer la recherche',
   searching: 'Recherche en cours…',
   none: 'Rien pour l’instant. Complétez l’adresse, essayez le code postal ou touchez la carte.',

@@ -53,7 +53,7 @@ export const messages = {
   },
   voice: {
     record: 'Enregistrer un message vocal',
-    recording: 'Enregistrement en cours',
+    recording: 'Enregistrement',
     ready: 'Prêt à envoyer',
     cancel: 'Annuler l’enregistrement',
     denied:

@@ -1,6 +1,6 @@
 export const practice = {
   title: 'Exercice de SOS',
-  start: 'Lancer un exercice de SOS',
+  start: 'Lancer un exercice',
   last: 'Dernier exercice',
   ask: {
     title: 'Lancer un exercice?',

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { useSession } from '../../contexts/SessionContext';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import type { OutboxItem } from '../../services/outbox/edit';
-import { radius, shadows, sizes, space } from '../../styles/theme';
 
 /** A message shows its refusal in its thread, unless the user has lost that thread. */
 const isShownNowhereElse = ({ refusal, label }: OutboxItem) =>
@@ -21,29 +19,18 @@ export function RefusedEdit() {
   const label = item.label ?? t('messages.compose.label');
   const [field] = Object.values(item.refusal.fields);
   return (
-    <View style={styles.card}>
-      <Notice
-        tone="danger"
-        message={t('settings.refused.message', { label })}
-        detail={field ? t(`fields.${field}`) : t(`errors.${item.refusal.code}`)}
-        dismiss={{
-          label: t('settings.refused.dismiss'),
-          onPress: () => void outbox.dismiss(item),
-        }}
-        action={{
-          label: t('common.retry'),
-          onPress: () => void outbox.retry(item),
-        }}
-      />
-    </View>
+    <Banner
+      tone="danger"
+      message={t('settings.refused.message', { label })}
+      detail={field ? t(`fields.${field}`) : t(`errors.${item.refusal.code}`)}
+      dismiss={{
+        label: t('settings.refused.dismiss'),
+        onPress: () => void outbox.dismiss(item),
+      }}
+      action={{
+        label: t('common.retry'),
+        onPress: () => void outbox.retry(item),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    marginTop: space.sm,
-    marginHorizontal: sizes.floatingMargin,
-    borderRadius: radius.control,
-    boxShadow: shadows.floating,
-  },
-});

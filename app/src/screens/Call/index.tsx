@@ -59,12 +59,13 @@ function Correspondent(shown: ShownCall) {
     child,
     view: { outcome },
   } = shown;
-  const adviceNeedsRoom = useIsCramped() && !!outcome;
+  const isCramped = useIsCramped();
+  const adviceNeedsRoom = isCramped && !!outcome;
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.correspondent}>
       {child && !adviceNeedsRoom && (
         <View style={styles.halo}>
-          <ChildPortrait child={child} size={112} />
+          <ChildPortrait child={child} size={isCramped ? 64 : 112} />
         </View>
       )}
       {!isFilming(shown) && <Heading {...shown} />}

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: sizes.target,
     alignItems: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.sm,
     paddingVertical: 7,
     borderRadius: radius.control,
     backgroundColor: colors.surface,

@@ -1,6 +1,5 @@
 import { Fragment, useState } from 'react';
 import { MapPage } from '../../components/map/MapPage';
-import { NoPosition } from '../../components/map/NoPosition';
 import type { Child } from '../../hooks/useWatches';
 import { useWatchNow } from '../../hooks/useWatchNow';
 import { ChildShortcuts } from './ChildShortcuts';
@@ -17,15 +16,14 @@ export function ChildOnMap({ child }: { child: Child }) {
 
   return (
     <MapPage
+      child={child}
       header={<TopBar familyId={child.familyId} />}
       map={covered =>
-        position ? (
+        position && (
           <HomeMap
             {...{ child, position, fresh, covered }}
             onTiles={setTiles}
           />
-        ) : (
-          <NoPosition child={child} covered={covered} />
         )
       }
     >

@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
   label: { flex: 1 },
 });

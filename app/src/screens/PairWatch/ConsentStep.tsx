@@ -19,6 +19,7 @@ export function ConsentStep({ pairing }: { pairing: Pairing }) {
     <StepPage
       step={3}
       onBack={() => pairing.goTo('child')}
+      bulkyFooter
       footer={
         <FormikProvider value={form}>
           <PairingRefusal code={failure} />

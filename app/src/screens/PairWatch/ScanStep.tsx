@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { useIsCramped } from '../../components/useIsCramped';
 import { useDevice } from '../../contexts/DeviceContext';
 import { CodeHelp } from './CodeHelp';
 import { InvitedButton } from './InvitedButton';
@@ -18,8 +17,6 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
   const { t } = useTranslation();
   const { Viewfinder } = useDevice().scanner;
   const isFocused = useIsFocused();
-  // Pinned in large text, three buttons would cover the viewfinder.
-  const isCramped = useIsCramped();
   const lastScanned = useRef<string>(undefined);
   const [isForeign, setIsForeign] = useState(false);
   const { form, failure, submit } = pairing.label;
@@ -33,20 +30,23 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
     if (label) pairing.checkScanned(label);
   }
 
-  const otherWays = (
-    <>
-      <Button
-        variant="outlined"
-        icon="edit-3"
-        label={t('pairing.scan.typeInstead')}
-        onPress={() => pairing.setEntry('manual')}
-      />
-      <InvitedButton />
-      <CodeHelp />
-    </>
-  );
   return (
-    <StepPage step={1} footer={!isCramped && otherWays}>
+    <StepPage
+      step={1}
+      bulkyFooter
+      footer={
+        <>
+          <Button
+            variant="outlined"
+            icon="edit-3"
+            label={t('pairing.scan.typeInstead')}
+            onPress={() => pairing.setEntry('manual')}
+          />
+          <InvitedButton />
+          <CodeHelp />
+        </>
+      }
+    >
       <AppText color="textSecondary">{t('pairing.scan.intro')}</AppText>
 
       {isForeign ? (
@@ -59,7 +59,6 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
           <Viewfinder onScan={read} />
         )}
       </ScanFrame>
-      {isCramped && otherWays}
     </StepPage>
   );
 }

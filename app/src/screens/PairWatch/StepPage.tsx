@@ -13,6 +13,7 @@ interface Props {
   step: (typeof STEPS)[number];
   onBack?: () => void;
   footer: ReactNode;
+  bulkyFooter?: boolean;
   children: ReactNode;
 }
 

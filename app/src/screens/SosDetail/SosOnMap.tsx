@@ -2,7 +2,6 @@ import { SECOND } from '@mitaine/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapPage } from '../../components/map/MapPage';
-import { NoPosition } from '../../components/map/NoPosition';
 import { Notice } from '../../components/Notice';
 import { useIsCramped } from '../../components/useIsCramped';
 import { useNow } from '../../hooks/useNow';
@@ -16,7 +15,6 @@ import { SosHeader } from './SosHeader';
 import { SosMap } from './SosMap';
 import { SosPlace } from './SosPlace';
 
-/** Lays SOS detail out: the map, the red header over it, and the card at its foot. */
 export function SosOnMap({
   sos,
   child,
@@ -38,9 +36,10 @@ export function SosOnMap({
 
   return (
     <MapPage
+      child={child}
       header={<SosHeader sos={sos} now={now} />}
       map={covered =>
-        latest ? (
+        latest && (
           <SosMap
             child={child}
             origin={sos.lastKnown ? null : sos.position}
@@ -50,8 +49,6 @@ export function SosOnMap({
             covered={covered}
             onTiles={setTiles}
           />
-        ) : (
-          <NoPosition child={child} covered={covered} />
         )
       }
     >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { useIsCramped } from '../../components/useIsCramped';
 import { useSession } from '../../contexts/SessionContext';
 import type { ShownMessage } from '../../services/threads';
 import { bubbles, colors, radius, space } from '../../styles/theme';
@@ -41,6 +42,7 @@ interface Props {
 
 export const Entry = memo(function Entry({ message, day, named }: Props) {
   const mine = useSession().userId === message.senderId;
+  const isCramped = useIsCramped();
   return (
     <View testID="message" style={styles.entry}>
       {!!day && (
@@ -67,6 +69,7 @@ export const Entry = memo(function Entry({ message, day, named }: Props) {
         <View
           style={[
             styles.bubble,
+            isCramped && styles.wide,
             mine ? styles.mine : styles.theirs,
             message.item && styles.unsent,
           ]}
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
   mySide: { alignItems: 'flex-end' },
   sender: { maxWidth: '80%', paddingHorizontal: space.xs },
   bubble: { maxWidth: '80%', borderRadius: radius.bubble, overflow: 'hidden' },
+  wide: { maxWidth: '94%' },
   mine: { backgroundColor: bubbles.mine, borderBottomRightRadius: TAIL_RADIUS },
   theirs: {
     backgroundColor: bubbles.theirs,

@@ -7,6 +7,7 @@ import { Logo } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Segmented } from '../../components/Segmented';
+import { useIsCramped } from '../../components/useIsCramped';
 import { LANGUAGE_OPTIONS } from '../../config/languages';
 import { useEntry } from '../../hooks/useEntry';
 import { useIsInvited } from '../../hooks/useIsInvited';
@@ -20,10 +21,11 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const isInvited = useIsInvited();
   const { wasSignedOut, wasDeleted } = useEntry();
+  const isCramped = useIsCramped();
   return (
     <Page variant="bare" wash>
       <View style={styles.brand}>
-        <Logo />
+        <Logo size={isCramped ? 72 : undefined} />
         <AppText variant="display" color="primary" heading style={styles.name}>
           Mitaine
         </AppText>

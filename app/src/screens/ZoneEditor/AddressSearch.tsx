@@ -9,6 +9,7 @@ import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
+import { useIsCramped } from '../../components/useIsCramped';
 import {
   colors,
   radius,
@@ -28,6 +29,7 @@ interface Props {
 
 export function AddressSearch({ near, onChoose }: Props) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const [text, setText] = useState('');
   const [chosenLabel, setChosenLabel] = useState<string>();
   const typed = text.trim();
@@ -44,7 +46,9 @@ export function AddressSearch({ near, onChoose }: Props) {
       <View style={styles.field}>
         <TextInput
           aria-label={t('geo.search')}
-          placeholder={t('geo.placeholder')}
+          placeholder={t(
+            isCramped ? 'geo.shortPlaceholder' : 'geo.placeholder',
+          )}
           placeholderTextColor={colors.textSecondary}
           value={text}
           onChangeText={setText}
