@@ -92,6 +92,8 @@ export const privacyInfo: typeof fr.privacyInfo = {
   others: {
     title: 'What Google and Apple receive',
     map: 'Google draws the map. It receives your phone’s Internet address, technical details about the phone and the area that you look at, which is often where your child is. We give it no name, zone or search.',
+    scanner:
+      'On Android, Google’s reader scans the watch’s QR code. It sends Google technical details about the phone and its own use, never the picture or the code.',
     push: 'Notifications pass through Apple or Google, and emails through your email provider. They hold first names, what happened and when, and a zone’s name: never coordinates, a street address or a message’s text.',
     abroad:
       'These companies may handle what they receive outside Quebec and Canada.',

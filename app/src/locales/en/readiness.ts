@@ -51,6 +51,11 @@ export const readiness: typeof fr.readiness = {
     advice:
       'An SOS would not ring. They must be allowed for Mitaine in the phone’s settings.',
   },
+  unused: {
+    title: 'App not opened for two months',
+    advice:
+      'The phone may put it to sleep, and an SOS would not ring. Opening Mitaine is enough.',
+  },
   silenced: {
     title: 'May not ring when silenced',
     advice:

@@ -93,6 +93,8 @@ export const privacyInfo = {
   others: {
     title: 'Ce que Google et Apple reçoivent',
     map: 'Google dessine la carte. Il reçoit l’adresse Internet de votre téléphone, des détails techniques sur l’appareil et le secteur que vous regardez, souvent celui où se trouve votre enfant. Nous ne lui donnons ni nom, ni zone, ni recherche.',
+    scanner:
+      'Sur Android, un lecteur de Google lit le code QR de la montre. Il transmet à Google des détails techniques sur l’appareil et sur son utilisation, jamais l’image ni le code.',
     push: 'Les notifications passent par Apple ou Google, et les courriels, par votre fournisseur. On y trouve des prénoms, l’événement, son heure et le nom d’une zone\u00A0: jamais de coordonnées, d’adresse ni de texte de message.',
     abroad:
       'Ces entreprises peuvent traiter ce qu’elles reçoivent hors du Québec et du Canada.',

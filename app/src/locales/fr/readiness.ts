@@ -49,6 +49,11 @@ export const readiness = {
     advice:
       'Un SOS ne sonnerait pas. Il faut les autoriser pour Mitaine dans les réglages du téléphone.',
   },
+  unused: {
+    title: 'Application inutilisée depuis deux mois',
+    advice:
+      'Le téléphone pourrait la mettre en veille, et un SOS ne sonnerait pas. Il suffit d’ouvrir Mitaine.',
+  },
   silenced: {
     title: 'Pourrait rester muet en mode silencieux',
     advice:

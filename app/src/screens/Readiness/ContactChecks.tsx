@@ -24,6 +24,7 @@ interface Props {
 function phoneFaultOf(contact: SosReadiness) {
   if (!contact.phoneRegistered) return 'noPhone';
   if (!contact.notificationsAllowed) return 'denied';
+  if (contact.appUnused) return 'unused';
   return contact.ringsWhenSilenced ? undefined : 'silenced';
 }
 
