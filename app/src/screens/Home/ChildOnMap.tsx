@@ -1,17 +1,20 @@
 import { Fragment, useState } from 'react';
 import { MapPage } from '../../components/map/MapPage';
+import { useMay } from '../../hooks/useMembership';
 import type { Child } from '../../hooks/useWatches';
 import { useWatchNow } from '../../hooks/useWatchNow';
 import { ChildShortcuts } from './ChildShortcuts';
 import { ChildStatus } from './ChildStatus';
 import { HomeMap } from './HomeMap';
 import { HomeNotices } from './HomeNotices';
+import { Newcomers } from './Newcomers';
 import { SetUpSteps } from './SetUpSteps';
 import { TopBar } from './TopBar';
 
 export function ChildOnMap({ child }: { child: Child }) {
   const watch = useWatchNow(child);
   const { position, fresh } = watch;
+  const manages = useMay(child.familyId, 'manage');
   const [tiles, setTiles] = useState<'loaded' | 'failed'>();
 
   return (
@@ -32,13 +35,11 @@ export function ChildOnMap({ child }: { child: Child }) {
           child={child}
           watch={watch}
           notices={
-            <HomeNotices
-              child={child}
-              unmapped={tiles === 'failed' ? position : null}
-            />
+            <HomeNotices unmapped={tiles === 'failed' ? position : null} />
           }
         />
         <ChildShortcuts child={child} />
+        {manages && <Newcomers child={child} />}
         <SetUpSteps child={child} />
       </Fragment>
     </MapPage>

@@ -3,24 +3,16 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useFormat } from '../../hooks/useFormat';
-import { useMay } from '../../hooks/useMembership';
-import type { Child } from '../../hooks/useWatches';
-import { Newcomers } from './Newcomers';
 import { PushNotice } from './PushNotice';
 
 interface Props {
-  child: Child;
   /** The position, if the map's tiles have failed. */
   unmapped: Position | null;
 }
 
-export const HomeNotices = memo(function HomeNotices({
-  child,
-  unmapped,
-}: Props) {
+export const HomeNotices = memo(function HomeNotices({ unmapped }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const manages = useMay(child.familyId, 'manage');
   return (
     <>
       <PushNotice />
@@ -33,7 +25,6 @@ export const HomeNotices = memo(function HomeNotices({
           })}
         />
       )}
-      {manages && <Newcomers child={child} />}
     </>
   );
 });

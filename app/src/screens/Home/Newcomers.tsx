@@ -1,6 +1,6 @@
 import { LIMITS, type FamilyMember } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { STORAGE_KEYS } from '../../config/storage';
@@ -66,7 +66,7 @@ function Offer({
 }
 
 /** Offers an admin to add each new member to the watch's contacts, without which they cannot reach the child. */
-export function Newcomers({ child }: { child: Child }) {
+export const Newcomers = memo(function Newcomers({ child }: { child: Child }) {
   const newcomers = useNewcomers(child.familyId);
   const { kept, isLoaded } = useContacts(child);
   if (!isLoaded || kept.length >= LIMITS.contactsPerWatch) return null;
@@ -78,4 +78,4 @@ export function Newcomers({ child }: { child: Child }) {
       isContact={kept.some(({ userId }) => userId === member.userId)}
     />
   ));
-}
+});
