@@ -5,7 +5,7 @@ export const account: typeof fr.account = {
   unconfirmed: {
     title: 'Confirm your email',
     detail:
-      'Open the link that we sent to {{email}}. This is where we write about an SOS or a forgotten password.',
+      'Open the link that we sent to {{email}}. We use this address for SOS alerts and password resets.',
     resend: 'Resend',
     correct: 'Change email',
     resent: 'A new link is on its way. Check your junk folder too.',

@@ -12,7 +12,7 @@ export const practice: typeof fr.practice = {
   },
   banner: 'Practice: SOS test',
   bannerDetail: 'Tap to confirm',
-  onlyATest: 'This is a practice, not a real SOS',
+  onlyATest: 'This is a practice SOS, not a real one',
   real: 'A real SOS is under way',
   realDetail: 'The SOS from {{name}} is not a practice.',
   openReal: 'Open the SOS',
