@@ -15,8 +15,6 @@ import { shapesOf } from './shapes';
 import { useMapLibre } from './useMapLibre';
 import { useSize } from './useSize';
 
-const GLIDE_MS = 300;
-
 export function SchematicMap(props: MapViewProps) {
   const { focus, markers, circles, lines } = props;
   const { top = 0, bottom = 0 } = props.covered ?? {};
