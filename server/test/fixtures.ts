@@ -75,6 +75,8 @@ export async function pairWatch(server, admin, fields = {}) {
   const watch = await ok(
     admin.post('/watches/pair', pairingForm(stock, fields)),
   );
+  // A server that heard of the pairing late would close the link that the test has just opened.
+  await server.noticesHeard();
   const path = `/families/${watch.familyId}/watches/${watch.id}`;
   return { ...stock, ...watch, path };
 }

@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { scratchDatabase } from '@mitaine/dev/database';
 import { startMailbox } from '@mitaine/dev/mailbox';
 import { startRelay } from '@mitaine/dev/push/relay';
 import { localEnvironment } from '@mitaine/dev/settings';
 import { afterAll, beforeAll, inject } from 'vitest';
 import { Looks } from '../src/activity/looks';
+import { Bus } from '../src/cluster/bus';
 import { readSettings } from '../src/config/settings';
 import { createServer } from '../src/create-server';
 import { Database } from '../src/database/database';
@@ -38,6 +40,18 @@ export class TestServer {
   /** A second server on the same database, clock and mailbox. */
   another() {
     return Object.assign(new TestServer(), this).start();
+  }
+
+  /** Waits until the other servers have all that this one has put on the bus, which keeps order. */
+  async noticesHeard() {
+    const marker = randomUUID();
+    const others = [...this.cluster].filter(one => one !== this);
+    if (others.length === 0) return;
+    const heard = others.map(
+      one => new Promise(resolve => one.get(Bus).io.once(marker, resolve)),
+    );
+    this.get(Bus).io.serverSideEmit(marker);
+    await Promise.all(heard);
   }
 
   /** One of the server's own providers. */
