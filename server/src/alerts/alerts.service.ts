@@ -81,9 +81,7 @@ export class AlertsService {
   async recipients(familyIds: string[]): Promise<Recipient[]> {
     if (familyIds.length === 0) return [];
     return this.families
-      .members()
-      .innerJoin('users', 'users.id', 'memberships.userId')
-      .select(['email', 'language'])
+      .recipients()
       .where('familyId', '=', anyId(familyIds))
       .execute();
   }

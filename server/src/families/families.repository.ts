@@ -32,6 +32,13 @@ export class FamiliesRepository {
       );
   }
 
+  /** The members, with where and in what language to write to them. */
+  recipients() {
+    return this.members()
+      .innerJoin('users', 'users.id', 'memberships.userId')
+      .select(['users.email', 'users.language']);
+  }
+
   findMember(familyId: string, userId: string): Promise<Member | undefined> {
     return this.members()
       .where('familyId', '=', familyId)

@@ -14,8 +14,6 @@ export interface MemberRow extends Seat, StoredAccess {
   language: Language;
 }
 
-const PROFILE = ['displayName', 'email', 'language'] as const;
-
 const columnsOf = (member: Seat & StoredAccess) => ({
   familyId: member.familyId,
   userId: member.userId,
@@ -37,9 +35,8 @@ export class MembersRepository {
   /** The family's members with their names, addresses and languages, seniors first. */
   ofFamily(familyId: string): Promise<MemberRow[]> {
     return this.families
-      .members()
-      .innerJoin('users', 'users.id', 'memberships.userId')
-      .select(['relation', 'accessUntil', 'joinedAt', ...PROFILE])
+      .recipients()
+      .select(['relation', 'accessUntil', 'joinedAt', 'displayName'])
       .where('familyId', '=', familyId)
       .orderBy('joinedAt')
       .execute();
@@ -54,7 +51,7 @@ export class MembersRepository {
       .selectFrom('memberships')
       .innerJoin('users', 'users.id', 'memberships.userId')
       .selectAll('memberships')
-      .select(PROFILE)
+      .select(['displayName', 'email', 'language'])
       .where(({ and }) => and({ familyId, userId, accessUntil }))
       .executeTakeFirst();
   }

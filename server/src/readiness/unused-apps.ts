@@ -40,9 +40,7 @@ export class UnusedApps {
     const userIds = await this.claimUsers();
     if (userIds.size === USERS_PER_JOB) await this.reminders.enqueue([{}]);
     const members = await this.families
-      .members()
-      .innerJoin('users', 'users.id', 'memberships.userId')
-      .select(['email', 'language'])
+      .recipients()
       .where('userId', '=', anyId([...userIds]))
       .execute();
     for (const member of members) {
