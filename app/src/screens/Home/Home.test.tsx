@@ -17,6 +17,8 @@ const ago = ms => new Date(Date.now() - ms).toISOString();
 const map = () => screen.getByTestId('map');
 const watchesOf = world => world.list(`/families/${world.familyId}/watches`);
 
+afterEach(() => jest.useRealTimers());
+
 async function homeWithFix(ageMs = 2 * MINUTE) {
   const phone = await setUpPhone();
   const { watch } = phone.world;
@@ -44,10 +46,17 @@ test('shows a fresh fix with its ring, accuracy, battery and link', async () => 
 });
 
 test('the marker turns grey with no event, once the fix is 10 minutes old', async () => {
-  await homeWithFix(LIMITS.freshFixMs - 8 * SECOND);
+  // The canned server's sockets need time to keep passing.
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'setImmediate', 'setTimeout', 'clearTimeout'],
+  });
+  await homeWithFix(LIMITS.freshFixMs - MINUTE);
   expect(screen.getByTestId('child-marker-fresh')).toBeOnTheScreen();
-  await screen.findByTestId('child-marker-stale', {}, { timeout: 30 * SECOND });
-  await expectText(/^Last seen .*\d\d:\d\d$/);
+
+  act(() => jest.advanceTimersByTime(MINUTE + 5 * SECOND));
+  expect(screen.getByTestId('child-marker-stale')).toBeOnTheScreen();
+  expect(screen.getByText(/^Last seen .*\d\d:\d\d$/)).toBeOnTheScreen();
 });
 
 test('an older fix names its day', async () => {
