@@ -1,7 +1,7 @@
 import { DAY } from '@mitaine/contract';
 import { aPosition, aUser } from '@mitaine/dev/canned/records';
 import { waitFor } from '@testing-library/react-native';
-import { expectNoText, expectText, setUpPhone } from '../../test/phone';
+import { expectNoText, expectText, press, setUpPhone } from '../../test/phone';
 import { savedCache, untilCached } from '../../test/steps';
 import { SECURE_KEYS } from '../config/storage';
 import { useServices } from '../contexts/ServicesContext';
@@ -51,6 +51,26 @@ test.each(['online', 'offline'])(
     expect(await savedCache(world.me)).not.toMatch(/Léa|45\.53/);
   },
 );
+
+test('a removal first heard of in the answer to a waiting edit leaves nothing of the child', async () => {
+  const { server, world, setOnline } = await openHome();
+  await setOnline(false);
+  await press('Settings', 'tab');
+  await press('Français', 'radio');
+  world.me.memberships = [];
+  server.intercept('GET /me', async handle => {
+    await untilCached(world.me, '"memberships":[]');
+    return handle();
+  });
+
+  await setOnline(true);
+
+  await waitFor(async () => {
+    const saved = await savedCache(world.me);
+    expect(saved).toContain('"memberships":[]');
+    expect(saved).not.toMatch(/Léa|45\.53/);
+  });
+});
 
 test('a temporary access ends on a phone that stays offline', async () => {
   const { world, launch, setOnline } = await setUpPhone();

@@ -8,9 +8,4 @@ export function followFamilies(socket: LiveSocket, cache: ServerCache) {
   );
 
   socket.on('account.changed', () => cache.refresh(keys.me));
-
-  socket.on('rights.changed', ({ familyId }) => {
-    cache.dropFamily(familyId);
-    cache.refresh(keys.me);
-  });
 }

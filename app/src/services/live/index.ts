@@ -2,6 +2,7 @@ import { followAlerts } from './alerts';
 import { followDrafts } from './drafts';
 import { followFamilies } from './families';
 import { followMessages } from './messages';
+import { followRights } from './rights';
 import { followUnpairings } from './unpairings';
 import { followTrails } from './trails';
 import { followWatches } from './watches';
@@ -14,6 +15,7 @@ export const FOLLOWERS = [
   followDrafts,
   followFamilies,
   followMessages,
+  followRights,
   followUnpairings,
   followTrails,
   followWatches,
