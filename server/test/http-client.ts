@@ -41,3 +41,6 @@ export async function ok(call) {
   if (status >= 300) throw new Error(`${status} ${JSON.stringify(body)}`);
   return body;
 }
+
+/** The code that a call was refused with, if it was. */
+export const codeOf = async call => (await call).body.code;

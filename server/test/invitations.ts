@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { inviteTokenIn } from '@mitaine/contract';
 import { signUp } from './fixtures';
-import { ok } from './http-client';
+import { httpClient, ok } from './http-client';
 
 export const inviteForm = (fields = {}) => ({
   email: `${randomUUID()}@example.ca`,
@@ -10,6 +10,12 @@ export const inviteForm = (fields = {}) => ({
   language: 'en',
   ...fields,
 });
+
+export const invitesOf = ({ admin, path }) => ok(admin.get(`${path}/invites`));
+
+/** What a browser gets at an invitation's link. */
+export const invitePage = (server, { token }, headers = {}) =>
+  httpClient(server).get(`/invite/${token}`, undefined, headers);
 
 /** The token in the newest invitation mailed to this address. */
 export const mailedToken = async (server, email) =>

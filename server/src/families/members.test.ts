@@ -1,7 +1,7 @@
 import { HOUR } from '@mitaine/contract';
 import { describe, expect, it } from 'vitest';
 import { addMember, newFamily, pairWatch } from '../../test/fixtures';
-import { ok } from '../../test/http-client';
+import { codeOf, ok } from '../../test/http-client';
 import { connectPhone } from '../../test/phone-client';
 import { useServer } from '../../test/test-server';
 import { connectWatch } from '../../test/watch-client';
@@ -16,7 +16,6 @@ const remove = (family, user, by = family.admin) =>
   by.delete(pathOf(family, user));
 const membersOf = (family, reader = family.admin) =>
   ok(reader.get(`${family.path}/members`));
-const codeOf = async call => (await call).body.code;
 const inAnHour = () => ({ accessUntil: server.clock.ago(-HOUR) });
 const noticesTo = async user =>
   (await server.mailsTo(user.email))
