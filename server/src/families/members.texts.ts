@@ -11,6 +11,7 @@ const inFrench = ({ name, by }: Names) =>
     member_joined: [
       `${name} fait maintenant partie de la famille`,
       `${name} a accepté l’invitation envoyée par ${by}.`,
+      `Pour appeler un enfant, ${name} doit être dans les contacts de sa montre. Un admin peut l’y ajouter sous Montre, puis Contacts.`,
     ],
     member_promoted: [
       `${name} est maintenant admin`,
@@ -39,10 +40,11 @@ export type MailedAction = keyof ReturnType<typeof inFrench>;
 const inEnglish = ({
   name,
   by,
-}: Names): Record<MailedAction, [string, string]> => ({
+}: Names): Record<MailedAction, [title: string, ...paragraphs: string[]]> => ({
   member_joined: [
     `${name} has joined the family`,
     `${name} accepted the invitation from ${by}.`,
+    `To call a child, ${name} must be in that watch’s contacts. An admin can add them under Watch, then Contacts.`,
   ],
   member_promoted: [
     `${name} is now an admin`,
@@ -72,14 +74,14 @@ const TEXTS = {
     takeOver:
       'Il ne restait aucun contact d’urgence permanent\u00A0: les admins reçoivent maintenant les SOS.',
     footnote:
-      'Chaque admin reçoit cet avis. La liste est dans Mitaine, sous Montre, puis Membres de la famille.',
+      'Chaque admin reçoit cet avis. La liste des membres est dans Mitaine, sous Montre, puis Membres de la famille.',
   },
   en: {
     news: inEnglish,
     takeOver:
       'No permanent emergency contact was left, so the admins now receive SOS alerts.',
     footnote:
-      'Every admin gets this notice. The list is in Mitaine, under Watch, then Family members.',
+      'Every admin gets this notice. The list of members is in Mitaine, under Watch, then Family members.',
   },
 };
 
@@ -90,7 +92,7 @@ export function memberMail(
   adminsTakeOver = false,
 ): Letter {
   const { news, takeOver, footnote } = TEXTS[language];
-  const [title, account] = news(names)[action];
-  const paragraphs = adminsTakeOver ? [account, takeOver] : [account];
+  const [title, ...account] = news(names)[action];
+  const paragraphs = adminsTakeOver ? [...account, takeOver] : account;
   return { language, title, paragraphs, footnote };
 }

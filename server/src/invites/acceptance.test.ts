@@ -43,7 +43,10 @@ describe('an invitation', () => {
     expect((await ok(sam.get('/me'))).memberships).toEqual([membership]);
     expect(await invitesOf(family)).toEqual([]);
     expect(await server.mailsTo(family.admin.email)).toContainEqual(
-      expect.objectContaining({ subject: 'Sam has joined the family' }),
+      expect.objectContaining({
+        subject: 'Sam has joined the family',
+        text: expect.stringContaining('Sam must be in that watch’s contacts'),
+      }),
     );
   });
 
