@@ -5,6 +5,9 @@ import { useFormat } from '../hooks/useFormat';
 import { colors, radius, sizes } from '../styles/theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
+import { useIsCramped } from './useIsCramped';
+
+const WEEKEND = WEEK.slice(SCHOOL_WEEK.length);
 
 interface Props {
   label: string;
@@ -16,13 +19,54 @@ interface Props {
 
 export function WeekdayPicker({ label, weekdays, onChange }: Props) {
   const format = useFormat();
+  const isCramped = useIsCramped();
   const [room, setRoom] = useState(Infinity);
-  // Where seven targets do not fit, the weekend has its own line.
+  // Where seven targets do not fit, the school week and the weekend each fill a line.
   const isSplit = !!onChange && room < WEEK.length * sizes.target;
+  const lines = isSplit ? [SCHOOL_WEEK, WEEKEND] : [WEEK];
   const toggle = (toggled: number) =>
     onChange?.(
       WEEK.filter(day => weekdays.includes(day) !== (day === toggled)),
     );
+
+  /** As much of the day's name as its key has room for. */
+  function captionOf(day: number) {
+    const name = format.weekday(day);
+    if (isSplit && WEEKEND.includes(day)) return name;
+    return name.slice(0, isSplit && !isCramped ? 3 : 1);
+  }
+
+  function renderDay(day: number) {
+    const checked = weekdays.includes(day);
+    return (
+      <Tappable
+        key={day}
+        role="checkbox"
+        aria-label={format.weekday(day)}
+        aria-checked={checked}
+        disabled={!onChange}
+        onPress={() => toggle(day)}
+        style={styles.cell}
+      >
+        <View
+          style={[
+            styles.day,
+            isSplit ? styles.tile : styles.disc,
+            checked && styles.checked,
+          ]}
+        >
+          <AppText
+            variant="label"
+            color={checked ? 'onColor' : 'textSoft'}
+            maxFontSizeMultiplier={1.5}
+            style={styles.caption}
+          >
+            {captionOf(day)}
+          </AppText>
+        </View>
+      </Tappable>
+    );
+  }
 
   return (
     <View
@@ -30,48 +74,25 @@ export function WeekdayPicker({ label, weekdays, onChange }: Props) {
       aria-label={label}
       onLayout={event => setRoom(event.nativeEvent.layout.width)}
     >
-      <View style={[styles.week, isSplit && styles.split]}>
-        {WEEK.map(day => {
-          const checked = weekdays.includes(day);
-          const name = format.weekday(day);
-          return (
-            <Tappable
-              key={day}
-              role="checkbox"
-              aria-label={name}
-              aria-checked={checked}
-              disabled={!onChange}
-              onPress={() => toggle(day)}
-              style={[styles.cell, onChange && styles.target]}
-            >
-              <View style={[styles.day, checked && styles.checked]}>
-                <AppText
-                  variant="label"
-                  color={checked ? 'onColor' : 'textSoft'}
-                  maxFontSizeMultiplier={1.5}
-                >
-                  {name.charAt(0).toUpperCase()}
-                </AppText>
-              </View>
-            </Tappable>
-          );
-        })}
-      </View>
+      {lines.map(days => (
+        <View key={days[0]} style={styles.line}>
+          {days.map(renderDay)}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row' },
-  split: { flexWrap: 'wrap', width: (SCHOOL_WEEK.length + 0.5) * sizes.target },
-  cell: { width: '14.28%', padding: 2 },
-  target: { minWidth: sizes.target },
+  line: { flexDirection: 'row' },
+  cell: { flex: 1, padding: 2 },
   day: {
-    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.round,
     backgroundColor: colors.primarySoft,
   },
+  disc: { aspectRatio: 1, borderRadius: radius.round },
+  tile: { minHeight: sizes.target - 4, borderRadius: radius.iconTile },
   checked: { backgroundColor: colors.primary },
+  caption: { textTransform: 'capitalize' },
 });
