@@ -78,3 +78,20 @@ test('with the camera denied, a parent types the code and picks a photo', async 
     .poll(() => downloadedPhoto.evaluate(image => image.naturalWidth))
     .toBeGreaterThan(0);
 });
+
+test('the widest IMEI fits its field on a small phone with text at 200%', async ({
+  stage,
+}) => {
+  const phone = await stage.openPhone({
+    as: await stage.signUp(),
+    width: 320,
+    settings: { cameraAllowed: false, largeText: true },
+  });
+  const field = phone.getByRole('textbox', { name: 'IMEI' });
+  await field.fill('4'.repeat(15));
+
+  await expect(field).toHaveCSS('font-size', '25px');
+  expect(await field.evaluate(box => box.scrollWidth - box.clientWidth)).toBe(
+    0,
+  );
+});

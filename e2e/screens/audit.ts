@@ -48,18 +48,25 @@ function layoutFaults() {
       faults.push(`small target: ${ariaLabel ?? textContent}`);
   }
 
+  for (const field of document.querySelectorAll('input[inputmode=numeric]')) {
+    if (isShown(field) && field.scrollWidth > field.clientWidth)
+      faults.push(`hidden digits: ${field.ariaLabel}`);
+  }
+
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const range = document.createRange();
   while (texts.nextNode()) {
     const text = texts.currentNode as Text;
-    // An email address may break anywhere.
+    // Either half of an email address may be longer than a line.
     if (
       !text.parentElement ||
       !isShown(text.parentElement) ||
       text.data.includes('@')
     )
       continue;
-    for (const { 0: word, index } of text.data.matchAll(/\p{L}+|\d\d:\d\d/gu)) {
+    for (const { 0: word, index } of text.data.matchAll(
+      /\p{L}+|\d\d:\d\d|\d+/gu,
+    )) {
       range.setStart(text, index);
       range.setEnd(text, index + word.length);
       const lines = new Set([...range.getClientRects()].map(({ top }) => top));

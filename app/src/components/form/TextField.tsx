@@ -1,7 +1,21 @@
 import { useFormikContext } from 'formik';
 import { useState, type ReactNode, type Ref, type RefObject } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, radius, sizes, space, typeScale } from '../../styles/theme';
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
+import { useDevice } from '../../contexts/DeviceContext';
+import {
+  colors,
+  radius,
+  sizes,
+  space,
+  textGrowth,
+  typeScale,
+} from '../../styles/theme';
 import { FieldFrame } from './FieldFrame';
 import { useFormField } from './useFormField';
 
@@ -14,6 +28,8 @@ export interface TextFieldProps extends Omit<
   hint?: string;
   /** A square control inside the field's right edge. */
   accessory?: ReactNode;
+  /** The length of a number that must be seen whole: large text stops growing where it fills the field. */
+  digits?: number;
   /** Where the keyboard's return key leads: to another field, or to sending the form. */
   next?: RefObject<TextInput | null> | 'submit';
   ref?: Ref<TextInput>;
@@ -32,11 +48,23 @@ function useReturnKey(next: TextFieldProps['next']): TextInputProps {
   };
 }
 
+/** Inter's widest digit, as a share of the font size. */
+const DIGIT_WIDTH = 0.65;
+
+function useSizeToFit(digits: number | undefined) {
+  const { useScale } = useDevice().text;
+  const wanted =
+    typeScale.body.fontSize * Math.min(useScale(), textGrowth.most);
+  const room = useWindowDimensions().width - 2 * (space.xl + space.lg + 1);
+  return digits && Math.min(wanted, Math.floor(room / (digits * DIGIT_WIDTH)));
+}
+
 export function TextField({
   name,
   label,
   hint,
   accessory,
+  digits,
   next,
   ...input
 }: TextFieldProps) {
@@ -48,6 +76,7 @@ export function TextField({
   } = useFormField<string | undefined>(name);
   const [focused, setFocused] = useState(false);
   const returnKey = useReturnKey(next);
+  const fittedSize = useSizeToFit(digits);
 
   function leave() {
     setFocused(false);
@@ -66,8 +95,11 @@ export function TextField({
           onFocus={() => setFocused(true)}
           onBlur={leave}
           placeholderTextColor={colors.textSecondary}
+          allowFontScaling={!fittedSize}
+          maxFontSizeMultiplier={textGrowth.most}
           style={[
             styles.input,
+            !!fittedSize && { fontSize: fittedSize },
             !!accessory && styles.besideAccessory,
             focused && styles.focused,
             !!error && styles.invalid,

@@ -12,6 +12,8 @@ import { PairingRefusal } from './PairingRefusal';
 import { StepPage } from './StepPage';
 import type { Pairing } from './usePairing';
 
+const IMEI_DIGITS = 15;
+
 export function ManualStep({ pairing }: { pairing: Pairing }) {
   const { t } = useTranslation();
   const codeInput = useRef<TextInput>(null);
@@ -34,6 +36,7 @@ export function ManualStep({ pairing }: { pairing: Pairing }) {
           name="imei"
           label={t('pairing.manual.imei')}
           hint={t('pairing.manual.imeiHint')}
+          digits={IMEI_DIGITS}
           inputMode="numeric"
           autoComplete="off"
           next={codeInput}
@@ -49,6 +52,7 @@ export function ManualStep({ pairing }: { pairing: Pairing }) {
           next="submit"
         />
       </FormikProvider>
+      <CodeHelp />
       {pairing.camera === 'denied' ? (
         <Notice
           tone="neutral"
@@ -64,7 +68,6 @@ export function ManualStep({ pairing }: { pairing: Pairing }) {
         />
       )}
       <InvitedButton />
-      <CodeHelp />
     </StepPage>
   );
 }

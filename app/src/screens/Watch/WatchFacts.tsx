@@ -5,6 +5,9 @@ import { ListRow } from '../../components/ListRow';
 import { useChildEdits } from '../../hooks/useChildEdits';
 import type { Child } from '../../hooks/useWatches';
 
+/** Easier to read out to support, and able to wrap in large text. */
+const inFives = (digits: string) => digits.replace(/\d{5}(?=\d)/g, '$& ');
+
 export function WatchFacts({
   child,
   editable,
@@ -25,7 +28,7 @@ export function WatchFacts({
         icon="hash"
         tint="slate"
         title={t('watch.imei')}
-        detail={child.imei}
+        detail={inFives(child.imei)}
       />
     </ListGroup>
   );
