@@ -14,7 +14,7 @@ import { ChoiceField } from '../form/ChoiceField';
 import { ListGroup } from '../ListGroup';
 import { ListRow, ToggleRow } from '../ListRow';
 import { Notice } from '../Notice';
-import { RadioList } from '../RadioList';
+import { Tags } from '../Tags';
 import { AccessEndField } from './AccessEndField';
 
 interface Props {
@@ -49,7 +49,7 @@ export function AccessFields({
   return (
     <>
       <FieldFrame label={t('members.form.relation')} error={relationError}>
-        <RadioList
+        <Tags
           label={t('members.form.relation')}
           options={RELATIONS.map(value => ({
             value,

@@ -1,6 +1,6 @@
 import { ContactDto, displayPhone } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
-import { TagsField } from '../../components/form/TagsField';
+import { ChoiceField } from '../../components/form/ChoiceField';
 import { TextField } from '../../components/form/TextField';
 import { forWatch, useManagedWatch } from '../../components/watchList/forWatch';
 import { ItemEditor } from '../../components/watchList/ItemEditor';
@@ -63,7 +63,8 @@ function ContactEditor({ itemId, self, userId: memberId }: Props) {
         inputMode="tel"
         autoComplete={self ? 'tel' : 'off'}
       />
-      <TagsField
+      <ChoiceField
+        variant="tags"
         name="relation"
         label={t('contacts.relation')}
         options={[...relations].map(value => ({

@@ -64,7 +64,7 @@ export function InviteScreen({
           hint={t('members.form.emailHint')}
         />
         <ChoiceField
-          segmented
+          variant="segmented"
           name="language"
           label={t('members.form.language')}
           options={LANGUAGE_OPTIONS}
