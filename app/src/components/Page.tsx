@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { colors, space } from '../styles/theme';
 import { AppBanners } from './AppBanners';
 import { AppText } from './AppText';
+import { EdgedScrollView } from './EdgedScrollView';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { Pinned } from './Pinned';
 import { useClearance } from './useClearance';
@@ -27,8 +23,8 @@ interface Props extends PageHeaderProps {
   children: ReactNode;
 }
 
-/** In large text, a longer title would not fit on a line beside the back button. */
-const SHORT_TITLE = 13;
+/** In large text, a longer title would not fit on a line beside the header's buttons. */
+const SHORT_TITLE = { alone: 13, withAction: 10 };
 
 /** The frame of every screen but the full-screen maps. */
 export function Page({
@@ -43,7 +39,8 @@ export function Page({
 }: Props) {
   const clearance = useClearance();
   const isCramped = useIsCramped();
-  const titleScrolls = isCramped && scroll && title.length > SHORT_TITLE;
+  const shortTitle = SHORT_TITLE[header.action ? 'withAction' : 'alone'];
+  const titleScrolls = isCramped && scroll && title.length > shortTitle;
   const footerIsPinned = !!footer && !(isCramped && bulkyFooter);
   const end = { paddingBottom: footerIsPinned ? space.lg : clearance.bottom };
   return (
@@ -62,19 +59,23 @@ export function Page({
         )}
         <AppBanners />
         {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+          <EdgedScrollView
+            aboveFooter={footerIsPinned}
             contentContainerStyle={[styles.content, end]}
           >
             {titleScrolls && (
-              <AppText heading variant="title" color="primary">
+              <AppText
+                heading
+                variant="title"
+                color="primary"
+                numberOfLines={3}
+              >
                 {title}
               </AppText>
             )}
             {children}
             {!footerIsPinned && footer}
-          </ScrollView>
+          </EdgedScrollView>
         ) : (
           <View style={[styles.fill, styles.content, end]}>{children}</View>
         )}

@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../styles/theme';
 import { AppText } from './AppText';
+import { EdgedScrollView } from './EdgedScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
@@ -47,16 +43,14 @@ export function Sheet({ visible, title, onClose, children }: Props) {
 
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+          <EdgedScrollView
             contentContainerStyle={[
               styles.content,
               { paddingBottom: insets.bottom + space.xl },
             ]}
           >
             {children}
-          </ScrollView>
+          </EdgedScrollView>
         </View>
       </KeyboardAvoidingView>
     </Overlay>

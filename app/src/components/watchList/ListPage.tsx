@@ -40,14 +40,18 @@ export function ListPage({ title, setting, lists, add, children }: Props) {
   const isOnAnItem = lists.some(({ records }) =>
     records.some(item => item.syncState === state),
   );
+  const isBehind = state === 'pending' || state === 'failed';
+  const hasNotice = !!setting && isBehind && !isOnAnItem;
   return (
     <Page
       title={title}
       footer={
-        <>
-          {setting && !isOnAnItem && <SyncNotice {...watch} state={state} />}
-          {watch.editable && <Button icon="plus" {...add} />}
-        </>
+        (hasNotice || watch.editable) && (
+          <>
+            {hasNotice && <SyncNotice {...watch} state={state} />}
+            {watch.editable && <Button icon="plus" {...add} />}
+          </>
+        )
       }
     >
       {!watch.editable && (
