@@ -5,7 +5,6 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CheckboxField } from '../../components/form/CheckboxField';
-import { IconTile } from '../../components/IconTile';
 import { currentLanguage } from '../../locales';
 import { PublicLinks } from '../Privacy/PublicLinks';
 import { PairingRefusal } from './PairingRefusal';
@@ -37,7 +36,6 @@ export function ConsentStep({ pairing }: { pairing: Pairing }) {
       </AppText>
       {/* Focusable, so that a keyboard can scroll a text longer than the screen. */}
       <Card tabIndex={0}>
-        <IconTile icon="shield" tint="teal" />
         <AppText>{CONSENT_TEXT[currentLanguage()]}</AppText>
       </Card>
       <PublicLinks />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useIsCramped } from '../../components/useIsCramped';
 import { useDevice } from '../../contexts/DeviceContext';
 import { CodeHelp } from './CodeHelp';
 import { InvitedButton } from './InvitedButton';
@@ -17,6 +18,7 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
   const { t } = useTranslation();
   const { Viewfinder } = useDevice().scanner;
   const isFocused = useIsFocused();
+  const isCramped = useIsCramped();
   const lastScanned = useRef<string>(undefined);
   const [isForeign, setIsForeign] = useState(false);
   const { form, failure, submit } = pairing.label;
@@ -30,6 +32,10 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
     if (label) pairing.checkScanned(label);
   }
 
+  // In large text it follows the frame, which it would push off the screen.
+  const intro = (
+    <AppText color="textSecondary">{t('pairing.scan.intro')}</AppText>
+  );
   return (
     <StepPage
       step={1}
@@ -47,8 +53,7 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
         </>
       }
     >
-      <AppText color="textSecondary">{t('pairing.scan.intro')}</AppText>
-
+      {!isCramped && intro}
       {isForeign ? (
         <Notice tone="warning" message={t('pairing.scan.notOurs')} />
       ) : (
@@ -59,6 +64,7 @@ export function ScanStep({ pairing }: { pairing: Pairing }) {
           <Viewfinder onScan={read} />
         )}
       </ScanFrame>
+      {isCramped && intro}
     </StepPage>
   );
 }

@@ -21,8 +21,8 @@ import { useIsInvited } from '../../hooks/useIsInvited';
 import type { AuthScreenProps } from '../../navigation/types';
 import { space } from '../../styles/theme';
 
-/** Any lower, and the logo would push "Create an account" out of sight. */
-const LOGO_FROM_HEIGHT = 720;
+/** Any lower, and the greeting would push "Create an account" out of sight. */
+const GREETING_FROM_HEIGHT = 720;
 
 export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation();
@@ -38,12 +38,15 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
 
   return (
     <FormFrame form={form} title={t('auth.signIn.title')} wash>
-      <View style={styles.greeting}>
-        {height >= LOGO_FROM_HEIGHT && <Logo size={72} />}
-        <AppText color="textSoft" center>
-          {t(isInvited ? 'invitation.waiting' : 'auth.signIn.intro')}
-        </AppText>
-      </View>
+      {height >= GREETING_FROM_HEIGHT && (
+        <View style={styles.greeting}>
+          <Logo size={72} />
+          <AppText color="textSoft" center>
+            {t('auth.signIn.intro')}
+          </AppText>
+        </View>
+      )}
+      {isInvited && <Notice icon="mail" message={t('invitation.waiting')} />}
       {route.params?.passwordChanged && (
         <Notice tone="success" message={t('auth.reset.done')} />
       )}

@@ -29,7 +29,12 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
         <AppText variant="display" color="primary" heading style={styles.name}>
           Mitaine
         </AppText>
-        <AppText variant="lead" color="textSoft" center style={styles.tagline}>
+        <AppText
+          variant="lead"
+          color="textSoft"
+          center
+          style={!isCramped && styles.tagline}
+        >
           {t('auth.welcome.tagline')}
         </AppText>
       </View>
