@@ -4,7 +4,9 @@ import { expect, screenshot, test } from '../harness';
 import * as scenes from './scenes';
 import { Visit, type Look } from './visit';
 
-const MOST_PICTURES = 4;
+const MOST_PICTURES = 5;
+/** A screenful past any page's end, where its main action is. */
+const THE_END = 1000;
 
 /** Scrolls what is in front to its nth screenful, and says whether that showed more. Runs in the page. */
 function turnTo(screenful: number) {
@@ -29,7 +31,8 @@ async function pictureWhole(phone: Page, path: string) {
   await phone.evaluate(turnTo, 0);
   await screenshot(phone, path);
   for (let taken = 1; taken < MOST_PICTURES; taken++) {
-    if (!(await phone.evaluate(turnTo, taken))) break;
+    const screenful = taken === MOST_PICTURES - 1 ? THE_END : taken;
+    if (!(await phone.evaluate(turnTo, screenful))) break;
     await screenshot(phone, `${path}~${taken + 1}`);
   }
   await phone.evaluate(turnTo, 0);
