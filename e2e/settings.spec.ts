@@ -72,13 +72,13 @@ test('an admin renames the child and changes their time zone', async ({
   stage,
 }) => {
   const { admin, phone } = await openSettings(stage);
-  await press(phone, /Name, photo, time zone/);
+  await press(phone, /Profile and pairing/);
   await phone.getByRole('textbox').first().fill('Éloïse');
   await press(phone, /Eastern/);
   await phone.getByRole('radio', { name: 'Saskatchewan' }).click();
   await press(phone, 'Save');
   await expect(
-    phone.getByRole('button', { name: /Éloïse.*time zone/ }),
+    phone.getByRole('button', { name: /Éloïse.*Profile and pairing/ }),
   ).toBeVisible();
 
   const { memberships } = await admin.api('GET', '/me');

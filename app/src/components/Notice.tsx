@@ -39,8 +39,9 @@ export function Notice({
   const { ground, ink } = tones[tone];
   const isCramped = useIsCramped();
   const isLong = message.length > LONG;
-  // A paragraph in bold would shout over the screen that it explains.
-  const alone = isLong && !URGENT.includes(tone) ? 'detail' : 'chip';
+  // An aside or a paragraph in bold would shout over the screen that it explains.
+  const isQuiet = tone === 'neutral' || (isLong && !URGENT.includes(tone));
+  const alone = isQuiet ? 'detail' : 'chip';
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space, tints, type Tint } from '../styles/theme';
+import { colors, space, tints, type Tint } from '../styles/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -22,8 +22,16 @@ export function PointList({ title, points, tint = 'navy' }: Props) {
       <SectionHeading title={title} />
       <Card role="list">
         {points.map(([icon, text], index) => (
-          <View key={index} role="listitem" style={styles.point}>
-            {!isCramped && <Icon name={icon} color={tints[tint]} />}
+          <View
+            key={index}
+            role="listitem"
+            style={[styles.point, isCramped && index > 0 && styles.divided]}
+          >
+            {!isCramped && (
+              <View style={styles.bullet}>
+                <Icon name={icon} color={tints[tint]} />
+              </View>
+            )}
             <AppText style={styles.text}>{text}</AppText>
           </View>
         ))}
@@ -34,6 +42,12 @@ export function PointList({ title, points, tint = 'navy' }: Props) {
 
 const styles = StyleSheet.create({
   list: { gap: space.sm },
-  point: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  point: { flexDirection: 'row', gap: space.md },
+  bullet: { paddingTop: 2 },
+  divided: {
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
   text: { flex: 1 },
 });

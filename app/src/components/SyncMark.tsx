@@ -20,19 +20,19 @@ interface Props {
 /** Whether a setting has reached the watch. */
 export function SyncMark({ state, label, onRetry }: Props) {
   const { t } = useTranslation();
+  const chip = (
+    <Chip label={label ?? t(`common.sync.${state}`)} {...LOOKS[state]} />
+  );
+  if (state !== 'failed' || !onRetry) return chip;
   return (
     <View style={styles.row}>
-      <View style={styles.chip}>
-        <Chip label={label ?? t(`common.sync.${state}`)} {...LOOKS[state]} />
-      </View>
-      {state === 'failed' && onRetry && (
-        <Button variant="link" label={t('common.retry')} onPress={onRetry} />
-      )}
+      <View style={styles.chip}>{chip}</View>
+      <Button variant="link" label={t('common.retry')} onPress={onRetry} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center' },
   chip: { flex: 1 },
 });

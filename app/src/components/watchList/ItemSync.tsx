@@ -1,4 +1,5 @@
 import type { WatchItem } from '@mitaine/contract';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRetrySync } from '../../hooks/useWatchSync';
@@ -12,25 +13,33 @@ import { useManagedWatch } from './forWatch';
 /** An item that only the server keeps has no sync state. */
 export type ListedItem = Partial<WatchItem> & { id: string };
 
+interface Props {
+  item: Shown<ListedItem>;
+  /** Chips that share the mark's lines. */
+  children?: ReactNode;
+}
+
 /** Under an item: whether its last edit is still on the phone, on its way, or on the watch. */
-export function ItemSync({ item }: { item: Shown<ListedItem> }) {
+export function ItemSync({ item, children }: Props) {
   const { t } = useTranslation();
   const { child, editable } = useManagedWatch();
   const { retry, failure } = useRetrySync(child);
   const hasFailed = item.syncState === 'failed';
   const removal = t(hasFailed ? 'watchList.stillThere' : 'watchList.removing');
-  if (!item.waiting && !item.syncState) return null;
+  if (!item.waiting && !item.syncState && !children) return null;
   return (
     <View style={styles.foot}>
-      {item.waiting || !item.syncState ? (
-        <WaitingMark />
-      ) : (
-        <SyncMark
-          state={item.syncState}
-          label={item.removing ? removal : undefined}
-          onRetry={editable ? retry : undefined}
-        />
-      )}
+      <View style={styles.chips}>
+        {children}
+        {item.waiting && <WaitingMark />}
+        {!item.waiting && item.syncState && (
+          <SyncMark
+            state={item.syncState}
+            label={item.removing ? removal : undefined}
+            onRetry={editable ? retry : undefined}
+          />
+        )}
+      </View>
       {hasFailed && <FormError code={failure} />}
     </View>
   );
@@ -38,4 +47,5 @@ export function ItemSync({ item }: { item: Shown<ListedItem> }) {
 
 const styles = StyleSheet.create({
   foot: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -24,7 +24,7 @@ export const about: typeof fr.about = {
     noAlerts: {
       question: 'Why am I not getting alerts?',
       answer:
-        'Check that your phone allows Mitaine’s notifications. For an SOS, the family’s admin must also make you an emergency contact.',
+        'Check that your phone allows Mitaine’s notifications. For an SOS, a family admin must also make you an emergency contact.',
     },
     lostPhone: {
       question: 'What if I lose my phone?',
@@ -36,7 +36,7 @@ export const about: typeof fr.about = {
     title: 'Data and credits',
     map: {
       title: 'Map',
-      credit: 'Google Maps. Map data © Google.',
+      credit: 'Google Maps. Map data ©\u00A0Google.',
     },
     addresses: {
       title: 'Street addresses',
@@ -73,7 +73,7 @@ export const privacyInfo: typeof fr.privacyInfo = {
   },
   kept: {
     title: 'How long we keep it',
-    places: `Positions and stops are kept for ${LIMITS.historyMs / DAY} days, alerts for ${LIMITS.alertLifeMs / DAY}, and the log of who did what for ${LIMITS.activityMs / DAY}. They are then erased.`,
+    places: `Positions and stops are kept for ${LIMITS.historyMs / DAY} days, alerts for ${LIMITS.alertLifeMs / DAY} days, and the activity log for ${LIMITS.activityMs / DAY} days. They are then erased.`,
     rest: 'Messages and settings stay until the watch is unpaired or the account is deleted. Either one erases them right away.',
   },
   seen: {

@@ -5,7 +5,7 @@ export const account: typeof fr.account = {
   unconfirmed: {
     title: 'Confirm your email',
     detail:
-      'Open the link that we sent to {{email}}. We use this address for SOS alerts and password resets.',
+      'Open the link that we sent to {{email, wrappable}}. We use this address for SOS alerts and password resets.',
     resend: 'Resend',
     correct: 'Change email',
     resent: 'A new link is on its way. Check your junk folder too.',
@@ -14,7 +14,7 @@ export const account: typeof fr.account = {
     title: 'Change your email',
     new: 'New email',
     intro:
-      'You sign in with {{email}}. We will notify that address, and send a confirmation link to the new one.',
+      'You sign in with {{email, wrappable}}. We will notify that address, and send a confirmation link to the new one.',
   },
   password: {
     current: 'Current password',
@@ -34,7 +34,7 @@ export const account: typeof fr.account = {
     end: 'Sign out {{name}}',
     endTitle: 'Sign out {{name}}?',
     endMessage:
-      'That phone will no longer show your child or receive their alerts, even an SOS.',
+      'That phone will no longer show your child’s location or receive their alerts, even an SOS.',
     endAction: 'Sign it out',
     alone: 'No other phone is signed in to your account.',
     advice:
@@ -48,11 +48,11 @@ export const account: typeof fr.account = {
     sos: 'SOS and calls',
     sosDetail: 'These cannot be turned off in Mitaine.',
     sosNotContact:
-      'You receive a child’s SOS only if their family’s admin makes you an emergency contact.',
+      'You receive a child’s SOS only if a family admin makes you an emergency contact.',
     zoneEnter: 'Arriving in a zone',
     zoneExit: 'Leaving a zone',
     notArrived: 'Missed arrival',
-    watchSilent: 'Watch without signal',
+    watchSilent: 'No signal from a watch',
     lowBattery: 'Low battery',
     messages: 'Messages',
     needsLocation:
@@ -64,8 +64,8 @@ export const account: typeof fr.account = {
 
 export const childProfile: typeof fr.childProfile = {
   title: 'Child’s profile',
-  detail: 'Name, photo, time zone, pairing',
-  readOnly: 'Managed by the family’s admin',
+  detail: 'Profile and pairing',
+  readOnly: 'Managed by a family admin',
   timeZone: 'Time zone',
   timeZoneHint: 'Alarms, class mode and history follow this time.',
   ofPhone: 'Same as this phone',

@@ -2,9 +2,9 @@ import type * as fr from '../fr/activity';
 
 export const activity: typeof fr.activity = {
   title: 'Who looked',
-  detail: 'Views and changes, for 30 days',
+  detail: 'Activity in the last 30\u00A0days',
   intro:
-    'A view is logged whenever a member’s phone receives a position, even if they only open the app. Each person is logged at most once an hour. Members are told about this.',
+    'Just opening the app counts as a view, logged at most once an hour. Members are told about this.',
   told: 'For 30 days, admins can see who viewed a child’s position or history, and who changed what.',
   empty: 'Nothing in the last 30 days',
   emptyHelp:

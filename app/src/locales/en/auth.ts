@@ -18,22 +18,21 @@ export const auth: typeof fr = {
   },
   signUp: {
     title: 'Create an account',
-    intro:
-      'This account is yours. You will pair your child’s watch right after.',
+    intro: 'First your own account, then your child’s watch.',
     name: 'Your first name',
     nameHint: 'Your family will see it.',
     submit: 'Create my account',
   },
   reset: {
     title: 'Reset your password',
-    intro:
-      'Enter your account’s email. We will send you a code to choose a new password.',
+    intro: 'We will email you a code to choose a new one.',
     send: 'Send the code',
     codeTitle: 'Check your email',
     codeIntro:
-      'If {{email}} has an account, we have just sent it a code of {{digits}}\u00A0digits.',
+      'If {{email, wrappable}} has an account, your {{digits}}-digit code is on its way.',
     code: 'Code',
-    codeHint: 'It works for {{minutes}} minutes. Check your junk folder too.',
+    codeHint:
+      'It works for {{minutes}}\u00A0minutes. Check your junk folder too.',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',
     passwordTitle: 'Choose a password',

@@ -4,6 +4,7 @@ export const classMode: typeof fr.classMode = {
   title: 'Class mode',
   titleOf: 'Class mode for {{name}}',
   effect: 'Only SOS and emergency contacts get through.',
+  offEffect: 'Off: the watch can ring in class.',
   until: 'In class until {{time}}',
   next: 'Next: {{when}}',
   lifted: 'Lifted by an SOS until {{time}}',

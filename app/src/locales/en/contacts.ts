@@ -5,7 +5,7 @@ export const contacts: typeof fr.contacts = {
   titleOf: 'Contacts for {{name}}',
   used: '{{used}} of {{limit}}',
   intro:
-    'Only these people can reach the watch. The SOS alert goes to family members, in the app, never to a plain phone number.',
+    'Only these people can reach the watch. The SOS alert goes to the app, never to a plain phone number.',
   none: 'No contacts yet',
   noneHelp: 'Nobody can call {{name}} until a contact is added.',
   add: 'Add a contact',
@@ -22,7 +22,7 @@ export const contacts: typeof fr.contacts = {
   missing: {
     title: 'Members to add',
     add: 'Add {{name}}',
-    detail: 'Cannot call the watch',
+    detail: 'To be able to call the watch',
   },
   link: 'Link to a family member',
   linkHint: 'A linked member can call and message from the app.',

@@ -62,10 +62,10 @@ export const members: typeof fr.members = {
     expired: 'Expired',
     resend: 'Resend the invitation',
     resent: 'A new link is on its way. The old one no longer works.',
-    accessOver: 'The end of this access has passed. Send a new invitation.',
+    accessOver: 'This access has already ended. Send a new invitation.',
     cancel: 'Cancel the invitation',
     cancelTitle: 'Cancel this invitation?',
-    cancelMessage: 'The link sent to {{email}} will stop working.',
+    cancelMessage: 'The link sent to {{email, wrappable}} will stop working.',
     cancelConfirm: 'Yes, cancel it',
     keep: 'Keep it',
   },
@@ -90,10 +90,9 @@ export const invitation: typeof fr.invitation = {
   entry: 'I was invited',
   waiting:
     'An invitation is waiting for you. Use the email address that received it.',
-  pasteIntro:
-    'Tap the link in the invitation email, or copy it and paste it here.',
+  pasteIntro: 'Tap the link in the invitation email, or paste it here.',
   link: 'Invitation link',
-  linkHint: 'No email? Ask the family to invite {{email}}.',
+  linkHint: 'No email? Ask the family to invite {{email, wrappable}}.',
   from: '{{name}} invites you to join their family',
   shared:
     'The family will see your first name. Its admins will also see your email address.',
@@ -118,6 +117,6 @@ export const invitation: typeof fr.invitation = {
   wrong_account: {
     title: 'This invitation is for another account',
     advice:
-      'You are signed in as {{email}}. Sign in with the address that received the invitation.',
+      'You are signed in as {{email, wrappable}}. Sign in with the address that received the invitation.',
   },
 };

@@ -20,7 +20,7 @@ export const pairing: typeof fr = {
   },
   help: {
     title: 'Where is the code?',
-    text: 'Turn the watch over. The QR code is on the back of the case. The 15-digit IMEI and the 6-character pairing code are printed just below it.',
+    text: 'Turn the watch over. The QR code is on the back of the case. The 15-digit IMEI and the 6-character pairing code are printed just below\u00A0it.',
   },
   alreadyPairedHelp:
     'Ask the person who paired it to invite you to their family, or to unpair it.',

@@ -11,7 +11,7 @@ export const settings: typeof fr = {
     action: 'Sign out',
     title: 'Sign out?',
     message:
-      'This phone will no longer show your child or receive their alerts.',
+      'This phone will no longer show your child’s location or receive their alerts.',
     unsent_one: '{{count}} unsent item will wait until you sign in again.',
     unsent_other: '{{count}} unsent items will wait until you sign in again.',
   },

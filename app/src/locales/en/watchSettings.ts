@@ -13,7 +13,7 @@ export const watchList: typeof fr.watchList = {
   removing: 'Being removed from the watch',
   stillThere: 'Deleted, but still on the watch',
   summary: {
-    synced: 'up to date',
+    synced: 'up\u00A0to\u00A0date',
     pending: 'changes waiting',
     failed: 'changes not received',
   },

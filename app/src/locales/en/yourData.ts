@@ -47,7 +47,8 @@ export const deleteAccount: typeof fr.deleteAccount = {
     'You will leave this family, which goes on without you. You will no longer be a contact on its watches.',
   yours: 'Deleted with your account',
   account: 'Your name, email address, password and preferences',
-  messages: 'Your messages, photos, voice messages and calls, for every member',
+  messages:
+    'Your messages, photos, voice messages and calls, on every member’s phone',
   phones: 'Your activity and your sign-ins, on all your phones',
   password: 'Your password, to confirm',
   question: 'Delete your account?',
@@ -63,10 +64,10 @@ export const unpair: typeof fr.unpair = {
   noSos: 'SOS will no longer work on {{name}}’s watch.',
   membersTold: 'Every member of the family will be told.',
   deleted: 'Deleted for good',
-  positions: 'Its positions, stops and alerts',
+  positions: 'Positions, stops and alerts',
   messages:
     'Every member’s chats and calls with {{name}}, including photos and voice messages',
-  settings: 'Its profile, contacts, alarms and class schedules',
+  settings: 'The child’s profile, contacts, alarms and class schedules',
   afterwards: 'Afterwards',
   wiped:
     'The watch wipes itself as soon as it is connected. Pairing it again takes a tap on the watch.',

@@ -19,7 +19,7 @@ export const about = {
     oldPosition: {
       question: 'Pourquoi le repère est-il gris?',
       answer:
-        'La position n’est pas récente. La montre est peut-être éteinte, déchargée ou sans réseau. Elle se met à jour dès qu’elle se reconnecte.',
+        'La position n’est pas récente. La montre est peut-être éteinte, déchargée ou sans réseau. Le repère se met à jour dès qu’elle se reconnecte.',
     },
     noAlerts: {
       question: 'Pourquoi est-ce que je ne reçois pas d’alertes?',
@@ -36,7 +36,7 @@ export const about = {
     title: 'Données et crédits',
     map: {
       title: 'Carte',
-      credit: 'Google Maps. Données cartographiques © Google.',
+      credit: 'Google Maps. Données cartographiques ©\u00A0Google.',
     },
     addresses: {
       title: 'Adresses',
@@ -74,12 +74,12 @@ export const privacyInfo = {
   },
   kept: {
     title: 'Durée de conservation',
-    places: `Les positions et les arrêts sont gardés ${LIMITS.historyMs / DAY} jours; les alertes, ${LIMITS.alertLifeMs / DAY} jours; le journal d’activité, ${LIMITS.activityMs / DAY} jours. Ils sont ensuite effacés.`,
+    places: `Les positions et les arrêts sont gardés ${LIMITS.historyMs / DAY}\u00A0jours; les alertes, ${LIMITS.alertLifeMs / DAY}\u00A0jours; le journal d’activité, ${LIMITS.activityMs / DAY}\u00A0jours. Ces données sont ensuite effacées.`,
     rest: 'Les messages et les réglages restent jusqu’à la dissociation de la montre ou à la suppression du compte, qui les effacent aussitôt.',
   },
   seen: {
     title: 'Qui y a accès',
-    location: `Seules les personnes invitées par un admin entrent dans la famille. La position est vue par les admins et par les membres qu’ils autorisent. Après un SOS, les contacts d’urgence voient d’où il a été lancé, et la position de l’enfant pendant ${LIMITS.sosWindowMs / MINUTE} minutes.`,
+    location: `Seules les personnes invitées par un admin entrent dans la famille. La position est vue par les admins et par les membres qu’ils autorisent. Après un SOS, les contacts d’urgence voient d’où il a été lancé, et la position de l’enfant pendant ${LIMITS.sosWindowMs / MINUTE}\u00A0minutes.`,
     log: activity.told,
     messages:
       'Aucun autre membre ne peut lire votre conversation avec l’enfant. Le groupe Famille est lu par ses adultes, à partir du jour où chacun s’y joint.',

@@ -3,7 +3,7 @@ export const account = {
   unconfirmed: {
     title: 'Confirmez votre courriel',
     detail:
-      'Ouvrez le lien envoyé à {{email}}. C’est là que nous écrivons en cas de SOS ou de mot de passe oublié.',
+      'Ouvrez le lien envoyé à {{email, wrappable}}. C’est là que nous écrivons en cas de SOS ou de mot de passe oublié.',
     resend: 'Renvoyer',
     correct: 'Corriger',
     resent:
@@ -13,7 +13,7 @@ export const account = {
     title: 'Changer de courriel',
     new: 'Nouveau courriel',
     intro:
-      'Vous vous connectez avec {{email}}. Nous aviserons cette adresse du changement et enverrons un lien de confirmation à la nouvelle.',
+      'Vous vous connectez avec {{email, wrappable}}. Nous aviserons cette adresse du changement et enverrons un lien de confirmation à la nouvelle.',
   },
   password: {
     current: 'Mot de passe actuel',
@@ -34,7 +34,7 @@ export const account = {
     end: 'Déconnecter {{name}}',
     endTitle: 'Déconnecter {{name}}?',
     endMessage:
-      'Ce téléphone-là ne montrera plus votre enfant et ne recevra plus ses alertes, même un SOS.',
+      'Ce téléphone-là n’affichera plus la position de votre enfant et ne recevra plus ses alertes, même un SOS.',
     endAction: 'Déconnecter',
     alone: 'Aucun autre téléphone n’est connecté à votre compte.',
     advice:
@@ -64,7 +64,7 @@ export const account = {
 
 export const childProfile = {
   title: 'Profil de l’enfant',
-  detail: 'Prénom, photo, fuseau, jumelage',
+  detail: 'Profil et jumelage',
   readOnly: 'Montre gérée par un admin',
   timeZone: 'Fuseau horaire',
   timeZoneHint:

@@ -1,8 +1,8 @@
 export const activity = {
   title: 'Qui a regardé',
-  detail: 'Consultations et changements, sur 30\u00A0jours',
+  detail: 'L’activité des 30\u00A0derniers jours',
   intro:
-    'Une consultation est notée dès que le téléphone d’un membre reçoit une position, même à la simple ouverture de l’application : une entrée par personne et par heure. Les membres en sont informés.',
+    'Le simple fait d’ouvrir l’application compte comme une consultation, notée au plus une fois par heure. Les membres en sont informés.',
   told: 'Les admins voient, pendant 30\u00A0jours, qui a consulté la position ou l’historique d’un enfant, et qui a changé quoi.',
   empty: 'Rien depuis 30 jours',
   emptyHelp:

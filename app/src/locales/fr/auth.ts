@@ -3,7 +3,7 @@ export const auth = {
   password: 'Mot de passe',
   passwordHint: '{{length}} caractères ou plus.',
   welcome: {
-    tagline: 'Toujours un fil entre vous et votre enfant.',
+    tagline: 'Toujours un fil entre vous et\u00A0votre enfant.',
     start: 'Commencer',
     promise: 'Données hébergées au Canada, jamais\u00A0vendues',
   },
@@ -16,23 +16,21 @@ export const auth = {
   },
   signUp: {
     title: 'Créer un compte',
-    intro:
-      'Ce compte est le vôtre. Vous jumellerez la montre de votre enfant juste après.',
+    intro: 'D’abord votre compte, ensuite la montre de votre enfant.',
     name: 'Votre prénom',
     nameHint: 'Votre famille le verra.',
     submit: 'Créer mon compte',
   },
   reset: {
     title: 'Mot de passe oublié',
-    intro:
-      'Saisissez le courriel de votre compte. Nous vous enverrons un code pour choisir un nouveau mot de passe.',
+    intro: 'Nous vous enverrons un code pour en choisir un nouveau.',
     send: 'Envoyer le code',
     codeTitle: 'Consultez vos courriels',
     codeIntro:
-      'Si un compte existe pour {{email}}, nous venons d’y envoyer un code de {{digits}}\u00A0chiffres.',
+      'Si un compte existe pour {{email, wrappable}}, nous venons d’y envoyer un code de {{digits}}\u00A0chiffres.',
     code: 'Code',
     codeHint:
-      'Il est valide {{minutes}} minutes. Vérifiez aussi vos courriels indésirables.',
+      'Il est valide {{minutes}}\u00A0minutes. Vérifiez aussi vos courriels indésirables.',
     resend: 'Envoyer un nouveau code',
     resent: 'Un nouveau code est en route.',
     passwordTitle: 'Choisir un mot de passe',

@@ -2,6 +2,7 @@ export const classMode = {
   title: 'Mode classe',
   titleOf: 'Mode classe {{name, de}}',
   effect: 'Seuls le SOS et les contacts d’urgence passent.',
+  offEffect: 'Désactivé\u00A0: la montre peut sonner en classe.',
   until: 'En classe jusqu’à {{time}}',
   next: 'Prochain\u00A0: {{when}}',
   lifted: 'Suspendu par un SOS jusqu’à {{time}}',

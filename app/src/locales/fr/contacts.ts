@@ -3,7 +3,7 @@ export const contacts = {
   titleOf: 'Contacts {{name, de}}',
   used: '{{used}} sur {{limit}}',
   intro:
-    'Seules ces personnes peuvent joindre la montre. L’alerte SOS va à des membres de la famille, dans l’application, jamais à un simple numéro.',
+    'Seules ces personnes peuvent joindre la montre. L’alerte SOS arrive dans l’application, jamais à un simple numéro.',
   none: 'Aucun contact',
   noneHelp:
     'Personne ne peut appeler {{name}} avant l’ajout d’un premier contact.',
@@ -21,7 +21,7 @@ export const contacts = {
   missing: {
     title: 'Membres à ajouter',
     add: 'Ajouter {{name}}',
-    detail: 'Ne peut pas appeler la montre',
+    detail: 'Pour pouvoir appeler la montre',
   },
   link: 'Lier à un membre de la famille',
   linkHint: 'Un membre lié peut appeler et écrire à partir de l’application.',
@@ -47,7 +47,7 @@ export const contacts = {
     video: 'Vidéo',
     noCalls: 'Aucun appel',
     emergency: 'Même en classe',
-    sos: 'Reçoit les SOS',
+    sos: 'Alerte SOS',
     noSos: 'Sans alerte SOS',
   },
   sos: {

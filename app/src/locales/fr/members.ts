@@ -60,11 +60,11 @@ export const members = {
     expired: 'Expirée',
     resend: 'Renvoyer l’invitation',
     resent: 'Un nouveau lien est en route. L’ancien ne fonctionne plus.',
-    accessOver:
-      'La fin de cet accès est passée. Envoyez une nouvelle invitation.',
+    accessOver: 'Cet accès a déjà pris fin. Envoyez une nouvelle invitation.',
     cancel: 'Annuler l’invitation',
     cancelTitle: 'Annuler cette invitation?',
-    cancelMessage: 'Le lien envoyé à {{email}} ne fonctionnera plus.',
+    cancelMessage:
+      'Le lien envoyé à {{email, wrappable}} ne fonctionnera plus.',
     cancelConfirm: 'Oui, l’annuler',
     keep: 'La garder',
   },
@@ -90,9 +90,10 @@ export const invitation = {
   waiting:
     'Une invitation vous attend. Utilisez l’adresse courriel qui l’a reçue.',
   pasteIntro:
-    'Touchez le lien dans le courriel d’invitation, ou copiez-le et collez-le ici.',
+    'Touchez le lien dans le courriel d’invitation, ou collez-le ici.',
   link: 'Lien d’invitation',
-  linkHint: 'Pas de courriel? Demandez à la famille d’inviter {{email}}.',
+  linkHint:
+    'Pas de courriel? Demandez à la famille d’inviter {{email, wrappable}}.',
   from: '{{name}} vous invite dans sa famille',
   shared:
     'La famille verra votre prénom. Ses admins verront aussi votre courriel.',
@@ -117,6 +118,6 @@ export const invitation = {
   wrong_account: {
     title: 'Cette invitation est pour un autre compte',
     advice:
-      'Vous utilisez le compte {{email}}. Connectez-vous avec l’adresse qui a reçu l’invitation.',
+      'Vous utilisez le compte {{email, wrappable}}. Connectez-vous avec l’adresse qui a reçu l’invitation.',
   },
 };

@@ -14,7 +14,7 @@ export const pairing = {
     imeiHint: '15 chiffres',
     code: 'Code de jumelage',
     codeHint: '6 lettres ou chiffres',
-    scanInstead: 'Balayer le code QR',
+    scanInstead: 'Balayer le code\u00A0QR',
   },
   help: {
     title: 'Où trouver le code?',

@@ -4,12 +4,12 @@ export const settings = {
   language: 'Langue',
   watches: 'Montres',
   addWatch: 'Ajouter une montre',
-  addWatchDetail: 'Avec son code QR',
+  addWatchDetail: 'Avec son code\u00A0QR',
   signOut: {
     action: 'Se déconnecter',
     title: 'Se déconnecter?',
     message:
-      'Ce téléphone ne montrera plus votre enfant et ne recevra plus ses alertes.',
+      'Ce téléphone n’affichera plus la position de votre enfant et ne recevra plus ses alertes.',
     unsent_one: '{{count}} envoi attendra votre prochaine connexion.',
     unsent_other: '{{count}} envois attendront votre prochaine connexion.',
   },

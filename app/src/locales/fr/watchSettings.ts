@@ -11,7 +11,7 @@ export const watchList = {
   removing: 'Suppression en cours sur la montre',
   stillThere: 'Supprimé, mais encore sur la montre',
   summary: {
-    synced: 'tout est à jour',
+    synced: 'à\u00A0jour',
     pending: 'modifications en attente',
     failed: 'modifications non reçues',
   },
@@ -37,7 +37,7 @@ export const setUp = {
 export const calendar = {
   tomorrow: 'demain',
   first: '1er',
-  date: '{{day}} {{month}}',
+  date: '{{day}}\u00A0{{month}}',
   range: 'Du {{first}} au {{last}}',
-  rangeInMonth: 'Du {{day}} au {{last}} {{month}}',
+  rangeInMonth: 'Du {{day}} au {{last}}\u00A0{{month}}',
 };

@@ -38,7 +38,7 @@ export const deleteAccount = {
     confirm: 'Nommer admin',
   },
   unpairs:
-    'La montre {{name, de}} sera dissociée et effacée. Son SOS ne fonctionnera plus.',
+    'La montre {{name, de}} sera dissociée et réinitialisée. Son SOS ne fonctionnera plus.',
   familyData:
     'Les positions, alertes, zones, conversations et réglages de la famille seront supprimés.',
   membersTold: 'Les autres membres perdront leur accès et en seront avisés.',
@@ -63,13 +63,14 @@ export const unpair = {
   noSos: 'Le SOS de la montre {{name, de}} ne fonctionnera plus.',
   membersTold: 'Tous les membres de la famille en seront avisés.',
   deleted: 'Supprimé pour de bon',
-  positions: 'Ses positions, ses arrêts et ses alertes',
+  positions: 'Les positions, les arrêts et les alertes',
   messages:
     'Les conversations et appels de chaque membre avec {{name}}, photos et messages vocaux compris',
-  settings: 'Son profil, ses contacts, ses alarmes et ses horaires de classe',
+  settings:
+    'Le profil de l’enfant, ses contacts, ses alarmes et ses horaires de classe',
   afterwards: 'Ensuite',
   wiped:
-    'La montre s’efface dès qu’elle est connectée. Il faudra l’avoir en main pour la jumeler de nouveau.',
+    'La montre sera réinitialisée dès qu’elle sera en ligne. Il faudra l’avoir en main pour la jumeler de nouveau.',
   kept: 'Les membres, les zones et le groupe Famille restent.',
   typeName: 'Écrivez « {{name}} » pour confirmer',
   confirm: 'Dissocier et supprimer',

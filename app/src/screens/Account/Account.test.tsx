@@ -57,7 +57,7 @@ test('a new name is saved, and shows in Settings', async () => {
 });
 
 test('the child’s photo is taken with the camera, once that is allowed', async () => {
-  const { device } = await openSetting(/Name, photo/);
+  const { device } = await openSetting(/Profile and pairing/);
   device.scanner.requestAccess.mockResolvedValueOnce(false);
   await press(/Add a photo/);
   await press(/Take a photo/);

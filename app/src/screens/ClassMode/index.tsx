@@ -21,6 +21,9 @@ export const ClassModeScreen = forWatch(function ClassMode() {
   const { update } = useChildEdits(child);
   const { schedules, daysOff, today } = useClassMode(child);
   const isFull = schedules.records.length >= LIMITS.schedulesPerWatch;
+  const effect = t(
+    child.classModeEnabled ? 'classMode.effect' : 'classMode.offEffect',
+  );
   const open = (itemId?: string) =>
     navigation.navigate('ScheduleEditor', { watchId: child.id, itemId });
 
@@ -40,10 +43,10 @@ export const ClassModeScreen = forWatch(function ClassMode() {
           icon="book-open"
           tint="blue"
           title={t('classMode.title')}
-          detail={t('classMode.effect')}
+          detail={effect}
           checked={child.classModeEnabled}
           onChange={classModeEnabled => void update({ classModeEnabled })}
-          disabledReason={editable ? undefined : t('classMode.effect')}
+          disabledReason={editable ? undefined : effect}
         />
       </ListGroup>
       <View style={styles.schedules}>

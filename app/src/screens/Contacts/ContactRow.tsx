@@ -5,13 +5,13 @@ import {
   type WatchContact,
 } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
 import { Portrait } from '../../components/Portrait';
 import { ItemSync } from '../../components/watchList/ItemSync';
 import type { Shown } from '../../services/outbox/effects';
-import { space, tints } from '../../styles/theme';
+import { tints } from '../../styles/theme';
 import { useRelationName } from './relations';
 
 interface Props {
@@ -39,39 +39,30 @@ export function ContactRow({ contact, member, onOpen }: Props) {
         detail={`${relationName(contact.relation)}\n${displayPhone(contact.phone)}`}
         onPress={removing ? undefined : onOpen}
       />
-      {!removing && (
-        <View style={styles.chips}>
-          {allowVoice && (
-            <Chip icon="phone" label={t('contacts.marks.voice')} />
-          )}
-          {allowVideo && (
-            <Chip icon="video" label={t('contacts.marks.video')} />
-          )}
-          {!allowVoice && !allowVideo && (
-            <Chip icon="phone-off" label={t('contacts.marks.noCalls')} />
-          )}
-          {isEmergency && (
-            <Chip icon="book-open" label={t('contacts.marks.emergency')} />
-          )}
-          {may(member, 'receiveSos') && (
-            <Chip icon="bell" tone="info" label={t('contacts.marks.sos')} />
-          )}
-          {isEmergency && !userId && (
-            <Chip icon="bell-off" label={t('contacts.marks.noSos')} />
-          )}
-        </View>
-      )}
-      <ItemSync item={contact} />
+      <ItemSync item={contact}>
+        {!removing && (
+          <>
+            {allowVoice && (
+              <Chip icon="phone" label={t('contacts.marks.voice')} />
+            )}
+            {allowVideo && (
+              <Chip icon="video" label={t('contacts.marks.video')} />
+            )}
+            {!allowVoice && !allowVideo && (
+              <Chip icon="phone-off" label={t('contacts.marks.noCalls')} />
+            )}
+            {isEmergency && (
+              <Chip icon="book-open" label={t('contacts.marks.emergency')} />
+            )}
+            {may(member, 'receiveSos') && (
+              <Chip icon="bell" tone="info" label={t('contacts.marks.sos')} />
+            )}
+            {isEmergency && !userId && (
+              <Chip icon="bell-off" label={t('contacts.marks.noSos')} />
+            )}
+          </>
+        )}
+      </ItemSync>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 6,
-    paddingHorizontal: space.lg,
-    paddingBottom: 6,
-  },
-});

@@ -13,6 +13,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Portrait } from '../../components/Portrait';
 import { useChangeMember } from '../../hooks/useMembers';
+import { wrappableEmail } from '../../utils/wrappableEmail';
 
 interface Props {
   member: FamilyMember;
@@ -36,7 +37,7 @@ export function MemberForm({ member, everyone, onSaved }: Props) {
         <ListRow
           leading={<Portrait name={member.displayName} />}
           title={member.displayName}
-          detail={member.email ?? undefined}
+          detail={member.email ? wrappableEmail(member.email) : undefined}
         />
       </ListGroup>
       <AccessFields

@@ -10,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useInviteWrites } from '../../hooks/useInvites';
+import { wrappableEmail } from '../../utils/wrappableEmail';
 
 interface Props {
   invite: Invite;
@@ -37,7 +38,10 @@ export function InviteSheet({ invite, now, onClose }: Props) {
   return (
     <Sheet visible title={t('invitation.title')} onClose={onClose}>
       <ListGroup>
-        <ListRow title={invite.email} detail={standingText(t, invite)}>
+        <ListRow
+          title={wrappableEmail(invite.email)}
+          detail={standingText(t, invite)}
+        >
           <AccessChips access={invite} />
         </ListRow>
       </ListGroup>

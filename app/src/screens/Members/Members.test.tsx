@@ -53,7 +53,7 @@ test('proposes both flags for a parent only, and shows a duplicate under its fie
 
   await fill('Email', 'kim@example.ca');
   await press('Send the invitation');
-  await expectText('kim@example.ca');
+  await expectText('kim\u200B@example.ca');
 });
 
 test('a change of access does not look done offline, and shows in the list once saved', async () => {

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useFormat } from '../../hooks/useFormat';
+import { wrappableEmail } from '../../utils/wrappableEmail';
 import { InviteSheet } from './InviteSheet';
 
 export const isOpen = (invite: Invite, now: number) =>
@@ -30,7 +31,7 @@ export function PendingInvites({
             key={invite.id}
             icon="mail"
             tint={isOpen(invite, now) ? 'amber' : 'slate'}
-            title={invite.email}
+            title={wrappableEmail(invite.email)}
             detail={standingText(t, invite)}
             onPress={() => choose(invite.id)}
           >

@@ -88,12 +88,12 @@ export function MembersScreen({
                 message={t('members.readOnly')}
               />
             )}
+            {everyone.length === 1 && open.length === 0 && (
+              <Notice icon="users" message={t('members.alone')} />
+            )}
             <SafetyRows familyId={familyId} />
             {self && everyone.length > 1 && (
               <RemovalRow member={self} everyone={everyone} />
-            )}
-            {everyone.length === 1 && open.length === 0 && (
-              <Notice icon="users" message={t('members.alone')} />
             )}
           </>
         )}

@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { WaitingMark } from '../../components/WaitingMark';
 import { useAccount } from '../../contexts/AccountContext';
 import { useIsHeldUp } from '../../hooks/useMe';
+import { wrappableEmail } from '../../utils/wrappableEmail';
 
 export function AccountRows() {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export function AccountRows() {
         icon="at-sign"
         tint="sky"
         title={t('auth.email')}
-        detail={me.email}
+        detail={wrappableEmail(me.email)}
         onPress={() => navigation.navigate('EditEmail')}
       />
       <ListRow

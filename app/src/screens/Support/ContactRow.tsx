@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
+import { wrappableEmail } from '../../utils/wrappableEmail';
 
 interface Props {
   title: string;
@@ -21,7 +22,7 @@ export function ContactRow({ title, scheme, address }: Props) {
       icon={isPhone ? 'phone' : 'mail'}
       tint={isPhone ? 'green' : 'sky'}
       title={title}
-      detail={isPhone ? displayPhone(address) : address}
+      detail={isPhone ? displayPhone(address) : wrappableEmail(address)}
       onPress={() =>
         void Linking.openURL(`${scheme}:${address}`).catch(() =>
           setFailed(true),
