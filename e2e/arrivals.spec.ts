@@ -8,6 +8,7 @@ import {
   sendFix,
   shown,
   test,
+  zoneAtNoon,
 } from './harness';
 
 async function openWithZone(stage, { name, lat, lng }, language) {
@@ -17,6 +18,7 @@ async function openWithZone(stage, { name, lat, lng }, language) {
   await sendFix(family.watch);
   const { phone, tray, cardOf } = await stage.openDemoPage({
     as: family.admin,
+    timeZone: zoneAtNoon(),
   });
   return { phone, tray, watch: family.watch, card: cardOf(family.watch) };
 }

@@ -4,9 +4,13 @@ import { expect, fill, press, scan, shown, test } from './harness';
 const PICTURE = fileURLToPath(
   new URL('../app/src/assets/icon.png', import.meta.url),
 );
+const BIRTH_YEAR = new Date().getFullYear() - 9;
 
 async function describeLeaAndConsent(phone) {
-  await fill(phone, { 'Child’s first name': 'Léa', 'Birth year': '2017' });
+  await fill(phone, {
+    'Child’s first name': 'Léa',
+    'Birth year': String(BIRTH_YEAR),
+  });
   await press(phone, 'Continue');
   await phone.getByRole('checkbox').click();
   await press(phone, 'Pair the watch');
@@ -44,7 +48,7 @@ test('acceptance check 2: a valid pairing leads to Home, waiting for a first pos
   expect(
     await parent.api('GET', `/families/${memberships[0].familyId}/watches`),
   ).toMatchObject([
-    { imei: watch.identity.imei, childName: 'Léa', birthYear: 2017 },
+    { imei: watch.identity.imei, childName: 'Léa', birthYear: BIRTH_YEAR },
   ]);
 });
 

@@ -18,6 +18,7 @@ import {
   storedOn,
   test,
   write,
+  zoneAtNoon,
 } from './harness';
 
 test('one family’s week, from signing up to deleting the account', async ({
@@ -28,7 +29,9 @@ test('one family’s week, from signing up to deleting the account', async ({
   const dominique = newcomer({ displayName: 'Dominique' });
   const watch = await stage.newWatch({ reports: true });
   const wakeReceiver = watch.features.tracking.beginReplay();
-  const { page, phone, tray, mailbox, cardOf } = await stage.openDemoPage();
+  const { page, phone, tray, mailbox, cardOf } = await stage.openDemoPage({
+    timeZone: zoneAtNoon(),
+  });
   const card = cardOf(watch);
   const face = card.getByRole('group', { name: 'Watch face' });
   let otherPhone;

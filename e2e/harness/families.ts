@@ -30,7 +30,7 @@ export async function pair(
   return { admin, path: `/families/${child.familyId}`, child, watch };
 }
 
-/** A time zone where it is now about noon, so that a school day is under way whenever the test runs. */
+/** A time zone where it is now about noon, so that the test runs in school hours and far from midnight. */
 export function zoneAtNoon() {
   const west = new Date().getUTCHours() - 12;
   return `Etc/GMT${west < 0 ? west : `+${west}`}`;

@@ -28,6 +28,7 @@ export interface PhoneOptions {
   /** The phone's own language. Once signed in, the app follows the account's. */
   language?: Language;
   width?: keyof typeof HEIGHT_BY_WIDTH;
+  timeZone?: string;
   settings?: Partial<PhoneSettings>;
   /** Runs before the app starts, as to hold back its requests. */
   prepare?: (phone: Page) => Promise<unknown>;
@@ -70,7 +71,7 @@ export async function phoneContext(
     viewport: { width, height: HEIGHT_BY_WIDTH[width] },
     isMobile: true,
     locale: `${language}-CA`,
-    timezoneId: TIME_ZONE,
+    timezoneId: options.timeZone ?? TIME_ZONE,
     reducedMotion: 'reduce',
     storageState: {
       cookies: [],

@@ -78,7 +78,10 @@ export class Stage {
 
   /** The whole page of `npm run dev`: a phone beside the watches and the mailbox. */
   async openDemoPage(
-    options: Pick<PhoneOptions, 'as' | 'language' | 'settings'> = {},
+    options: Pick<
+      PhoneOptions,
+      'as' | 'language' | 'timeZone' | 'settings'
+    > = {},
   ) {
     const page = await this.open('/', {
       ...(await phoneContext(this.demo.url, options)),

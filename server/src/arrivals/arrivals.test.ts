@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@mitaine/contract';
+import { HOUR, MINUTE } from '@mitaine/contract';
 import { describe, expect, it } from 'vitest';
 import { addMember, newFamily } from '../../test/fixtures';
 import { ok } from '../../test/http-client';
@@ -193,7 +193,8 @@ describe('a missed arrival', () => {
     const present = await newFamily(server);
     await addTo(present, 'arrivals', anArrival(await drawSchool(present)));
     await server.stop();
-    server.clock.offsetMs += 2 * DAY + HOUR;
+    // By the calendar, as the clocks may change meanwhile.
+    server.clock.offsetMs += today().add({ days: 2, hours: 1 }).diff(today());
     await server.start();
     await runFor(server, 0);
     const link = await connectWatch(server, present.watch);
