@@ -2,25 +2,25 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
-import { adviseOnDatabase } from './database-advice';
+import { adviseOnDatabase, parseDatabaseUrl } from './database-advice';
 
 const LINUX_SOCKETS = '/var/run/postgresql';
 
 /** The PostgreSQL server that the demo, the tests and the benchmarks make their databases on. */
-function databaseServerUrl(): string {
+function databaseServerUrl(): URL {
   const user = encodeURIComponent(userInfo().username);
   // On Linux, PostgreSQL asks for a password over TCP but knows the OS user on its socket.
   const socket = existsSync(`${LINUX_SOCKETS}/.s.PGSQL.5432`)
     ? `?host=${LINUX_SOCKETS}`
     : '';
-  return (
+  return parseDatabaseUrl(
     process.env.DATABASE_URL ??
-    `postgres://${user}@127.0.0.1:5432/postgres${socket}`
+      `postgres://${user}@127.0.0.1:5432/postgres${socket}`,
   );
 }
 
 function urlOf(name: string): string {
-  const url = new URL(databaseServerUrl());
+  const url = databaseServerUrl();
   url.pathname = `/${name}`;
   return url.href;
 }
@@ -41,7 +41,7 @@ export async function queryOnce<Row extends object>(
 }
 
 const onServer = (text: string, values?: unknown[]) =>
-  queryOnce(databaseServerUrl(), text, values).catch((error: unknown) => {
+  queryOnce(databaseServerUrl().href, text, values).catch((error: unknown) => {
     throw adviseOnDatabase(databaseServerUrl(), error);
   });
 
