@@ -5,7 +5,7 @@ export const TIME_ZONE = 'America/Toronto';
 
 export const CAMILLE: PanelLogin = {
   displayName: 'Camille',
-  description: 'Admin, parent of Léa and Noah',
+  description: 'Admin, in French: parent of Léa and Noah',
   email: 'camille@example.com',
   password: 'mitaine-demo',
 };
