@@ -1,7 +1,6 @@
 import type { Alert } from './alerts';
 import type { CallEvents } from './calls';
 import type { CommandOutcome } from './commands';
-import type { ErrorBody } from './errors';
 import type { Message, MessageStateChange } from './messages';
 import type { Position } from './positions';
 import type { WatchStatus } from './watches';
@@ -56,6 +55,3 @@ export interface ServerEvents extends CallEvents {
 export type ServerEventListeners = {
   [Name in keyof ServerEvents]: (payload: ServerEvents[Name]) => void;
 };
-
-/** How the server acknowledges an event from a phone. */
-export type Acknowledgement<T> = T | ErrorBody;
