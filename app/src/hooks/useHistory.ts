@@ -6,13 +6,13 @@ import {
   readClock,
   type LocalDay,
 } from '@mitaine/contract';
-import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { TIMING } from '../config/timing';
 import { useServices } from '../contexts/ServicesContext';
 import { fetchDay } from '../services/api/history';
 import { keys } from '../services/cache/keys';
 import { useNow } from './useNow';
+import { useQueryInFront } from './useQueryInFront';
 import type { Child } from './useWatches';
 
 const DAYS = LIMITS.historyMs / DAY;
@@ -26,15 +26,13 @@ export function useHistoryDays({ clock }: Child) {
   return { today, days };
 }
 
-/** Asks only while its screen is in front, and anew each time that it is. */
+/** Never asked for ahead, since the family's activity log takes each request for a look. */
 export function useHistory(child: Child, day: LocalDay, isToday: boolean) {
   const { http } = useServices();
-  return useQuery({
+  return useQueryInFront({
     // Under `zones`, since a change to them can rename a stop.
     queryKey: keys.subject(child.familyId, 'zones', 'history', child.id, day),
     queryFn: () => fetchDay(http, child, day),
-    enabled: useIsFocused(),
-    staleTime: 0,
     // Keeps the map, which is slow to make, from one day to the next.
     placeholderData: keepPreviousData,
     ...(isToday && { refetchInterval: TIMING.staleAfterMs }),

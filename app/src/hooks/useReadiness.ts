@@ -1,5 +1,4 @@
 import { may, SECOND, type SosPractice } from '@mitaine/contract';
-import { useIsFocused } from '@react-navigation/native';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
@@ -8,6 +7,7 @@ import * as api from '../services/api/readiness';
 import { keys } from '../services/cache/keys';
 import { familyCollection, listQuery } from '../services/collection';
 import { useOnlineWrite } from './useOnlineWrite';
+import { useQueryInFront } from './useQueryInFront';
 
 const practicesOf = (familyId: string) =>
   familyCollection(familyId, 'sos-test');
@@ -15,11 +15,9 @@ const practicesOf = (familyId: string) =>
 /** Asked for again while its screen is in front: no event tells of a change on another's phone. */
 export function useReadiness(familyId: string) {
   const { http } = useServices();
-  return useQuery({
+  return useQueryInFront({
     queryKey: keys.subject(familyId, 'sos-readiness'),
     queryFn: () => api.fetchReadiness(http, familyId),
-    enabled: useIsFocused(),
-    staleTime: 0,
     refetchInterval: 5 * SECOND,
   });
 }

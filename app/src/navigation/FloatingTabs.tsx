@@ -2,6 +2,7 @@ import type {
   BottomTabBarProps,
   BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -14,15 +15,21 @@ import { colors, radius, shadows, sizes, space } from '../styles/theme';
 /** Five labels fill a screen this wide, so they grow only on a wider one. */
 const FILLED_WIDTH = 340;
 
-interface TabProps {
-  options?: BottomTabNavigationOptions;
+interface TabProps extends BottomTabNavigationOptions {
+  route: BottomTabBarProps['state']['routes'][number];
+  navigation: BottomTabBarProps['navigation'];
   focused: boolean;
-  onPress: () => void;
 }
 
-function TabButton({ options = {}, focused, onPress }: TabProps) {
+const TabButton = memo(function TabButton({
+  route,
+  navigation,
+  focused,
+  title = '',
+  tabBarIcon,
+  tabBarBadge = 0,
+}: TabProps) {
   const { t } = useTranslation();
-  const { title = '', tabBarIcon, tabBarBadge = 0 } = options;
   const { width } = useWindowDimensions();
   const unread = Number(tabBarBadge);
   const icon = tabBarIcon?.({
@@ -30,6 +37,16 @@ function TabButton({ options = {}, focused, onPress }: TabProps) {
     size: 22,
     color: focused ? colors.onColor : colors.textSecondary,
   });
+
+  function open() {
+    const press = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    if (!press.defaultPrevented) navigation.navigate(route.name, route.params);
+  }
+
   return (
     <Tappable
       role="tab"
@@ -37,7 +54,7 @@ function TabButton({ options = {}, focused, onPress }: TabProps) {
       aria-label={
         unread > 0 ? t('tabs.withUnread', { tab: title, unread }) : title
       }
-      onPress={onPress}
+      onPress={open}
       style={styles.tab}
     >
       {focused ? (
@@ -62,7 +79,7 @@ function TabButton({ options = {}, focused, onPress }: TabProps) {
       <Badge count={unread} style={styles.badge} />
     </Tappable>
   );
-}
+});
 
 export function FloatingTabs({
   state,
@@ -75,17 +92,10 @@ export function FloatingTabs({
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}
-          options={descriptors[route.key]?.options}
+          {...descriptors[route.key]?.options}
+          route={route}
+          navigation={navigation}
           focused={index === state.index}
-          onPress={() => {
-            const press = navigation.emit({
-              type: 'tabPress',
-              target: route.key,
-              canPreventDefault: true,
-            });
-            if (!press.defaultPrevented)
-              navigation.navigate(route.name, route.params);
-          }}
         />
       ))}
     </View>
