@@ -5,11 +5,13 @@ import {
   hashKey,
   notifyManager,
   QueryClient,
+  type Query,
+  type QueryCacheNotifyEvent,
   type QueryKey,
 } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type Persister,
 } from '@tanstack/react-query-persist-client';
 import { STORAGE_KEYS } from '../../config/storage';
@@ -22,6 +24,15 @@ import { readSnapshot, writeSnapshot } from './snapshot';
 
 /** Spread into a query's options to keep it off the disk. */
 export const MEMORY_ONLY = { meta: { memoryOnly: true } };
+
+const belongsOnDisk = ({ state, meta }: Query) =>
+  state.data !== undefined && !meta?.memoryOnly;
+
+/** A save writes the whole cache, too much to do whenever a screen opens and asks for something. */
+const changesData = (event: QueryCacheNotifyEvent) =>
+  event.type === 'updated'
+    ? event.action.type === 'success' || event.action.type === 'setState'
+    : event.type === 'removed';
 
 function createQueryClient() {
   const client = new QueryClient({
@@ -87,12 +98,12 @@ export class ServerCache {
       ...options,
       maxAge: LIMITS.historyMs,
     }).catch(() => undefined);
-    this.stopSaving = persistQueryClientSubscribe({
-      ...options,
-      dehydrateOptions: {
-        shouldDehydrateQuery: ({ state, meta }) =>
-          state.data !== undefined && !meta?.memoryOnly,
-      },
+    this.stopSaving = this.client.getQueryCache().subscribe(event => {
+      if (!changesData(event)) return;
+      void persistQueryClientSave({
+        ...options,
+        dehydrateOptions: { shouldDehydrateQuery: belongsOnDisk },
+      });
     });
   }
 
