@@ -32,7 +32,8 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources,
-  lng: deviceLanguage(),
+  // Until `restoreLanguage`, which runs before anything is drawn.
+  lng: 'fr',
   fallbackLng: 'fr',
   initAsync: false,
   // React never reads text as markup.

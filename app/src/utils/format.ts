@@ -19,20 +19,28 @@ import { i18n } from '../locales';
 type Instant = IsoTime | number | Date;
 
 const CONVENTIONS = {
-  fr: { locale: frCA, shortDay: 'd MMM', longDay: 'EEEE d MMMM' },
-  en: { locale: enCA, shortDay: 'MMM d', longDay: 'EEEE, MMMM d' },
+  fr: {
+    locale: frCA,
+    shortDay: 'd MMM',
+    longDay: 'EEEE d MMMM',
+    percentSign: '\u00A0%',
+  },
+  en: {
+    locale: enCA,
+    shortDay: 'MMM d',
+    longDay: 'EEEE, MMMM d',
+    percentSign: '%',
+  },
 };
 
 const unbroken = (...words: (string | number)[]) => words.join('\u00A0');
 
 /** Writes times and numbers for a language. Instants are shown on the phone's clock. */
 export function createFormat(language: Language) {
-  const { locale, shortDay, longDay } = CONVENTIONS[language];
+  const { locale, shortDay, longDay, percentSign } = CONVENTIONS[language];
   const t = i18n.getFixedT(language);
-  const decimals = new Intl.NumberFormat(locale.code, {
-    maximumFractionDigits: 1,
-  });
-  const percents = new Intl.NumberFormat(locale.code, { style: 'percent' });
+  const toTenth = (value: number) =>
+    value.toLocaleString(locale.code, { maximumFractionDigits: 1 });
   const time = (at: Instant) => format(at, 'HH:mm');
   const dated = (at: Instant) =>
     t('common.dayAt', {
@@ -104,9 +112,10 @@ export function createFormat(language: Language) {
     distance: (metres: number) =>
       Math.round(metres) < 1000
         ? unbroken(Math.round(metres), 'm')
-        : unbroken(decimals.format(metres / 1000), 'km'),
+        : unbroken(toTenth(metres / 1000), 'km'),
 
-    percent: (value: number) => percents.format(value / 100),
+    /** Without `Intl`, whose slow first use would hold up the map. */
+    percent: (value: number) => Math.round(value) + percentSign,
 
     /** With a decimal point in both languages, as map apps and 911 expect. */
     coordinates: ({ lat, lng }: LatLng) =>
