@@ -6,6 +6,11 @@
   background: #e8edf2;
 }
 
+/* Also under the tab in front: software WebGL stalls on a canvas that is shown again. */
+.frame canvas {
+  visibility: visible;
+}
+
 .frame[data-tiles='false'] canvas {
   opacity: 0;
 }

@@ -15,6 +15,8 @@ export function createMap(container: HTMLElement): MapLibreMap {
     // Each faded frame is a whole redraw, which software WebGL pays dearly for.
     fadeDuration: 0,
   });
+  // It stays visible behind other tabs, where the keyboard must not land.
+  map.getCanvas().tabIndex = -1;
   map.addControl(new ScaleControl({ maxWidth: 80 }));
   map.on('style.load', () => map.addImage('grid', gridCell()));
   return map;
