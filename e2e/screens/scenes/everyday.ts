@@ -1,5 +1,5 @@
 import { CAMILLE, LOUISE } from '@mitaine/dev/demo/family';
-import { sendFix } from '../../harness';
+import { expect, sendFix } from '../../harness';
 import type { Scene } from '../visit';
 
 const watchSettings: Scene = async visit => {
@@ -7,6 +7,7 @@ const watchSettings: Scene = async visit => {
   await visit.see('zones');
   await visit.tap('École');
   await visit.see('zone');
+  await visit.peek('zones.editor.arrows', 'zone-arrows', 'zones.editor.arrows');
   await visit.type({ 'geo.search': '505 laurier' });
   await visit.see('zone-search', 'avenue Laurier');
   await visit.tap('common.back', 'common.back', 'contacts.title');
@@ -34,8 +35,13 @@ export const everyday: Scene = async (visit, stage) => {
   await visit.peek('alerts.title', 'alerts');
 
   await visit.tab('history.title');
-  await visit.phone.getByRole('radio').nth(-2).click();
+  const days = visit.control('radiogroup', 'history.day').getByRole('radio');
+  await days.nth(-2).click();
+  for (const day of await days.all())
+    await expect(day).toBeInViewport({ ratio: 1 });
   await visit.see('history');
+  await visit.phone.getByRole('button', { name: 'École' }).click();
+  await visit.see('history-stop');
   await visit.peek('Léa', 'choose-child', 'common.close');
 
   await visit.tab('messages.title');

@@ -1,11 +1,13 @@
 import { weekdayOf, type LocalDay } from '@mitaine/contract';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Tappable } from '../../components/Tappable';
 import { useFormat } from '../../hooks/useFormat';
-import { colors, radius, sizes, space } from '../../styles/theme';
+import { colors, radius, sizes, textGrowth } from '../../styles/theme';
+
+/** Half the gap between two days. It is part of each one's target, so that a week fits in 320 points. */
+const RIM = 2;
 
 interface Props {
   days: LocalDay[];
@@ -16,56 +18,49 @@ interface Props {
 export function DayPicker({ days, value, onChange }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const scroller = useRef<ScrollView>(null);
 
   return (
-    <View role="radiogroup" aria-label={t('history.day')}>
-      <ScrollView
-        ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.days}
-        // Where the week does not fit, today is the day in view.
-        onContentSizeChange={() =>
-          scroller.current?.scrollToEnd({ animated: false })
-        }
-      >
-        {days.map(day => {
-          const chosen = day === value;
-          const color = chosen ? 'onColor' : 'text';
-          const date = Number(day.slice(-2));
-          return (
-            <Tappable
-              key={day}
-              role="radio"
-              aria-checked={chosen}
-              aria-label={`${format.weekday(weekdayOf(day))} ${date}`}
-              onPress={() => onChange(day)}
-              style={[styles.day, chosen && styles.chosen]}
-            >
-              <AppText variant="tiny" color={color}>
-                {format.shortWeekday(weekdayOf(day))}
-              </AppText>
-              <AppText variant="title" color={color}>
-                {date}
-              </AppText>
-            </Tappable>
-          );
-        })}
-      </ScrollView>
+    <View role="radiogroup" aria-label={t('history.day')} style={styles.days}>
+      {days.map(day => {
+        const chosen = day === value;
+        const text = {
+          color: chosen ? 'onColor' : 'text',
+          maxFontSizeMultiplier: textGrowth.bar,
+        } as const;
+        const date = Number(day.slice(-2));
+        return (
+          <Tappable
+            key={day}
+            role="radio"
+            aria-checked={chosen}
+            aria-label={`${format.weekday(weekdayOf(day))} ${date}`}
+            onPress={() => onChange(day)}
+            style={[styles.day, chosen && styles.chosen]}
+          >
+            <AppText {...text} variant="tiny">
+              {format.shortWeekday(weekdayOf(day))}
+            </AppText>
+            <AppText {...text} variant="title">
+              {date}
+            </AppText>
+          </Tappable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  days: { flexGrow: 1, gap: space.xs },
+  // Centred, so that on a small phone the week runs evenly into the page's margins.
+  days: { flexDirection: 'row', justifyContent: 'center', margin: -RIM },
   day: {
-    flexGrow: 1,
+    flex: 1,
     minWidth: sizes.target,
     alignItems: 'center',
-    paddingHorizontal: space.sm,
     paddingVertical: 7,
-    borderRadius: radius.control,
+    borderRadius: radius.control + RIM,
+    borderWidth: RIM,
+    borderColor: colors.page,
     backgroundColor: colors.surface,
   },
   chosen: { backgroundColor: colors.primary },
