@@ -12,7 +12,7 @@ export function AppBanners() {
   return (
     <Banner
       tone="warning"
-      icon="wifi-off"
+      icon={connection === 'slow' ? 'clock' : 'wifi-off'}
       message={t(`common.connection.${connection}`)}
       detail={isCramped ? undefined : t('common.connection.outdated')}
     />

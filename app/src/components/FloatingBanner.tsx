@@ -24,7 +24,7 @@ export function FloatingBanner({
   purpose,
   onPress,
 }: Props) {
-  // In large text the title alone shows, so that the screen under it stays usable.
+  // In large text the icon and the title alone show, so that the screen under it stays usable.
   const isCramped = useIsCramped();
   return (
     <Tappable
@@ -32,7 +32,7 @@ export function FloatingBanner({
       onPress={() => onPress()}
       style={[styles.banner, { backgroundColor: ground }]}
     >
-      {!isCramped && <Icon name={icon} color={colors.onColor} />}
+      <Icon name={icon} color={colors.onColor} />
       <View style={styles.texts}>
         <AppText
           variant={isCramped ? 'label' : 'strong'}
@@ -47,7 +47,7 @@ export function FloatingBanner({
           </AppText>
         )}
       </View>
-      <Icon name="chevron-right" color={colors.onColor} />
+      {!isCramped && <Icon name="chevron-right" color={colors.onColor} />}
     </Tappable>
   );
 }

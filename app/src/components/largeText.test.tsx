@@ -1,7 +1,7 @@
 import { anAlert } from '@mitaine/dev/canned/records';
 import { screen, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { expectText, press, setUpPhone } from '../../test/phone';
+import { expectNoText, expectText, press, setUpPhone } from '../../test/phone';
 
 async function phoneInLargeText() {
   const phone = await setUpPhone();
@@ -27,6 +27,23 @@ test('a footer and a banner grow to 200%, and a long title scrolls with its page
   expect(
     within(page).getByRole('heading', { name: 'Family members' }),
   ).toBeOnTheScreen();
+});
+
+test('a banner’s Close stays outside the text that scrolls', async () => {
+  const { launch, server, world } = await phoneInLargeText();
+  launch();
+  await expectText('Online');
+  const { familyId } = world;
+  world.list(`/families/${familyId}/watches`).pop();
+  await server.play(['family.changed', { familyId, subject: 'watches' }]);
+  await expectText(/was unpaired/);
+
+  const scrolled = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .find(one => within(one).queryByText(/was unpaired/));
+  expect(within(scrolled).queryByText('Close')).toBeNull();
+  await press('Close');
+  await expectNoText(/was unpaired/);
 });
 
 test('an SOS grows to 200%, with Acknowledge before the place', async () => {
