@@ -1,6 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { shortName } from '../../components/child/shortName';
 import { useSession } from '../../contexts/SessionContext';
 import { keys } from '../../services/cache/keys';
 
@@ -19,7 +20,7 @@ export function LostWatch() {
     <Banner
       tone="warning"
       icon="watch"
-      message={t('unpair.done', { name })}
+      message={t('unpair.done', { name: shortName(name) })}
       action={{
         label: t('common.close'),
         onPress: () => void client.setQueryData(queryKey, others),

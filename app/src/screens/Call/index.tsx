@@ -6,6 +6,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { ChildPortrait } from '../../components/child/ChildPortrait';
+import { shortName } from '../../components/child/shortName';
 import { Gradient } from '../../components/Gradient';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -37,7 +38,7 @@ function Heading({ compact, ...shown }: ShownCall & { compact?: boolean }) {
           variant={compact ? 'title' : 'largeTitle'}
           numberOfLines={1}
         >
-          {shown.child.childName}
+          {shortName(shown.child.childName)}
         </AppText>
       )}
       <AppText

@@ -2,6 +2,7 @@ import { LIMITS, type FamilyMember } from '@mitaine/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shortName } from '../../components/child/shortName';
 import { Notice } from '../../components/Notice';
 import { STORAGE_KEYS } from '../../config/storage';
 import { useServices } from '../../contexts/ServicesContext';
@@ -50,8 +51,10 @@ function Offer({
   return (
     <Notice
       icon="user-plus"
-      message={t('contacts.newcomer.title', { name: displayName })}
-      detail={t('contacts.newcomer.detail', { name: child.childName })}
+      message={t('contacts.newcomer.title', { name: shortName(displayName) })}
+      detail={t('contacts.newcomer.detail', {
+        name: shortName(child.childName),
+      })}
       dismiss={{
         label: t('contacts.newcomer.decline'),
         onPress: () => setAnswered('no'),

@@ -4,15 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
+import { shortName } from '../../components/child/shortName';
 import { Icon } from '../../components/Icon';
 import { useClearance } from '../../components/useClearance';
 import { useIsCramped } from '../../components/useIsCramped';
 import { useFormat } from '../../hooks/useFormat';
 import type { KnownAlert } from '../../services/api/alerts';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, radius, space, textGrowth } from '../../styles/theme';
 
 /** Any narrower, and the child's name needs the room. */
 const SIGN_FROM_WIDTH = 360;
+const BAR_TEXT = {
+  color: 'onColor',
+  maxFontSizeMultiplier: textGrowth.bar,
+} as const;
 
 export function SosHeader({ sos, now }: { sos: KnownAlert; now: number }) {
   const { t } = useTranslation();
@@ -27,11 +32,16 @@ export function SosHeader({ sos, now }: { sos: KnownAlert; now: number }) {
       {isFocused && <StatusBar style="light" />}
       <BackButton variant="onColor" />
       <View style={styles.texts}>
-        <AppText heading variant="title" color="onColor" numberOfLines={1}>
-          {t('alerts.types.sos', { name: sos.childName })}
+        <AppText
+          {...BAR_TEXT}
+          heading
+          variant="title"
+          numberOfLines={isCramped ? 2 : 1}
+        >
+          {t('alerts.types.sos', { name: shortName(sos.childName) })}
         </AppText>
-        <AppText variant="detail" color="onColor">
-          {isCramped ? when : `${when} · ${format.ago(sos.occurredAt, now)}`}
+        <AppText {...BAR_TEXT} variant="detail">
+          {`${when} · ${format.ago(sos.occurredAt, now)}`}
         </AppText>
       </View>
       {width >= SIGN_FROM_WIDTH && !isCramped && (

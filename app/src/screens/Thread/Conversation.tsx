@@ -1,14 +1,15 @@
 import type { Thread } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { shortName } from '../../components/child/shortName';
 import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
 import { useMarkRead, useMessages } from '../../hooks/useMessages';
 import type { Child } from '../../hooks/useWatches';
+import { space } from '../../styles/theme';
 import { Composer } from './Composer';
 import { Timeline } from './Timeline';
 import { WaitNotice } from './WaitNotice';
-import { space } from '../../styles/theme';
 
 interface Props {
   thread: Thread;
@@ -21,7 +22,7 @@ export function Conversation({ thread, child }: Props) {
   useMarkRead(thread, messages);
 
   const invitation = child
-    ? t('messages.empty.child', { name: child.childName })
+    ? t('messages.empty.child', { name: shortName(child.childName) })
     : t('messages.empty.group');
   return (
     <>
