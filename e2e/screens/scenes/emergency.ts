@@ -1,3 +1,4 @@
+import { PLACES } from '@mitaine/dev/plateau/places';
 import { allowCalls, invite, sendFix } from '../../harness';
 import { LONG_NAME, type Scene } from '../visit';
 
@@ -7,6 +8,9 @@ export const emergency: Scene = async (visit, stage) => {
   const { admin, watch } = family;
   const { calls, sos } = watch.features;
   await Promise.all([allowCalls(family), sendFix(watch, { battery: 64 })]);
+  const { lat, lng } = PLACES.home;
+  const zone = { name: 'Maison', lat, lng, radiusM: 200 };
+  await admin.api('POST', `${family.path}/zones`, zone);
   await visit.open({ as: admin, settings: { notificationsAllowed: false } });
   await visit.see('home-no-notifications', 'push.denied.title');
 
@@ -45,4 +49,6 @@ export const emergency: Scene = async (visit, stage) => {
   await relative.api('POST', '/invites/accept', { token: link });
   await visit.back();
   await visit.see('home-newcomer', 'contacts.newcomer.title');
+  await visit.tap('messages.shortcut');
+  await visit.see('thread-after-calls');
 };

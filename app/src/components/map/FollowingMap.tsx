@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../contexts/DeviceContext';
 import type {
   MapCircle,
@@ -45,7 +45,9 @@ export function FollowingMap({
 }: Props) {
   const { t } = useTranslation();
   const { MapView } = useDevice();
-  const camera = useFollowingCamera(position);
+  const freeHeight =
+    useWindowDimensions().height - covered.top - covered.bottom;
+  const camera = useFollowingCamera(position, freeHeight);
   const name = child.childName;
   const place = { id: child.id, lat: position.lat, lng: position.lng };
   const pin: MapMarker = {

@@ -1,18 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { MapViewProps } from '../../device/map';
 import type { ChildFace } from '../../hooks/useWatches';
-import { colors, radius, sizes, space } from '../../styles/theme';
+import { colors, sizes, space } from '../../styles/theme';
 import { AppBanners } from '../AppBanners';
-import { Card } from '../Card';
 import { PIN_HEIGHT } from '../child/ChildMarker';
 import { useClearance } from '../useClearance';
 import { Wash } from '../Wash';
+import { MapCard } from './MapCard';
 import { NoPosition } from './NoPosition';
 
 export type Covered = NonNullable<MapViewProps['covered']>;
@@ -58,19 +53,11 @@ export function MapPage({ child, map, header, children }: Props) {
         {!drawn && <NoPosition child={child} />}
       </View>
       <View
+        testID="map-foot"
         style={[styles.foot, { paddingBottom: clearance.bottom }]}
         onLayout={measureBottom}
       >
-        <Card variant="floating" style={styles.card}>
-          <ScrollView
-            persistentScrollbar
-            alwaysBounceVertical={false}
-            style={styles.scroller}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        </Card>
+        <MapCard>{children}</MapCard>
       </View>
     </View>
   );
@@ -90,7 +77,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.floatingMargin,
     pointerEvents: 'box-none',
   },
-  card: { flexShrink: 1, padding: 0 },
-  scroller: { flexGrow: 0, borderRadius: radius.panel },
-  content: { gap: space.md, padding: space.lg },
 });

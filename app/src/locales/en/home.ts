@@ -3,7 +3,7 @@ import type { home as fr } from '../fr/home';
 export const home: typeof fr = {
   map: 'Map of {{name}}’s position',
   waiting: 'Waiting for first position',
-  waitingHelp: 'Turn the watch on and put it outside or near a window.',
+  waitingHelp: 'Keep the watch turned on, outside or near a window.',
   hidden: 'Location is not shared with you',
   hiddenHelp: 'A family admin can give you access.',
   fresh: 'Position from {{time}}',
@@ -11,6 +11,7 @@ export const home: typeof fr = {
   battery: 'Battery at {{percent}}',
   accuracy: 'Accurate to {{distance}}',
   recentre: 'Re-centre on {{name}}',
+  more: 'Show more',
   tilesFailed: 'The map is not loading. Last position: {{coordinates}}.',
   refresh: {
     action: 'Refresh',

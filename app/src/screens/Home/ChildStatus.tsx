@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { shortName } from '../../components/child/shortName';
 import { IconButton } from '../../components/IconButton';
 import { useIsCramped } from '../../components/useIsCramped';
 import { useLocate } from '../../hooks/useLocate';
@@ -14,13 +15,16 @@ import { FixAge } from './FixAge';
 import { RefreshOutcome } from './RefreshOutcome';
 import { StatusChips } from './StatusChips';
 
+/** Any narrower, and the age of the fix would wrap beside Refresh. */
+const AGE_BESIDE_FROM_WIDTH = 360;
+
 interface Props {
   child: Child;
   watch: WatchNow;
-  notices: ReactNode;
+  notice: ReactNode;
 }
 
-export function ChildStatus({ child, watch, notices }: Props) {
+export function ChildStatus({ child, watch, notice }: Props) {
   const { t } = useTranslation();
   const { state, failure, locate } = useLocate(child);
   const watchOffline = watch.link === 'offline';
@@ -28,43 +32,47 @@ export function ChildStatus({ child, watch, notices }: Props) {
     state === 'sending' || (state === 'waiting' && !watchOffline);
   const seesLocation = useMay(child.familyId, 'seeLocation');
   const zone = useWhereabouts(child.familyId, watch.position);
-  // In large text the age of the fix needs the whole width, and a notice would push it out of sight.
+  // In large text, a notice above the name would push the age of the fix out of sight.
   const isCramped = useIsCramped();
+  const { width } = useWindowDimensions();
+  const ageIsBeside = !isCramped && width >= AGE_BESIDE_FROM_WIDTH;
   const age = <FixAge watch={watch} zone={zone} seesLocation={seesLocation} />;
+  const name = shortName(child.childName);
   return (
     <>
-      {!isCramped && notices}
-      <View style={styles.header}>
-        <View style={styles.texts}>
-          <AppText heading variant="title" color="primary" numberOfLines={2}>
-            {zone && watch.fresh
-              ? `${child.childName} · ${zone.name}`
-              : child.childName}
-          </AppText>
-          {!isCramped && age}
+      {!isCramped && notice}
+      <View style={styles.lines}>
+        <View style={styles.header}>
+          <View style={[styles.texts, styles.lines]}>
+            <AppText heading variant="title" color="primary" numberOfLines={3}>
+              {zone && watch.fresh ? `${name} · ${zone.name}` : name}
+            </AppText>
+            {ageIsBeside && age}
+          </View>
+          {seesLocation && (
+            <IconButton
+              icon="refresh-cw"
+              label={t('home.refresh.action')}
+              busy={locating}
+              onPress={locate}
+            />
+          )}
         </View>
-        {seesLocation && (
-          <IconButton
-            icon="refresh-cw"
-            label={t('home.refresh.action')}
-            busy={locating}
-            onPress={locate}
-          />
-        )}
+        {!ageIsBeside && age}
       </View>
-      {isCramped && age}
-      {isCramped && notices}
-      <StatusChips child={child} watch={watch} />
       <RefreshOutcome
         state={state}
         failure={failure}
         watchOffline={watchOffline}
       />
+      {isCramped && notice}
+      <StatusChips child={child} watch={watch} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: space.md },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, justifyContent: 'center' },
+  lines: { gap: 2 },
 });

@@ -1,7 +1,8 @@
 import { DAY, LIMITS, MINUTE, SECOND } from '@mitaine/contract';
-import { aPosition, aWatch } from '@mitaine/dev/canned/records';
+import { anAlert, aPosition, aWatch } from '@mitaine/dev/canned/records';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   expectNoText,
   expectText,
@@ -15,6 +16,10 @@ const LOCATE = 'POST /families/:familyId/watches/:watchId/locate';
 
 const ago = ms => new Date(Date.now() - ms).toISOString();
 const map = () => screen.getByTestId('map');
+const layOut = (testId, height) =>
+  fireEvent(screen.getByTestId(testId), 'layout', {
+    nativeEvent: { layout: { height } },
+  });
 const watchesOf = world => world.list(`/families/${world.familyId}/watches`);
 
 afterEach(() => jest.useRealTimers());
@@ -109,13 +114,50 @@ test('the position is given as text while the tiles fail', async () => {
 test('where little of the map is free, the camera leaves room for the whole pin', async () => {
   await homeWithFix();
   function tipIn(height) {
-    fireEvent(screen.getByTestId('map-opening'), 'layout', {
-      nativeEvent: { layout: { height } },
-    });
+    layOut('map-opening', height);
     return (map().props.covered.top + height) / 2;
   }
   expect(tipIn(400)).toBe(200);
   expect(tipIn(100)).toBe(PIN_HEIGHT);
+});
+
+test('a taller card shows less of the map, at the same scale', async () => {
+  await homeWithFix();
+  function radiusIn(freeHeight) {
+    layOut('map-foot', Dimensions.get('window').height - freeHeight);
+    return map().props.focus.radiusM;
+  }
+  expect([600, 300, 150, 40].map(radiusIn)).toEqual([350, 300, 150, 100]);
+});
+
+test('a card that is cut short offers the rest, until its end shows', async () => {
+  await homeWithFix();
+  const card = screen.getByTestId('map-card');
+  const more = () => screen.queryByRole('button', { name: 'Show more' });
+  fireEvent(card, 'contentSizeChange', 290, 400);
+  layOut('map-card', 400);
+  expect(more()).toBeNull();
+
+  layOut('map-card', 300);
+  expect(more()).toBeOnTheScreen();
+  fireEvent.scroll(card, { nativeEvent: { contentOffset: { y: 100 } } });
+  expect(more()).toBeNull();
+});
+
+test('the warning about notifications comes before the actions, but after them in an SOS', async () => {
+  const { world, device, launch, restart } = await setUpPhone();
+  device.push.access.mockResolvedValue({ allowed: false, canAsk: false });
+  const first = () =>
+    screen.getAllByText(/^(Notifications are off|Message$)/)[0];
+  launch();
+  await expectText(/^Notifications are off/);
+  expect(first()).toHaveTextContent(/^Notifications are off/);
+
+  world.list(`/families/${world.familyId}/alerts`).push(anAlert(world.watch));
+  await restart();
+  await expectText('SOS from Léa');
+  await expectText(/^Notifications are off/);
+  expect(first()).toHaveTextContent('Message');
 });
 
 test('the camera follows until the user pans, and again after re-centring', async () => {

@@ -4,7 +4,6 @@ import {
   type FollowingMapProps,
 } from '../../components/map/FollowingMap';
 import { zoneCircle, zoneLabel } from '../../components/zone/shapes';
-import { useOpenSos } from '../../hooks/useAlerts';
 import { useFollow } from '../../hooks/useFollow';
 import type { Child } from '../../hooks/useWatches';
 import { useZones } from '../../hooks/useZones';
@@ -14,13 +13,13 @@ interface Props extends FollowingMapProps {
   child: Child;
   position: Position;
   fresh: boolean;
+  inSos: boolean;
 }
 
-export function HomeMap({ child, position, fresh, ...map }: Props) {
+export function HomeMap({ child, position, fresh, inSos, ...map }: Props) {
   const zones = useZones(child.familyId)
     .records.filter(isPlaced)
     .filter(zone => zone.enabled);
-  const inSos = useOpenSos().some(sos => sos.watchId === child.id);
   const whenFresh = inSos ? 'sos' : 'fresh';
   const followed = useFollow(child)?.trail.filter(isUsable) ?? [];
   return (

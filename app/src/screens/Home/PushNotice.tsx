@@ -1,4 +1,5 @@
 import { may } from '@mitaine/contract';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { STORAGE_KEYS } from '../../config/storage';
@@ -8,7 +9,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { usePreference } from '../../hooks/usePreference';
 
 /** Stays for as long as an SOS would not arrive. */
-export function PushNotice() {
+export const PushNotice = memo(function PushNotice() {
   const { t } = useTranslation();
   const { reach, repair } = usePushStatus();
 
@@ -24,7 +25,7 @@ export function PushNotice() {
       action={reach === 'denied' ? allow : undefined}
     />
   );
-}
+});
 
 /** Stays until it is read, as some phones cannot be made to ring. Settings keeps saying it. */
 function SilenceNotice({ reach }: { reach: 'off' | 'never' }) {
