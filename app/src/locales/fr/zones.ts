@@ -2,6 +2,8 @@ export const zones = {
   title: 'Zones de sécurité',
   tile: 'Zones',
   used: '{{used}} sur {{limit}}',
+  count_one: '{{count}} zone sur {{limit}}',
+  count_other: '{{count}} zones sur {{limit}}',
   add: 'Ajouter une zone',
   empty: 'Aucune zone de sécurité',
   emptyHelp:
@@ -29,7 +31,8 @@ export const zones = {
     notifyEnter: 'Alerte à l’arrivée',
     notifyExit: 'Alerte au départ',
     map: 'Carte de la zone',
-    unplaced: 'Touchez la carte pour placer la zone.',
+    unplaced: 'Cherchez une adresse ou touchez la carte pour placer la zone.',
+    placed: 'Touchez la carte pour déplacer la zone.',
     centre: 'Centre\u00A0: {{coordinates}}',
     atChild: 'Placer à la dernière position {{name, de}}',
     arrows: 'Déplacer avec des flèches',

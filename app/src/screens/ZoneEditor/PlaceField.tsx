@@ -2,7 +2,7 @@ import type { LatLng, Zone } from '@mitaine/contract';
 import { useFormikContext } from 'formik';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { IconButton } from '../../components/IconButton';
 import { zoneCircle } from '../../components/zone/shapes';
@@ -15,6 +15,8 @@ import type { LocatedChild } from './useLocatedChild';
 import { useZoneCamera } from './useZoneCamera';
 
 const UNDER_SEARCH = { top: 64, bottom: 0 };
+/** Holds the search and both tools, and leaves a small phone room for the radius under its circle. */
+const LOWEST_MAP = 220;
 
 const pinAt = (centre: LatLng): MapMarker => ({
   ...centre,
@@ -33,18 +35,19 @@ export function PlaceField({ child }: { child: LocatedChild }) {
     () => (lat === null || lng === null ? null : { lat, lng }),
     [lat, lng],
   );
+  const minHeight = Math.max(LOWEST_MAP, useWindowDimensions().height / 3);
   const focus = useZoneCamera(centre, radiusM);
 
   const moveTo = (point: LatLng) =>
     void form.setValues(last => ({ ...last, lat: point.lat, lng: point.lng }));
-  const advice = t('zones.editor.unplaced');
+  const advice = t(centre ? 'zones.editor.placed' : 'zones.editor.unplaced');
 
   return (
     <FieldFrame
       hint={showsArrows ? undefined : advice}
       error={!centre && form.submitCount > 0 ? advice : undefined}
     >
-      <View style={styles.map}>
+      <View style={[styles.map, { minHeight }]}>
         <View style={styles.tiles}>
           <MapView
             accessibilityLabel={t('zones.editor.map')}
@@ -88,7 +91,6 @@ export function PlaceField({ child }: { child: LocatedChild }) {
 const styles = StyleSheet.create({
   // It grows with a long list of results.
   map: {
-    minHeight: 280,
     borderRadius: radius.card,
     backgroundColor: colors.sunken,
     overflow: 'hidden',

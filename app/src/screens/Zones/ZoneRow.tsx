@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow, type RowProps } from '../../components/ListRow';
 import { Toggle } from '../../components/Toggle';
+import { useIsCramped } from '../../components/useIsCramped';
 import { WaitingMark } from '../../components/WaitingMark';
 import { useFormat } from '../../hooks/useFormat';
 import { useZoneRemoval } from '../../hooks/useZoneRemoval';
@@ -26,6 +27,7 @@ function alertsOf({ enabled, notifyEnter, notifyExit }: Zone) {
 export function ZoneRow({ zone, zones, onOpen }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const askToRemove = useZoneRemoval(zones);
   const row: RowProps = {
     icon: zone.enabled ? 'shield' : 'shield-off',
@@ -45,7 +47,7 @@ export function ZoneRow({ zone, zones, onOpen }: Props) {
     <SwipeToDelete onDelete={remove}>
       {swiping => (
         <View style={styles.row}>
-          <View style={styles.opener}>
+          <View style={[styles.opener, !isCramped && styles.nearSwitch]}>
             <ListRow
               {...row}
               chevron={false}
@@ -73,4 +75,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.lg },
   mark: { marginTop: space.xs },
   opener: { flex: 1 },
+  // The row's own padding would make too wide a gap.
+  nearSwitch: { marginRight: -space.md },
 });

@@ -68,7 +68,9 @@ test('a zone needs a place, and takes its radius from a screen reader', async ()
   await press('Add a zone');
   await fill('Name', 'School');
   await press('Save');
-  expect(await screen.findByRole('alert')).toHaveTextContent(/Tap the map/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /Search for an address or tap the map/,
+  );
 
   await act(async () => screen.getByTestId('map').props.onPress(PARK));
   await press('Move with arrows');

@@ -15,7 +15,7 @@ export function ZonesScreen({ route, navigation }: FamilyScreenProps<'Zones'>) {
   const { familyId } = route.params;
   const zones = useZones(familyId);
   const { records, editable } = zones;
-  const count = { used: records.length, limit: LIMITS.zonesPerFamily };
+  const count = { count: records.length, limit: LIMITS.zonesPerFamily };
   const open = (zoneId?: string) =>
     navigation.navigate('ZoneEditor', { familyId, zoneId });
 
@@ -49,7 +49,7 @@ export function ZonesScreen({ route, navigation }: FamilyScreenProps<'Zones'>) {
       ) : (
         !editable && <Notice icon="lock" message={t('zones.readOnly')} />
       )}
-      <ListGroup title={t('zones.used', count)}>
+      <ListGroup title={t('zones.count', count)}>
         {records.map(zone => (
           <ZoneRow
             key={zone.id}
