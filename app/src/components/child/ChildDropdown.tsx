@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { RadioList } from '../RadioList';
 import { Sheet } from '../Sheet';
+import { useIsCramped } from '../useIsCramped';
 import { ChildPill } from './ChildPill';
 import { ChildPortrait } from './ChildPortrait';
 
@@ -11,6 +12,7 @@ export function ChildDropdown() {
   const { t } = useTranslation();
   const { child: chosen, watches, choose } = useChosenChild();
   const [open, setOpen] = useState(false);
+  const isCramped = useIsCramped();
   if (!chosen || watches.length < 2) return null;
   return (
     <>
@@ -31,7 +33,7 @@ export function ChildDropdown() {
           options={watches.map(child => ({
             value: child.id,
             label: child.childName,
-            leading: <ChildPortrait child={child} />,
+            leading: !isCramped && <ChildPortrait child={child} />,
           }))}
           value={chosen.id}
           onChange={id => {

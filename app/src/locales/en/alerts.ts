@@ -6,7 +6,7 @@ export const alerts: typeof fr.alerts = {
   unread_other: 'Alerts, {{count}} unread',
   empty: 'No alerts',
   emptyHelp:
-    'SOS, low battery and safe zone alerts from the last 30 days show here. Zones are in the Watch tab.',
+    'SOS, low battery, arrivals and departures stay here for 30 days. Safe zones are set up in the Watch tab.',
   older: 'Show earlier alerts',
   types: {
     sos: 'SOS from {{name}}',
@@ -45,6 +45,5 @@ export const sos: typeof fr.sos = {
   shared:
     'SOS from {{name}}. Position: {{coordinates}} (±\u00A0{{distance}}), {{when}}.',
   gone: 'This SOS is no longer available',
-  goneHelp:
-    'An alert is erased after 30 days, or when the watch is removed from the family.',
+  goneHelp: 'An alert is erased after 30 days, or when the watch is unpaired.',
 };

@@ -46,7 +46,8 @@ export const calls: typeof fr = {
     busy: 'It is on another call. Try again in a moment.',
     inClass:
       'Only emergency contacts can call during class. A message will be delivered afterwards.',
-    notAllowed: 'An admin of the family can allow you in the watch’s contacts.',
+    notAllowed:
+      'An admin of the family can allow your calls in the watch’s contacts.',
     lost: 'Your phone or the watch lost its network.',
     offline: 'Check your Wi-Fi or mobile data, then call again.',
     failed: 'Something went wrong on our side. Try again.',

@@ -4,13 +4,13 @@ export const alerts = {
   unread_other: 'Alertes, {{count}} non lues',
   empty: 'Aucune alerte',
   emptyHelp:
-    'Les SOS, les piles faibles et les passages dans les zones de sécurité des 30 derniers jours s’affichent ici. Les zones se trouvent dans l’onglet Montre.',
+    'SOS, pile faible, arrivées et départs restent ici 30 jours. Les zones de sécurité se créent dans l’onglet Montre.',
   older: 'Voir les alertes précédentes',
   types: {
     sos: 'SOS {{name, de}}',
     zone_enter: '{{name}}\u00A0: arrivée à {{zone}}',
     zone_exit: '{{name}} a quitté {{zone}}',
-    not_arrived: '{{name}} n’était pas à {{zone}} à l’heure',
+    not_arrived: '{{name}} n’était pas à {{zone}} à l’heure prévue',
     watch_silent: 'Aucun signal de la montre {{name, de}}',
     low_battery: 'Montre {{name, de}}\u00A0: pile à {{percent}}',
   },
@@ -33,7 +33,7 @@ export const sos = {
   battery: 'pile à {{percent}}',
   noPosition: 'Aucune position',
   noPositionHelp:
-    'La montre n’en a pas encore envoyé, ou celle-ci date de plus de 7 jours.',
+    'La montre n’en a pas encore envoyé, ou la dernière date de plus de 7 jours.',
   hiddenHelp: 'Les contacts d’urgence de la famille la voient.',
   tilesFailed: 'La carte ne se charge pas. Les coordonnées sont ci-dessous.',
   no911: 'Le 911 n’a pas été appelé.',

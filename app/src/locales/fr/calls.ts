@@ -44,9 +44,9 @@ export const calls = {
     declined: 'Rappelez un peu plus tard ou laissez un message.',
     busy: 'Un autre appel est en cours. Réessayez dans un instant.',
     inClass:
-      'Seuls les contacts d’urgence peuvent appeler pendant la classe. Un message sera remis ensuite.',
+      'Seuls les contacts d’urgence peuvent appeler pendant la classe. Laissez un message\u00A0: il sera remis à la fin.',
     notAllowed:
-      'Un admin de la famille peut vous autoriser dans les contacts de la montre.',
+      'Un admin de la famille peut autoriser vos appels dans les contacts de la montre.',
     lost: 'Votre téléphone ou la montre a perdu le réseau.',
     offline: 'Vérifiez le Wi-Fi ou les données mobiles, puis rappelez.',
     failed: 'Un problème est survenu de notre côté. Réessayez.',

@@ -20,7 +20,7 @@ export const common = {
   connection: {
     offline: 'Aucune connexion',
     slow: 'Connexion lente',
-    outdated: 'Ce que vous voyez peut dater.',
+    outdated: 'Tout n’est peut-être pas à jour.',
   },
   waiting: 'En attente d’envoi',
   sync: {

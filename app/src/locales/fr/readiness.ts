@@ -32,7 +32,7 @@ export const readiness = {
   summary_one: 'Contacts d’urgence prêts\u00A0: {{count}} sur {{total}}',
   summary_other: 'Contacts d’urgence prêts\u00A0: {{count}} sur {{total}}',
   intro:
-    'Selon ce que chaque téléphone indiquait à la dernière ouverture de Mitaine. Un exercice permet d’en avoir le cœur net.',
+    'Voici l’état de chaque téléphone à la dernière ouverture de Mitaine. Un exercice permet de le vérifier.',
   ready: 'Tout est prêt',
   toFix: 'À corriger',
   fix: 'Corriger',

@@ -5,6 +5,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { QueryView } from '../../components/states/QueryView';
+import { useIsCramped } from '../../components/useIsCramped';
 import { useAccount } from '../../contexts/AccountContext';
 import { useChosenChild } from '../../contexts/ChosenChildContext';
 import { useThreads } from '../../hooks/useThreads';
@@ -17,6 +18,7 @@ export function ChatsScreen() {
   const { t } = useTranslation();
   const { me } = useAccount();
   const { watches } = useChosenChild();
+  const isCramped = useIsCramped();
   return (
     <Page variant="tab" title={t('messages.title')}>
       <QueryView query={useThreads()}>
@@ -32,7 +34,7 @@ export function ChatsScreen() {
                 ) : (
                   <ListRow
                     key={id}
-                    leading={face}
+                    leading={!isCramped && face}
                     title={name}
                     detail={t('messages.closed.notAContact', { name })}
                   />

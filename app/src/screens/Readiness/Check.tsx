@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { useIsCramped } from '../../components/useIsCramped';
 import { colors, space } from '../../styles/theme';
 
 /** One thing that is in order. */
 export function Check({ label }: { label: string }) {
+  const isCramped = useIsCramped();
   return (
-    <View style={styles.check}>
+    <View style={[styles.check, !isCramped && styles.indented]}>
       <Icon name="check-circle" size={16} color={colors.success} />
       <AppText variant="detail" style={styles.label}>
         {label}
@@ -20,7 +22,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: space.md,
   },
+  // In line with the icon of a notice.
+  indented: { paddingHorizontal: space.md },
   label: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { Portrait } from '../../components/Portrait';
+import { useIsCramped } from '../../components/useIsCramped';
 import { useAccount } from '../../contexts/AccountContext';
 import { usePushStatus } from '../../contexts/PushContext';
 import { space } from '../../styles/theme';
@@ -84,10 +85,11 @@ function CallCheck({
 export function ContactChecks(props: Props) {
   const { t } = useTranslation();
   const { contact } = props;
+  const isCramped = useIsCramped();
   return (
     <Card>
       <View style={styles.header}>
-        <Portrait name={contact.displayName} />
+        {!isCramped && <Portrait name={contact.displayName} />}
         <View style={styles.name}>
           <AppText heading variant="strong">
             {contact.displayName}
