@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { displaced, distanceM } from './geometry';
+import { displaced, distanceM, northSouthM } from './geometry';
 
 const montreal = { lat: 45.5019, lng: -73.5674 };
 
@@ -18,6 +18,18 @@ it('measures a displacement to within half a metre', () => {
         Math.hypot(north, east),
         0,
       );
+    }),
+  );
+});
+
+it('never finds more metres from north to south than in all', () => {
+  const degrees = max => fc.double({ min: -max, max, noNaN: true });
+  const place = fc.record({ lat: degrees(90), lng: degrees(180) });
+  fc.assert(
+    fc.property(place, place, (a, b) => {
+      for (const other of [b, { ...b, lng: a.lng }]) {
+        expect(northSouthM(a, other)).toBeLessThanOrEqual(distanceM(a, other));
+      }
     }),
   );
 });

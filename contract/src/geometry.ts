@@ -21,6 +21,10 @@ export function distanceM(a: LatLng, b: LatLng): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(h)));
 }
 
+/** Never more than `distanceM`, and far quicker. */
+export const northSouthM = (a: LatLng, b: LatLng) =>
+  Math.floor(Math.abs(b.lat - a.lat) * RADIANS * EARTH_RADIUS_M);
+
 /** The point so many metres north and east of another. Good for a few kilometres. */
 export function displaced(from: LatLng, northM: number, eastM: number): LatLng {
   const metresPerDegree = EARTH_RADIUS_M * RADIANS;

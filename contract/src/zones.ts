@@ -1,4 +1,10 @@
-import { distanceM, latitude, longitude, type LatLng } from './geometry';
+import {
+  distanceM,
+  northSouthM,
+  latitude,
+  longitude,
+  type LatLng,
+} from './geometry';
 import { LIMITS } from './limits';
 import type { IsoTime } from './time';
 import { Field, partialOf } from './validation/dto';
@@ -27,6 +33,7 @@ export const isPlaced = <T extends Zone>(zone: T): zone is T & LatLng =>
   zone.lat !== null && zone.lng !== null;
 
 export const isWithin = (zone: Circle, place: LatLng, marginM = 0) =>
+  northSouthM(zone, place) <= zone.radiusM + marginM &&
   distanceM(zone, place) <= zone.radiusM + marginM;
 
 /** The smallest of these zones that holds a place. */

@@ -2,6 +2,7 @@ import {
   distanceM,
   HOUR,
   isUsable,
+  isWithin,
   type Circle,
   type Fix,
   type LatLng,
@@ -56,7 +57,7 @@ export function forget(sides: Sides, zoneId: string): void {
 export function settle(sides: Sides, zone: Fence, place: LatLng | null): void {
   forget(sides, zone.id);
   if (!place) sides.unknown.push(zone.id);
-  else if (metresOutside(zone, place) <= 0) sides.inside[zone.id] = null;
+  else if (isWithin(zone, place)) sides.inside[zone.id] = null;
 }
 
 /** Moves `sides` on by one fix: a side changes on the second usable fix in a row across the edge. */
@@ -72,8 +73,7 @@ export function judge<Zone extends Fence>(
   let worthConfirming = false;
   for (const zone of zones) {
     if (sides.unknown.includes(zone.id)) settle(sides, zone, fix);
-    const outsideM = metresOutside(zone, fix);
-    const inside = outsideM <= 0;
+    const inside = isWithin(zone, fix);
     const wasInside = zone.id in sides.inside;
     if (inside === wasInside) continue;
 
@@ -83,7 +83,7 @@ export function judge<Zone extends Fence>(
       crossings.push({ zone, inside });
     } else {
       doubted.push(zone.id);
-      worthConfirming ||= Math.abs(outsideM) > fix.accuracyM;
+      worthConfirming ||= metresFromEdge(zone, fix) > fix.accuracyM;
     }
   }
   sides.doubted = doubted;
@@ -91,8 +91,8 @@ export function judge<Zone extends Fence>(
   return { crossings, worthConfirming };
 }
 
-const metresOutside = (zone: Circle, place: LatLng) =>
-  distanceM(zone, place) - zone.radiusM;
+const metresFromEdge = (zone: Circle, place: LatLng) =>
+  Math.abs(distanceM(zone, place) - zone.radiusM);
 
 function enter(sides: Sides, zoneId: string, at: number): void {
   delete sides.left[zoneId];
