@@ -10,11 +10,12 @@ import { familyGatheredIn } from './rooms';
 const ROUNDS_REMEMBERED = 3;
 
 /**
- * Knows which families have a phone on another server. Servers say so when
- * one arrives and again each minute; a family that goes unsaid is forgotten.
+ * Knows which families have a phone connected, here or on another server. Servers say
+ * so when one arrives and again each minute; a family that goes unsaid is forgotten.
  */
 @Injectable()
 export class Audiences implements OnApplicationBootstrap, OnModuleDestroy {
+  private readonly here = new Set<string>();
   private readonly roundLastHeard = new Map<string, number>();
   private readonly announce: (familyIds: string[]) => void;
   private readonly callRoll: (notice: null) => void;
@@ -30,13 +31,24 @@ export class Audiences implements OnApplicationBootstrap, OnModuleDestroy {
     bus.onGap(() => this.callRoll(null));
   }
 
+  isAnywhere(familyId: string): boolean {
+    return this.here.has(familyId) || this.isElsewhere(familyId);
+  }
+
   isElsewhere(familyId: string): boolean {
     return this.roundLastHeard.has(familyId);
   }
 
   onApplicationBootstrap(): void {
-    this.bus.io.sockets.adapter.on('create-room', (room: string) =>
-      this.announceRooms([room]),
+    const { adapter } = this.bus.io.sockets;
+    adapter.on('create-room', (room: string) => {
+      const familyId = familyGatheredIn(room);
+      if (!familyId) return;
+      this.here.add(familyId);
+      this.announce([familyId]);
+    });
+    adapter.on('delete-room', (room: string) =>
+      this.here.delete(familyGatheredIn(room) ?? ''),
     );
     this.timer = setInterval(() => this.nextRound(), MINUTE);
   }
@@ -56,11 +68,6 @@ export class Audiences implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   private announceAll(): void {
-    this.announceRooms([...this.bus.io.sockets.adapter.rooms.keys()]);
-  }
-
-  private announceRooms(rooms: string[]): void {
-    const familyIds = rooms.flatMap(room => familyGatheredIn(room) ?? []);
-    if (familyIds.length > 0) this.announce(familyIds);
+    if (this.here.size > 0) this.announce([...this.here]);
   }
 }

@@ -7,6 +7,6 @@ import { PhoneSockets } from './phone-sockets';
 @Global()
 @Module({
   providers: [Audiences, LiveEvents, PhoneRequests, PhoneSockets],
-  exports: [LiveEvents, PhoneRequests, PhoneSockets],
+  exports: [Audiences, LiveEvents, PhoneRequests, PhoneSockets],
 })
 export class RealtimeModule {}

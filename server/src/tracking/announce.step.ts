@@ -1,5 +1,8 @@
+import type { IsoTime } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../config/clock';
+import { Database } from '../database/database';
+import { Audiences } from '../realtime/audiences';
 import { LiveEvents } from '../realtime/live-events';
 import type { Track, TrackStep } from './track';
 
@@ -7,28 +10,39 @@ import type { Track, TrackStep } from './track';
 @Injectable()
 export class AnnounceStep implements TrackStep {
   constructor(
+    private readonly db: Database,
+    private readonly audiences: Audiences,
     private readonly events: LiveEvents,
     private readonly clock: Clock,
   ) {}
 
   follow(tracks: Track[]): void {
-    const lastSeenAt = this.clock.now().toISOString();
-    for (const { watchId, familyId, battery, fixes, batteryLevels } of tracks) {
-      for (const { position, isLate } of fixes) {
-        if (isLate) continue;
-        this.events.streamToFamily(
-          familyId,
-          'seeLocation',
-          'position.new',
-          position,
-        );
+    // Only then is it known who listens: a phone that connects sooner reads the fix before.
+    this.db.afterCommit(() => {
+      const lastSeenAt = this.clock.now().toISOString();
+      for (const track of tracks) {
+        if (this.audiences.isAnywhere(track.familyId))
+          this.announce(track, lastSeenAt);
       }
-      if (batteryLevels.length === 0) continue;
-      this.events.streamToFamily(familyId, 'belong', 'watch.status', {
-        watchId,
-        battery,
-        lastSeenAt,
-      });
+    });
+  }
+
+  private announce(track: Track, lastSeenAt: IsoTime): void {
+    const { watchId, familyId, battery, fixes, batteryLevels } = track;
+    for (const { position, isLate } of fixes) {
+      if (isLate) continue;
+      this.events.streamToFamily(
+        familyId,
+        'seeLocation',
+        'position.new',
+        position,
+      );
     }
+    if (batteryLevels.length === 0) return;
+    this.events.streamToFamily(familyId, 'belong', 'watch.status', {
+      watchId,
+      battery,
+      lastSeenAt,
+    });
   }
 }
