@@ -48,27 +48,29 @@ export function alertNames({
   ];
 }
 
+const GIVEN_AT_FIRST = [
+  'id',
+  'createdAt',
+  'familyId',
+  'watchId',
+  'type',
+  'zoneId',
+  'occurredAt',
+  'onceKey',
+  'details',
+  'lat',
+  'lng',
+  'accuracyM',
+  'positionAt',
+] as const;
+
 @Injectable()
 export class AlertsRepository {
   private readonly insertAll = builtOnce(
     (blank: BlankOf<{ alerts: string; now: Date }>) =>
       this.db.query
         .insertInto('alerts')
-        .columns([
-          'id',
-          'createdAt',
-          'familyId',
-          'watchId',
-          'type',
-          'zoneId',
-          'occurredAt',
-          'onceKey',
-          'details',
-          'lat',
-          'lng',
-          'accuracyM',
-          'positionAt',
-        ])
+        .columns(GIVEN_AT_FIRST)
         .expression(
           sql`
             select gen_random_uuid(), ${blank('now')}, "familyId", "watchId", type, "zoneId",
@@ -83,7 +85,8 @@ export class AlertsRepository {
           `,
         )
         .onConflict(conflict => conflict.doNothing())
-        .returningAll()
+        .returning([...GIVEN_AT_FIRST, 'sequence', 'mailed', 'repeats'])
+        .returning(['resolvedAt', 'acknowledgedBy', 'acknowledgedAt'])
         .returning(alertNames),
   );
 

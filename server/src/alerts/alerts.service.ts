@@ -5,7 +5,7 @@ import { Database } from '../database/database';
 import { anyId } from '../database/sql';
 import { FamiliesRepository } from '../families/families.repository';
 import type { Member } from '../families/member';
-import type { Push } from '../push/push';
+import type { PhonesByFamily, Push } from '../push/push';
 import { PushService } from '../push/push.service';
 import { LiveEvents } from '../realtime/live-events';
 import {
@@ -57,8 +57,11 @@ export class AlertsService {
   async raise(alerts: NewAlert[], members?: Member[]): Promise<AlertRow[]> {
     if (alerts.length === 0) return [];
     return this.db.atomically(async () => {
-      const rows = await this.alerts.insert(alerts);
-      await this.push(rows);
+      const [rows, phones] = await Promise.all([
+        this.alerts.insert(alerts),
+        this.pushes.phonesOf(alerts),
+      ]);
+      await this.push(rows, phones);
       await this.announce('alert.new', rows, members);
       return rows;
     });
@@ -74,8 +77,9 @@ export class AlertsService {
     });
   }
 
-  push(rows: AlertRow[]): Promise<void> {
-    return this.pushes.send(rows.map(row => pushOf(row, this.clock.now())));
+  push(rows: AlertRow[], phones?: PhonesByFamily): Promise<void> {
+    const pushes = rows.map(row => pushOf(row, this.clock.now()));
+    return this.pushes.send(pushes, phones);
   }
 
   async recipients(familyIds: string[]): Promise<Recipient[]> {

@@ -2,17 +2,19 @@ import { Injectable } from '@nestjs/common';
 import type { NewAlert } from '../alerts/alerts.repository';
 import { AlertsService } from '../alerts/alerts.service';
 import { Clock } from '../config/clock';
+import { Database } from '../database/database';
 import type { Track, TrackStep } from '../tracking/track';
 import { isLow } from './low-battery';
 
 @Injectable()
 export class BatteryStep implements TrackStep {
   constructor(
+    private readonly db: Database,
     private readonly alerts: AlertsService,
     private readonly clock: Clock,
   ) {}
 
-  async follow(tracks: Track[]): Promise<void> {
+  follow(tracks: Track[]): void {
     const alerts: NewAlert[] = [];
     for (const { watchId, familyId, memory, batteryLevels } of tracks) {
       for (const { percent, recordedAt } of batteryLevels) {
@@ -28,6 +30,6 @@ export class BatteryStep implements TrackStep {
         });
       }
     }
-    await this.alerts.raise(alerts);
+    this.db.alongside(this.alerts.raise(alerts));
   }
 }

@@ -5,6 +5,7 @@ import {
   type RawBuilder,
 } from 'kysely';
 import type { Database } from './database';
+import { keepPlanOf } from './prepared';
 
 class Blank<Name> {
   constructor(readonly name: Name) {}
@@ -16,15 +17,18 @@ export type BlankOf<Values> = <Name extends keyof Values>(
 ) => RawBuilder<Values[Name]>;
 
 /**
- * For a statement that runs with most batches of fixes, where building it would
- * cost more than running it. Whatever changes between runs must be a blank.
+ * For a statement that runs with most batches of fixes, where building and planning
+ * it would cost more than running it. Whatever changes between runs must be a blank.
  */
 export function builtOnce<Values, Row>(
-  build: (blank: BlankOf<Values>) => Compilable<Row>,
+  build: (blank: BlankOf<Values>) => Compilable<Row> | RawBuilder<Row>,
 ): (db: Database, values: Values) => Promise<Row[]> {
   let built: CompiledQuery<Row> | undefined;
   return async (db, values) => {
-    built ??= build(name => sql`${new Blank(name)}`).compile();
+    if (!built) {
+      built = build(name => sql`${new Blank(name)}`).compile(db.query);
+      keepPlanOf(built.sql);
+    }
     const parameters = built.parameters.map(parameter =>
       parameter instanceof Blank
         ? values[parameter.name as keyof Values]

@@ -10,7 +10,19 @@ import { inTransaction } from './transaction';
 interface Scope {
   pool: pg.Pool;
   pooled: Kysely<Tables>;
-  open?: { transaction: Kysely<Tables>; afterCommit: (() => unknown)[] };
+  open?: {
+    transaction: Kysely<Tables>;
+    alongside: Promise<unknown>[];
+    afterCommit: (() => unknown)[];
+  };
+}
+
+const ignore = () => undefined;
+
+/** Even after a failure, each is waited for, or the rest of it would run in no transaction. */
+async function allEnded(growing: Promise<unknown>[]): Promise<void> {
+  for (const work of growing) await work.catch(ignore);
+  await Promise.all(growing);
 }
 
 /** Its cause is committed, so its failure is only logged. */
@@ -56,12 +68,23 @@ export class Database {
 
     const scope = { ...this.scope };
     const afterCommit: (() => unknown)[] = [];
-    const result = await inTransaction(scope.pool, transaction => {
-      scope.open = { transaction, afterCommit };
-      return this.scopes.run(scope, work);
+    const result = await inTransaction(scope.pool, async transaction => {
+      const alongside: Promise<unknown>[] = [];
+      scope.open = { transaction, alongside, afterCommit };
+      const outcome = this.scopes.run(scope, work);
+      alongside.unshift(outcome);
+      await allEnded(alongside);
+      return outcome;
     }).finally(() => (scope.open = undefined));
     afterCommit.forEach(takeEffect);
     return result;
+  }
+
+  /** Lets the transaction go on while `work` runs in it. The commit waits for it, and fails with it. */
+  alongside(work: Promise<unknown>): void {
+    if (!this.scope.open) throw new Error('No transaction is open');
+    work.catch(ignore);
+    this.scope.open.alongside.push(work);
   }
 
   /** Runs `effect` once the current transaction has committed, or now if there is none. */

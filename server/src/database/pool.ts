@@ -30,9 +30,8 @@ export function openPool(config: pg.PoolConfig): pg.Pool {
   return pool;
 }
 
+// Keys inside JSON stay as they are, so an object that SQL builds comes back in snake_case.
+const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
+
 export const queryBuilder = (pool: PostgresPool) =>
-  new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    // Keys inside JSON stay as they are, so an object that SQL builds comes back in snake_case.
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins });

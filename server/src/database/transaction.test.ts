@@ -51,3 +51,34 @@ it('takes no statement once it is over', async () => {
   const over = await db.atomically(async () => db.query);
   await expect(sql`select`.execute(over)).rejects.toThrow('over');
 });
+
+it('commits what runs alongside, once that has ended', async () => {
+  await db.atomically(async () => {
+    db.alongside(add(1).then(() => db.alongside(add(2).then(() => add(3)))));
+  });
+  expect(await stored()).toEqual([1, 2, 3]);
+});
+
+it('fails with what runs alongside', async () => {
+  const work = async () => {
+    db.alongside(Promise.reject(new Error('No zone')));
+    await add(1);
+  };
+  await expect(db.atomically(work)).rejects.toThrow('No zone');
+  expect(await stored()).toEqual([]);
+});
+
+it('keeps nothing of what still ran alongside when it failed', async () => {
+  let slower;
+  const work = async () => {
+    slower = [1, 2, 3].reduce(
+      (before, number) => before.then(() => add(number)).catch(() => {}),
+      Promise.resolve(),
+    );
+    db.alongside(slower);
+    throw new Error('No zone');
+  };
+  await expect(db.atomically(work)).rejects.toThrow('No zone');
+  await slower;
+  expect(await stored()).toEqual([]);
+});

@@ -1,6 +1,8 @@
 import type { Kysely, PostgresPool } from 'kysely';
 import type pg from 'pg';
+import { gatherWrites } from '../gather-writes';
 import { queryBuilder } from './pool';
+import { preparedNameOf } from './prepared';
 import type { Tables } from './tables';
 
 /**
@@ -12,7 +14,11 @@ export async function inTransaction<T>(
   work: (transaction: Kysely<Tables>) => Promise<T>,
 ): Promise<T> {
   const client = await pool.connect();
-  const connection = { query: client.query.bind(client), release() {} };
+  const query = (text: string, values?: unknown[]) => {
+    gatherWrites(client.connection.stream);
+    return client.query({ text, values, name: preparedNameOf(text) });
+  };
+  const connection = { query: query as typeof client.query, release() {} };
   let isOver = false;
   const end = () => (isOver = true);
   const onlyThisClient: PostgresPool = {
@@ -25,7 +31,7 @@ export async function inTransaction<T>(
 
   try {
     // Even if this fails, `work` is waited for, or the rest of it would run in no transaction.
-    const begun = client.query('begin');
+    const begun = query('begin');
     begun.catch(end);
     const result = await work(queryBuilder(onlyThisClient)).finally(end);
     await begun;

@@ -64,7 +64,7 @@ export class StopStep implements TrackStep {
         ...fixes.map(({ atMs }) => atMs),
       );
     }
-    await this.stops.save(spans);
+    this.db.alongside(this.stops.save(spans));
     await this.rebuilds.enqueue(
       newlyStale,
       later(this.clock.now(), REBUILD_AFTER_MS),

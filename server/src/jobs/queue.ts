@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, SECOND } from '@mitaine/contract';
 import { CompiledQuery, sql } from 'kysely';
@@ -5,6 +6,8 @@ import type PgBoss from 'pg-boss';
 import type { Clock } from '../config/clock';
 import { Batcher } from '../database/batcher';
 import type { Database } from '../database/database';
+import { keepPlanOf } from '../database/prepared';
+import { anyId } from '../database/sql';
 import { logFailure, unattended } from '../logging/unattended';
 import { deleteJobs } from './delete-jobs';
 
@@ -57,6 +60,15 @@ export class Queue<Data extends object> {
     },
   };
 
+  private readonly connectionKeepingPlans = {
+    db: {
+      executeSql: (text: string, values: unknown[]) => {
+        keepPlanOf(text);
+        return this.connection.db.executeSql(text, values);
+      },
+    },
+  };
+
   private readonly finished = new Batcher((ids: string[]) =>
     this.onOwnPool(() =>
       this.boss.deleteJob(this.options.name, ids, this.connection),
@@ -73,34 +85,41 @@ export class Queue<Data extends object> {
   }
 
   /** Adds jobs in the current transaction. Those with no time start right after the commit. */
-  async enqueue(jobs: Data[], at?: Date): Promise<void> {
-    if (jobs.length === 0) return;
-    const { name, timeoutMs, retryEveryMs, retryForMs } = this.options;
-    // pg-boss keeps PostgreSQL's time, so it is told a delay and not an instant.
-    const delayMs = at ? at.getTime() - this.clock.now().getTime() : 0;
-    await this.boss.insert(
-      jobs.map(data => ({
-        name,
-        data,
-        startAfter: `${Math.max(0, delayMs)} milliseconds`,
-        expireInSeconds: Math.ceil(timeoutMs / SECOND),
-        retryDelay: Math.ceil(retryEveryMs / SECOND),
-        retryLimit: Math.ceil(retryForMs / retryEveryMs),
-      })),
-      this.connection,
+  enqueue(jobs: Data[], at?: Date): Promise<void> {
+    return this.insert(
+      jobs.map(data => ({ data })),
+      at,
     );
-    if (delayMs <= 0) this.db.afterCommit(() => this.wake());
+  }
+
+  /** As `enqueue`, in place of the jobs that have the same `field`. */
+  async replace(field: keyof Data & string, jobs: Data[]): Promise<void> {
+    const newer = jobs.map(data => ({ id: randomUUID(), data }));
+    await Promise.all([
+      this.discard(
+        field,
+        jobs.flatMap(data => data[field] ?? []),
+        newer.map(({ id }) => id),
+      ),
+      this.insert(newer),
+    ]);
   }
 
   /**
    * Drops, in the current transaction, the jobs whose `field` has one of these
    * values. One that is running finishes, but is not tried again.
    */
-  async discard(field: keyof Data & string, values: string[]): Promise<void> {
+  async discard(
+    field: keyof Data & string,
+    values: unknown[],
+    sparedIds: string[] = [],
+  ): Promise<void> {
     if (values.length === 0) return;
-    const { name } = this.options;
-    const matches = sql`name = ${name} and data ->> ${field} = any(${values})`;
-    await deleteJobs(this.db, matches);
+    await deleteJobs(
+      this.db,
+      sql`name = ${this.options.name} and data ->> ${field} = any(${values})
+        and not id = ${anyId(sparedIds)}`,
+    );
   }
 
   start(): void {
@@ -124,6 +143,28 @@ export class Queue<Data extends object> {
   stop(): Promise<void> {
     this.working = false;
     return this.idle();
+  }
+
+  private async insert(
+    jobs: { id?: string; data: Data }[],
+    at?: Date,
+  ): Promise<void> {
+    if (jobs.length === 0) return;
+    const { name, timeoutMs, retryEveryMs, retryForMs } = this.options;
+    // pg-boss keeps PostgreSQL's time, so it is told a delay and not an instant.
+    const delayMs = at ? at.getTime() - this.clock.now().getTime() : 0;
+    await this.boss.insert(
+      jobs.map(job => ({
+        ...job,
+        name,
+        startAfter: `${Math.max(0, delayMs)} milliseconds`,
+        expireInSeconds: Math.ceil(timeoutMs / SECOND),
+        retryDelay: Math.ceil(retryEveryMs / SECOND),
+        retryLimit: Math.ceil(retryForMs / retryEveryMs),
+      })),
+      this.connectionKeepingPlans,
+    );
+    if (delayMs <= 0) this.db.afterCommit(() => this.wake());
   }
 
   private onOwnPool(work: () => Promise<void>): Promise<void> {

@@ -60,7 +60,7 @@ export class PushQueues {
     this.everyday = jobs.define({
       ...PACE,
       name: 'push',
-      gatherMs: 200,
+      gatherMs: 50,
       slowRetry: this.slowerAfter(MINUTE),
       handle: async job => this.deliver(job, await this.lookups.add(job)),
     });
@@ -72,9 +72,7 @@ export class PushQueues {
       const its = [...newest.values()].filter(
         job => (job.content.tone === 'sos') === (queue === this.urgent),
       );
-      const slots = its.flatMap(job => job.slot ?? []);
-      await queue.discard('slot', slots);
-      await queue.enqueue(its);
+      await queue.replace('slot', its);
     }
   }
 

@@ -6,7 +6,7 @@ import { builtOnce, type BlankOf } from '../database/built-once';
 import { Database } from '../database/database';
 import { anyId } from '../database/sql';
 import { FamiliesRepository } from '../families/families.repository';
-import type { MemberPhone } from './push';
+import type { MemberPhone, PhonesByFamily } from './push';
 import type { Phone } from './push-gateway';
 
 @Injectable()
@@ -76,7 +76,7 @@ export class PushTokensRepository {
   }
 
   /** The phones of these families' present members, by family. */
-  async phonesOf(familyIds: string[]): Promise<Map<string, MemberPhone[]>> {
+  async phonesOf(familyIds: string[]): Promise<PhonesByFamily> {
     const now = this.clock.now();
     const phones = await this.memberPhones(this.db, { familyIds, now });
     const byFamily = new Map(familyIds.map(id => [id, [] as MemberPhone[]]));

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { DAY } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../config/clock';
-import { isMeantFor, type MemberPhone, type Push } from './push';
+import {
+  isMeantFor,
+  type MemberPhone,
+  type PhonesByFamily,
+  type Push,
+} from './push';
 import { PushQueues, type PushJob } from './push-queues';
 import { PushTokensRepository } from './push-tokens.repository';
 
@@ -39,12 +44,15 @@ export class PushService {
     private readonly clock: Clock,
   ) {}
 
+  /** For a caller that can ask before it knows its pushes, and so wait once less. */
+  phonesOf(subjects: { familyId: string }[]): Promise<PhonesByFamily> {
+    return this.tokens.phonesOf(subjects.map(({ familyId }) => familyId));
+  }
+
   /** Queues a job for each phone in the current transaction. Many pushes cost no more queries than one. */
-  async send(pushes: Push[]): Promise<void> {
+  async send(pushes: Push[], phones?: PhonesByFamily): Promise<void> {
     if (pushes.length === 0) return;
-    const phones = await this.tokens.phonesOf(
-      pushes.map(push => push.data.familyId),
-    );
+    phones ??= await this.phonesOf(pushes.map(push => push.data));
     const now = this.clock.now().getTime();
     await this.queues.enqueue(
       pushes.flatMap(push =>

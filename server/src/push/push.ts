@@ -35,6 +35,8 @@ export interface MemberPhone extends Member, Phone {
   notifications: Partial<NotificationChoices>;
 }
 
+export type PhonesByFamily = Map<string, MemberPhone[]>;
+
 export function isMeantFor({ to, category }: Push, phone: MemberPhone) {
   return (
     may(phone, to.right) &&

@@ -141,3 +141,29 @@ test("a stuck button's presses keep their order, and hold up no other child's", 
     raised.filter(sos => sos.stuck).map(sos => sos.occurred_at.toISOString()),
   ).toEqual(times);
 });
+
+test('a fix and an SOS get through once a newer server has added columns', async () => {
+  const { admin, link } = await sosFamily(server);
+  const alterTables = async change => {
+    const tables = await server.sql(
+      "select tablename from pg_tables where schemaname = 'public'",
+    );
+    for (const { tablename } of tables) {
+      await server.sql(`alter table ${tablename} ${change}`);
+    }
+  };
+  // Several times, so that a connection which kept its plans is used again.
+  const report = async () => {
+    for (let times = 0; times < 4; times++) {
+      expect((await link.sendFix()).type).toBe('ack');
+      expect((await link.pressSos()).type).toBe('ack');
+      await server.settle();
+    }
+  };
+
+  await report();
+  await alterTables('add column newer integer');
+  await report();
+  expect(await sosPushesTo(server, admin)).toHaveLength(8);
+  await alterTables('drop column newer');
+});

@@ -1,8 +1,10 @@
 import type { Position } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { sql, type RawBuilder } from 'kysely';
+import { builtOnce, type BlankOf } from '../database/built-once';
 import { Database } from '../database/database';
 import { anyId, json } from '../database/sql';
+import { lockedWatches } from '../watches/locked-watches';
 import { Recent } from './recent';
 import { emptyTrack, type Track, type TrackState } from './track';
 
@@ -25,10 +27,50 @@ const insertFixes = (source: RawBuilder<unknown>) => sql`
   on conflict do nothing
 `;
 
+const saveChanges = builtOnce(
+  (blank: BlankOf<{ changes: string; seenAt: Date }>) =>
+    sql<{ version: string }>`
+      with track as (
+        select * from json_to_recordset(${blank('changes')}) as track (
+          "watchId" uuid, fixes json, battery integer, memory json
+        )
+      ), inserted as (
+        ${insertFixes(sql`track, json_to_recordset(track.fixes)`)}
+      ), updated as (
+        update watches set
+          last_position = coalesce(track.fixes -> -1, last_position),
+          battery = track.battery,
+          rule_memory = track.memory,
+          last_seen_at = ${blank('seenAt')}
+        from track
+        where id = track."watchId" and id = any(array(select "watchId" from track))
+      )
+      select pg_current_xact_id()::xid as version
+    `,
+);
+
 /** Each method is one statement, whatever the size of the batch. */
 @Injectable()
 export class TrackingRepository {
   private readonly saved = new Recent<Saved>();
+
+  private readonly lockAndReadChanged = builtOnce(
+    (blank: BlankOf<{ watchIds: string[]; versions: string[] }>) => {
+      const locked = lockedWatches(this.db)
+        .select(['familyId', 'lastSosAt', 'battery'])
+        .select(['ruleMemory', 'lastPosition', sql`xmin`.as('version')])
+        .where('id', '=', anyId(sql`array(select id from known)`));
+      return sql<ReadRow>`
+        with known (id, version) as (
+          select * from unnest(${blank('watchIds')}::uuid[], ${blank('versions')}::xid[])
+        ), locked as ${locked}
+        select id as watch_id, family_id, last_sos_at, battery, rule_memory as memory,
+          last_position->>'recordedAt' as newest_at
+        from known left join locked using (id)
+        where locked.version is distinct from known.version
+      `;
+    },
+  );
 
   constructor(private readonly db: Database) {}
 
@@ -42,18 +84,7 @@ export class TrackingRepository {
       if (saved) tracks.set(watchId, saved.track);
       return saved?.version ?? '0';
     });
-    const { rows } = await sql<ReadRow>`
-      with locked as (
-        select xmin as version, * from watches where id = ${anyId(watchIds)}
-        order by id for no key update
-      )
-      select id as watch_id, family_id, last_sos_at, battery, rule_memory as memory,
-        last_position->>'recordedAt' as newest_at
-      from unnest(${watchIds}::uuid[], ${versions}::xid[]) as known (id, version)
-        left join locked using (id)
-      where locked.version is distinct from known.version
-    `.execute(this.db.query);
-
+    const rows = await this.lockAndReadChanged(this.db, { watchIds, versions });
     for (const row of rows) {
       if (row.familyId === null) tracks.delete(row.watchId);
       else tracks.set(row.watchId, emptyTrack(row));
@@ -78,25 +109,10 @@ export class TrackingRepository {
       battery,
       memory,
     }));
-    const { rows } = await sql<{ version: string }>`
-      with track as (
-        select * from json_to_recordset(${json(changes)}) as track (
-          "watchId" uuid, fixes json, battery integer, memory json
-        )
-      ), inserted as (
-        ${insertFixes(sql`track, json_to_recordset(track.fixes)`)}
-      ), updated as (
-        update watches set
-          last_position = coalesce(track.fixes -> -1, last_position),
-          battery = track.battery,
-          rule_memory = track.memory,
-          last_seen_at = ${seenAt}
-        from track
-        where id = track."watchId"
-          and id = ${anyId(tracks.map(({ watchId }) => watchId))}
-      )
-      select pg_current_xact_id()::xid as version
-    `.execute(this.db.query);
+    const rows = await saveChanges(this.db, {
+      changes: JSON.stringify(changes),
+      seenAt,
+    });
 
     const version = rows[0]?.version ?? '0';
     this.db.afterCommit(() => {

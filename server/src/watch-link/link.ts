@@ -8,6 +8,7 @@ import {
 } from '@mitaine/contract';
 import type { WebSocket } from 'ws';
 import type { Clock } from '../config/clock';
+import { gatherWrites } from '../gather-writes';
 import {
   errorFrame,
   FrameRefusal,
@@ -83,7 +84,7 @@ export class Link {
   send(frame: ServerFrame): void {
     if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) this.socket.terminate();
     if (!this.isOpen) return;
-    if (this.unanswered > 1) this.gatherWrites();
+    if (this.unanswered > 1) gatherWrites(this.wire);
     this.socket.send(JSON.stringify(frame));
   }
 
@@ -119,13 +120,6 @@ export class Link {
         if (this.lastTurn === turn) this.lastTurn = undefined;
       });
     return (this.lastTurn = turn);
-  }
-
-  /** The acks of a backlog leave in one packet. */
-  private gatherWrites(): void {
-    if (this.wire.writableCorked) return;
-    this.wire.cork();
-    process.nextTick(() => this.wire.uncork());
   }
 
   private hear(): void {

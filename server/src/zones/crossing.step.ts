@@ -9,6 +9,7 @@ import type { NewAlert } from '../alerts/alerts.repository';
 import { AlertsService } from '../alerts/alerts.service';
 import { CommandsService } from '../commands/commands.service';
 import { Clock } from '../config/clock';
+import { Database } from '../database/database';
 import { LiveEvents } from '../realtime/live-events';
 import type { Track, TrackStep } from '../tracking/track';
 import { ActiveZones, type FencedTrack } from './active-zones';
@@ -38,6 +39,7 @@ const asAlert = ({ zone, inside, position }: ZoneCrossing): NewAlert => ({
 @Injectable()
 export class CrossingStep implements TrackStep {
   constructor(
+    private readonly db: Database,
     private readonly activeZones: ActiveZones,
     private readonly alerts: AlertsService,
     private readonly commands: CommandsService,
@@ -52,9 +54,11 @@ export class CrossingStep implements TrackStep {
     const crossings = outcomes.flatMap(outcome => outcome.crossings);
 
     for (const crossing of crossings) this.announce(crossing);
-    await this.alerts.raise(crossings.filter(isWanted).map(asAlert));
+    this.db.alongside(
+      this.alerts.raise(crossings.filter(isWanted).map(asAlert)),
+    );
     const toAsk = outcomes.filter(({ asks }) => asks).map(one => one.watchId);
-    await this.commands.request(toAsk, 'locate', {});
+    this.db.alongside(this.commands.request(toAsk, 'locate', {}));
   }
 
   private announce({ zone, inside, position }: ZoneCrossing): void {
