@@ -1,3 +1,4 @@
+import { queryOnce } from '@mitaine/dev/database';
 import type { Demo } from '@mitaine/dev/demo/start';
 import { test as base, expect } from '@playwright/test';
 import { withScratchDemo } from './scratch-demo';
@@ -20,6 +21,8 @@ export const test = base.extend<
   ],
 
   async stage({ demo, browser }, provide) {
+    // Every test signs up from one address, and a whole run comes close to its hourly limit.
+    await queryOnce(demo.databaseUrl, 'delete from rate_limits');
     const stage = new Stage(demo, browser);
     await provide(stage);
     await stage.close();
