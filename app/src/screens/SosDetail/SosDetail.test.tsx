@@ -42,6 +42,28 @@ test('a last known position is grey and says its age; 911 and sharing are a tap 
   );
 });
 
+test('Call child is offered though the contacts cannot be loaded', async () => {
+  const CONTACTS = 'GET /families/:familyId/watches/:watchId/contacts';
+  const { world, server, launch } = await setUpPhone({
+    routes: {
+      [CONTACTS]: () => {
+        throw new Refusal('server_error');
+      },
+    },
+  });
+  world.list(`/families/${world.familyId}/alerts`).push(anAlert(world.watch));
+  launch();
+  await press(/SOS from Léa/);
+  await waitFor(() => expect(server.received(CONTACTS)).not.toHaveLength(0));
+  await expectText('Call child');
+});
+
+test('an admin who is no contact is offered to become one, in place of the call', async () => {
+  await openSos();
+  await expectText('Add yourself as a contact to call');
+  await expectNoText('Call child');
+});
+
 test('acknowledging offline does not look done', async () => {
   const { setOnline } = await openSos();
   await setOnline(false);
