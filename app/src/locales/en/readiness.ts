@@ -31,9 +31,9 @@ export const practice: typeof fr.practice = {
 export const readiness: typeof fr.readiness = {
   group: 'Safety',
   title: 'SOS readiness',
-  summary_one: 'Emergency contacts ready: {{count}} of {{total}}',
-  summary_other: 'Emergency contacts ready: {{count}} of {{total}}',
-  intro:
+  summary_one: 'Emergency contacts ready: {{count}}\u00A0of\u00A0{{total}}',
+  summary_other: 'Emergency contacts ready: {{count}}\u00A0of\u00A0{{total}}',
+  basis:
     'Based on what each phone reported when Mitaine was last opened on it. Send a practice SOS to be sure.',
   ready: 'Ready',
   toFix: 'Needs attention',

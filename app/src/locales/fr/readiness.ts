@@ -29,10 +29,12 @@ export const practice = {
 export const readiness = {
   group: 'Sécurité',
   title: 'Préparation aux SOS',
-  summary_one: 'Contacts d’urgence prêts\u00A0: {{count}} sur {{total}}',
-  summary_other: 'Contacts d’urgence prêts\u00A0: {{count}} sur {{total}}',
-  intro:
-    'Voici l’état de chaque téléphone à la dernière ouverture de Mitaine. Un exercice permet de le vérifier.',
+  summary_one:
+    'Contacts d’urgence prêts\u00A0: {{count}}\u00A0sur\u00A0{{total}}',
+  summary_other:
+    'Contacts d’urgence prêts\u00A0: {{count}}\u00A0sur\u00A0{{total}}',
+  basis:
+    'L’état de chaque téléphone date de la dernière ouverture de Mitaine. Un exercice permet de le vérifier.',
   ready: 'Tout est prêt',
   toFix: 'À corriger',
   fix: 'Corriger',

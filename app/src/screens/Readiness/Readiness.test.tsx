@@ -21,5 +21,6 @@ test('a contact whose app has gone unopened is not shown as ready', async () => 
   await press(/Family members/);
   await press(/SOS readiness/);
   await expectText('App not opened for two months');
+  await expectText('Emergency contacts ready: 0 of 1');
   await expectNoText('Ready');
 });

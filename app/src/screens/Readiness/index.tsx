@@ -1,3 +1,4 @@
+import { isReadyForSos } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Page } from '../../components/Page';
@@ -18,14 +19,28 @@ export function ReadinessScreen({ route }: FamilyScreenProps<'Readiness'>) {
       title={t('readiness.title')}
       footer={manages && <PracticeButton familyId={familyId} />}
     >
-      <AppText color="textSoft">{t('readiness.intro')}</AppText>
       <LastPractice familyId={familyId} />
       <QueryView query={readiness}>
-        {contacts =>
-          contacts.map(one => (
-            <ContactChecks key={one.userId} contact={one} editable={manages} />
-          ))
-        }
+        {contacts => (
+          <>
+            <AppText variant="strong">
+              {t('readiness.summary', {
+                count: contacts.filter(isReadyForSos).length,
+                total: contacts.length,
+              })}
+            </AppText>
+            {contacts.map(one => (
+              <ContactChecks
+                key={one.userId}
+                contact={one}
+                editable={manages}
+              />
+            ))}
+            <AppText variant="detail" color="textSoft">
+              {t('readiness.basis')}
+            </AppText>
+          </>
+        )}
       </QueryView>
     </Page>
   );
