@@ -37,7 +37,7 @@ export function FloatingBanner({
         <AppText
           variant={isCramped ? 'label' : 'strong'}
           color="onColor"
-          numberOfLines={1}
+          numberOfLines={isCramped ? 2 : 1}
         >
           {title}
         </AppText>

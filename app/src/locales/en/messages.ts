@@ -4,7 +4,7 @@ export const messages: typeof fr = {
   title: 'Chats',
   shortcut: 'Message',
   children: 'Children',
-  adults: 'Adults only',
+  adults: 'Among adults',
   group: 'Family',
   groupOf: '{{name}}’s family',
   you: 'You',

@@ -3,6 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shortName } from '../../components/child/shortName';
 import { FloatingBanner } from '../../components/FloatingBanner';
 import { useDestination } from '../../contexts/DestinationContext';
 import { useOpenSos } from '../../hooks/useAlerts';
@@ -36,7 +37,7 @@ function SosBanner({ sos }: { sos: KnownAlert }) {
       <FloatingBanner
         icon="alert-triangle"
         ground={colors.danger}
-        title={t('alerts.types.sos', { name: sos.childName })}
+        title={t('alerts.types.sos', { name: shortName(sos.childName) })}
         detail={`${when} · ${t('sos.open')}`}
         onPress={() => setDestination({ screen: 'SosDetail', params })}
       />

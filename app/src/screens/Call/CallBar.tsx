@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { CALL_ICONS } from '../../components/call/icons';
+import { shortName } from '../../components/child/shortName';
 import { FloatingBanner } from '../../components/FloatingBanner';
 import { useShownCall, type ShownCall } from '../../contexts/CallContext';
 import { colors } from '../../styles/theme';
@@ -12,7 +13,7 @@ function Bar(shown: ShownCall) {
     <FloatingBanner
       icon={CALL_ICONS[call.media]}
       ground={colors.success}
-      title={child?.childName ?? t(`calls.kind.${call.media}`)}
+      title={child ? shortName(child.childName) : t(`calls.kind.${call.media}`)}
       detail={useCallStatus(shown)}
       purpose={t('calls.return')}
       onPress={() => call.setMinimized(false)}

@@ -153,7 +153,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingVertical: space.md,
   },
-  title: { flex: 1, marginRight: sizes.target, paddingHorizontal: space.sm },
+  title: { flex: 1, marginRight: sizes.target, paddingHorizontal: space.xs },
   heading: { alignSelf: 'stretch', gap: space.xs },
   status: { fontVariant: ['tabular-nums'] },
   stage: { flex: 1 },

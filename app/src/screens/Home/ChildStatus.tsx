@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { shortName } from '../../components/child/shortName';
 import { IconButton } from '../../components/IconButton';
 import { useIsCramped } from '../../components/useIsCramped';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { useLocate } from '../../hooks/useLocate';
 import { useMay } from '../../hooks/useMembership';
 import type { Child } from '../../hooks/useWatches';
@@ -14,9 +15,6 @@ import { space } from '../../styles/theme';
 import { FixAge } from './FixAge';
 import { RefreshOutcome } from './RefreshOutcome';
 import { StatusChips } from './StatusChips';
-
-/** Any narrower, and the age of the fix would wrap beside Refresh. */
-const AGE_BESIDE_FROM_WIDTH = 360;
 
 interface Props {
   child: Child;
@@ -34,8 +32,7 @@ export function ChildStatus({ child, watch, notice }: Props) {
   const zone = useWhereabouts(child.familyId, watch.position);
   // In large text, a notice above the name would push the age of the fix out of sight.
   const isCramped = useIsCramped();
-  const { width } = useWindowDimensions();
-  const ageIsBeside = !isCramped && width >= AGE_BESIDE_FROM_WIDTH;
+  const ageIsBeside = !useIsNarrow();
   const age = <FixAge watch={watch} zone={zone} seesLocation={seesLocation} />;
   const name = shortName(child.childName);
   return (

@@ -1,19 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
 import { shortName } from '../../components/child/shortName';
 import { Icon } from '../../components/Icon';
 import { useClearance } from '../../components/useClearance';
 import { useIsCramped } from '../../components/useIsCramped';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { useFormat } from '../../hooks/useFormat';
 import type { KnownAlert } from '../../services/api/alerts';
 import { colors, radius, space, textGrowth } from '../../styles/theme';
 
-/** Any narrower, and the child's name needs the room. */
-const SIGN_FROM_WIDTH = 360;
 const BAR_TEXT = {
   color: 'onColor',
   maxFontSizeMultiplier: textGrowth.bar,
@@ -24,7 +23,7 @@ export function SosHeader({ sos, now }: { sos: KnownAlert; now: number }) {
   const format = useFormat();
   const clearance = useClearance();
   const isFocused = useIsFocused();
-  const { width } = useWindowDimensions();
+  const nameNeedsRoom = useIsNarrow();
   const isCramped = useIsCramped();
   const when = format.moment(sos.occurredAt, now);
   return (
@@ -44,7 +43,7 @@ export function SosHeader({ sos, now }: { sos: KnownAlert; now: number }) {
           {`${when} · ${format.ago(sos.occurredAt, now)}`}
         </AppText>
       </View>
-      {width >= SIGN_FROM_WIDTH && !isCramped && (
+      {!nameNeedsRoom && (
         <Icon name="alert-triangle" size={28} color={colors.onColor} />
       )}
     </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow, type RowProps } from '../../components/ListRow';
 import { Toggle } from '../../components/Toggle';
 import { useIsCramped } from '../../components/useIsCramped';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { WaitingMark } from '../../components/WaitingMark';
 import { useFormat } from '../../hooks/useFormat';
 import { useZoneRemoval } from '../../hooks/useZoneRemoval';
@@ -29,11 +30,16 @@ export function ZoneRow({ zone, zones, onOpen }: Props) {
   const format = useFormat();
   const isCramped = useIsCramped();
   const askToRemove = useZoneRemoval(zones);
+  const separator = useIsNarrow() ? '\n' : ' · ';
+  const facts = [
+    format.distance(zone.radiusM),
+    t(`zones.alerts.${alertsOf(zone)}`),
+  ];
   const row: RowProps = {
     icon: zone.enabled ? 'shield' : 'shield-off',
     tint: zone.enabled ? 'sky' : 'slate',
     title: zone.name,
-    detail: `${format.distance(zone.radiusM)} · ${t(`zones.alerts.${alertsOf(zone)}`)}`,
+    detail: facts.join(separator),
     children: zone.waiting && (
       <View style={styles.mark}>
         <WaitingMark />
