@@ -50,5 +50,5 @@ export const emergency: Scene = async (visit, stage) => {
   await visit.back();
   await visit.see('home-newcomer', 'contacts.newcomer.title');
   await visit.tap('messages.shortcut');
-  await visit.see('thread-after-calls');
+  await visit.see('thread-long-name');
 };

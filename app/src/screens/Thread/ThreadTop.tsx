@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
 import { ChildPortrait } from '../../components/child/ChildPortrait';
 import { GroupPortrait } from '../../components/GroupPortrait';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { useAccount } from '../../contexts/AccountContext';
 import type { Child } from '../../hooks/useWatches';
 import { useWatchLink } from '../../hooks/useWatchNow';
@@ -32,9 +33,10 @@ function Title(props: { name: string; detail?: string; color?: ColorName }) {
 function WithChild({ child }: { child: Child }) {
   const { t } = useTranslation();
   const { link } = useWatchLink(child);
+  const nameNeedsRoom = useIsNarrow();
   return (
     <>
-      <ChildPortrait child={child} />
+      {!nameNeedsRoom && <ChildPortrait child={child} />}
       <Title
         name={child.childName}
         detail={link === 'unknown' ? undefined : t(`messages.link.${link}`)}
