@@ -68,4 +68,6 @@ export const everyday: Scene = async (visit, stage) => {
   await visit.tap('follow.start');
   await visit.see('home-following', 'follow.running');
   await visit.tap('follow.stop');
+  // The scenes that come next share this watch.
+  await visit.control('button', 'follow.start').waitFor();
 };
