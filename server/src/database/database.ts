@@ -44,6 +44,8 @@ export class Database {
   readonly serverId = randomUUID();
   /** For libraries that work outside our transactions, and must not wait behind them. */
   readonly sidePool: pg.Pool;
+  /** Its commits wait for no disk, so a crash of PostgreSQL can undo the latest. */
+  readonly unflushedPool: pg.Pool;
 
   private readonly pools: pg.Pool[] = [];
   private readonly scopes = new AsyncLocalStorage<Scope>();
@@ -54,6 +56,11 @@ export class Database {
     this.everyday = this.addScope({ min: 2, max: 10 });
     this.urgent = this.addScope({ min: 3, max: 3 });
     this.sidePool = this.addPool({ min: 1, max: 4 });
+    this.unflushedPool = this.addPool({
+      min: 1,
+      max: 2,
+      options: '-c synchronous_commit=off',
+    });
   }
 
   /** The current transaction, or else the pool. */

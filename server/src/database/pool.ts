@@ -9,7 +9,7 @@ import pg from 'pg';
 import { logFailure } from '../logging/unattended';
 import type { Tables } from './tables';
 
-export function openPool(config: pg.PoolConfig): pg.Pool {
+export function openPool({ options = '', ...config }: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
@@ -17,7 +17,7 @@ export function openPool(config: pg.PoolConfig): pg.Pool {
     // A server that freezes or is cut off mid-transaction must not hold its watches' rows.
     idle_in_transaction_session_timeout: 30 * SECOND,
     // Compiling a plan takes longer than any of our statements runs.
-    options: '-c jit=off',
+    options: `-c jit=off ${options}`,
     ...config,
   });
   // A cut connection emits on its client, and on the pool if idle. Unheard, either ends the process.

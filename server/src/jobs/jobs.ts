@@ -9,6 +9,7 @@ import PgBoss from 'pg-boss';
 import { Clock } from '../config/clock';
 import { Database } from '../database/database';
 import { logFailure } from '../logging/unattended';
+import { throughPool } from './connections';
 import { Queue, type QueueOptions } from './queue';
 
 type AnyQueue = Omit<Queue<never>, 'enqueue' | 'discard'>;
@@ -27,7 +28,7 @@ export class Jobs
     private readonly clock: Clock,
   ) {
     this.boss = new PgBoss({
-      db: { executeSql: (text, values) => db.sidePool.query(text, values) },
+      ...throughPool(db.sidePool),
       // Maintenance is what frees the jobs of a killed server.
       maintenanceIntervalSeconds: 1,
       archiveCompletedAfterSeconds: 120,

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, SECOND } from '@mitaine/contract';
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
 import type PgBoss from 'pg-boss';
 import type { Clock } from '../config/clock';
 import { Batcher } from '../database/batcher';
 import type { Database } from '../database/database';
-import { keepPlanOf } from '../database/prepared';
 import { anyId } from '../database/sql';
 import { logFailure, unattended } from '../logging/unattended';
+import { throughPool, throughScope } from './connections';
 import { deleteJobs } from './delete-jobs';
 
 export interface QueueOptions<Data> {
@@ -47,31 +47,15 @@ const DEFAULTS = {
  */
 export class Queue<Data extends object> {
   readonly options: QueueOptions<Data> & typeof DEFAULTS;
+  private readonly bookkeeping: PgBoss.ConnectionOptions;
   private readonly running = new Set<Promise<void>>();
   private fetching?: Promise<void>;
   private mayHaveJobs = false;
   private working = false;
 
-  /** Sends pg-boss's statements through the current transaction or pool. */
-  private readonly connection = {
-    db: {
-      executeSql: (text: string, values: unknown[]) =>
-        this.db.query.executeQuery(CompiledQuery.raw(text, values)),
-    },
-  };
-
-  private readonly connectionKeepingPlans = {
-    db: {
-      executeSql: (text: string, values: unknown[]) => {
-        keepPlanOf(text);
-        return this.connection.db.executeSql(text, values);
-      },
-    },
-  };
-
   private readonly finished = new Batcher((ids: string[]) =>
     this.onOwnPool(() =>
-      this.boss.deleteJob(this.options.name, ids, this.connection),
+      this.boss.deleteJob(this.options.name, ids, this.bookkeeping),
     ),
   );
 
@@ -82,6 +66,10 @@ export class Queue<Data extends object> {
     private readonly clock: Clock,
   ) {
     this.options = { ...DEFAULTS, ...options };
+    // An SOS waits for the disk once, to be stored. To forget that its job ran is only to repeat it.
+    this.bookkeeping = options.urgent
+      ? throughPool(db.unflushedPool)
+      : throughScope(db);
   }
 
   /** Adds jobs in the current transaction. Those with no time start right after the commit. */
@@ -162,7 +150,7 @@ export class Queue<Data extends object> {
         retryDelay: Math.ceil(retryEveryMs / SECOND),
         retryLimit: Math.ceil(retryForMs / retryEveryMs),
       })),
-      this.connectionKeepingPlans,
+      throughScope(this.db, { keepsPlans: true }),
     );
     if (delayMs <= 0) this.db.afterCommit(() => this.wake());
   }
@@ -188,7 +176,7 @@ export class Queue<Data extends object> {
   private async take(batchSize: number): Promise<void> {
     const jobs = await this.boss.fetch<Data>(this.options.name, {
       batchSize,
-      ...this.connection,
+      ...this.bookkeeping,
     });
     if (jobs.length === batchSize) this.mayHaveJobs = true;
     for (const job of jobs) {
@@ -218,7 +206,7 @@ export class Queue<Data extends object> {
     } catch (error) {
       logFailure(`A ${name} job`, error);
       await this.slowDown(id, data);
-      await this.boss.fail(name, id, {}, this.connection);
+      await this.boss.fail(name, id, {}, this.bookkeeping);
       return;
     }
     await this.finished.add(id);
