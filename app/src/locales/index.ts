@@ -4,7 +4,6 @@ import { de, LANGUAGES, type Language } from '@mitaine/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { wrappableEmail } from '../utils/wrappableEmail';
 import * as en from './en';
 import * as fr from './fr';
 
@@ -42,7 +41,6 @@ void i18n.use(initReactI18next).init({
 
 // `{{name, de}}` gives « de Léa » and « d’Émile ».
 i18n.services.formatter?.add('de', de);
-i18n.services.formatter?.add('wrappable', wrappableEmail);
 
 export const currentLanguage = (): Language =>
   isLanguage(i18n.language) ? i18n.language : 'fr';

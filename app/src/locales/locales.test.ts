@@ -58,7 +58,7 @@ test.each([
   ],
   [
     'another word for one of ours',
-    /(?<!{{)e-?mail|batterie|paramètre|administr|appair|scann|(^| )(tu|ton|ta|tes) /i,
+    /e-?mail(?!})|batterie|paramètre|administr|appair|scann|(^| )(tu|ton|ta|tes) /i,
   ],
 ])('no French text has %s', (_fault, pattern) => {
   expect(keysWhere(FRENCH, pattern)).toEqual([]);

@@ -41,11 +41,11 @@ export const about: typeof fr.about = {
     addresses: {
       title: 'Street addresses',
       credit:
-        'Adapted from Statistics Canada, National Address Register. This does not constitute an endorsement by Statistics Canada of this product. Contains information licensed under the Open Government Licence – Yukon. Municipal addresses: the cities’ open data, including Ville de Québec and Ville de Laval, CC BY 4.0.',
+        'Adapted from Statistics Canada, National Address Register. This does not constitute an endorsement by Statistics Canada of this product. Contains information licensed under the Open Government Licence – Yukon. Municipal addresses: the cities’ open data, including Ville de Québec and Ville de Laval, CC\u00A0BY\u00A04.0.',
     },
     cities: {
       title: 'Cities and towns',
-      credit: 'GeoNames (geonames.org), CC BY 4.0.',
+      credit: 'GeoNames (geonames.org), CC\u00A0BY\u00A04.0.',
     },
     postalAreas: {
       title: 'Postal areas',

@@ -5,7 +5,7 @@ export const account: typeof fr.account = {
   unconfirmed: {
     title: 'Confirm your email',
     detail:
-      'Open the link that we sent to {{email, wrappable}}. We use this address for SOS alerts and password resets.',
+      'Open the link that we sent to {{email}}. We use this address for SOS alerts and password resets.',
     resend: 'Resend',
     correct: 'Change email',
     resent: 'A new link is on its way. Check your junk folder too.',
@@ -14,7 +14,7 @@ export const account: typeof fr.account = {
     title: 'Change your email',
     new: 'New email',
     intro:
-      'You sign in with {{email, wrappable}}. We will notify that address, and send a confirmation link to the new one.',
+      'You sign in with {{email}}. We will notify that address, and send a confirmation link to the new one.',
   },
   password: {
     current: 'Current password',

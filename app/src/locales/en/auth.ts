@@ -29,7 +29,7 @@ export const auth: typeof fr = {
     send: 'Send the code',
     codeTitle: 'Check your email',
     codeIntro:
-      'If {{email, wrappable}} has an account, your {{digits}}-digit code is on its way.',
+      'If {{email}} has an account, your {{digits}}-digit code is on its way.',
     code: 'Code',
     codeHint:
       'It works for {{minutes}}\u00A0minutes. Check your junk folder too.',

@@ -22,7 +22,7 @@ export const contacts: typeof fr.contacts = {
   missing: {
     title: 'Members to add',
     add: 'Add {{name}}',
-    detail: 'To be able to call the watch',
+    detail: 'Only contacts can call',
   },
   link: 'Link to a family member',
   linkHint: 'A linked member can call and message from the app.',
@@ -42,8 +42,7 @@ export const contacts: typeof fr.contacts = {
   voice: 'Voice calls',
   video: 'Video calls',
   emergency: 'Emergency contact',
-  emergencyDetail:
-    'Their calls get through in class. The watch dials their number after an SOS.',
+  emergencyDetail: 'Can call in class. The watch calls them after an SOS.',
   marks: {
     voice: 'Voice',
     video: 'Video',

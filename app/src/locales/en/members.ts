@@ -65,7 +65,7 @@ export const members: typeof fr.members = {
     accessOver: 'This access has already ended. Send a new invitation.',
     cancel: 'Cancel the invitation',
     cancelTitle: 'Cancel this invitation?',
-    cancelMessage: 'The link sent to {{email, wrappable}} will stop working.',
+    cancelMessage: 'The link sent to {{email}} will stop working.',
     cancelConfirm: 'Yes, cancel it',
     keep: 'Keep it',
   },
@@ -92,7 +92,7 @@ export const invitation: typeof fr.invitation = {
     'An invitation is waiting for you. Use the email address that received it.',
   pasteIntro: 'Tap the link in the invitation email, or paste it here.',
   link: 'Invitation link',
-  linkHint: 'No email? Ask the family to invite {{email, wrappable}}.',
+  linkHint: 'No email? Ask the family to invite {{email}}.',
   from: '{{name}} invites you to join their family',
   shared:
     'The family will see your first name. Its admins will also see your email address.',
@@ -117,6 +117,6 @@ export const invitation: typeof fr.invitation = {
   wrong_account: {
     title: 'This invitation is for another account',
     advice:
-      'You are signed in as {{email, wrappable}}. Sign in with the address that received the invitation.',
+      'You are signed in as {{email}}. Sign in with the address that received the invitation.',
   },
 };

@@ -41,11 +41,11 @@ export const about = {
     addresses: {
       title: 'Adresses',
       credit:
-        'Adapté de Statistique Canada, Répertoire national des adresses. Cela ne constitue pas une approbation de ce produit par Statistique Canada. Contient des renseignements visés par la Licence du gouvernement ouvert – Yukon. Adresses municipales\u00A0: données ouvertes des villes, dont Québec et Laval, CC BY 4.0.',
+        'Adapté de Statistique Canada, Répertoire national des adresses. Cela ne constitue pas une approbation de ce produit par Statistique Canada. Contient des renseignements visés par la Licence du gouvernement ouvert – Yukon. Adresses municipales\u00A0: données ouvertes des villes, dont Québec et Laval, CC\u00A0BY\u00A04.0.',
     },
     cities: {
       title: 'Villes et villages',
-      credit: 'GeoNames (geonames.org), CC BY 4.0.',
+      credit: 'GeoNames (geonames.org), CC\u00A0BY\u00A04.0.',
     },
     postalAreas: {
       title: 'Régions postales',

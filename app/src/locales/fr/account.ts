@@ -3,7 +3,7 @@ export const account = {
   unconfirmed: {
     title: 'Confirmez votre courriel',
     detail:
-      'Ouvrez le lien envoyé à {{email, wrappable}}. C’est là que nous écrivons en cas de SOS ou de mot de passe oublié.',
+      'Ouvrez le lien envoyé à {{email}}. C’est là que nous écrivons en cas de SOS ou de mot de passe oublié.',
     resend: 'Renvoyer',
     correct: 'Corriger',
     resent:
@@ -13,7 +13,7 @@ export const account = {
     title: 'Changer de courriel',
     new: 'Nouveau courriel',
     intro:
-      'Vous vous connectez avec {{email, wrappable}}. Nous aviserons cette adresse du changement et enverrons un lien de confirmation à la nouvelle.',
+      'Vous vous connectez avec {{email}}. Nous aviserons cette adresse du changement et enverrons un lien de confirmation à la nouvelle.',
   },
   password: {
     current: 'Mot de passe actuel',

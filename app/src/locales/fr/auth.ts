@@ -27,7 +27,7 @@ export const auth = {
     send: 'Envoyer le code',
     codeTitle: 'Consultez vos courriels',
     codeIntro:
-      'Si un compte existe pour {{email, wrappable}}, nous venons d’y envoyer un code de {{digits}}\u00A0chiffres.',
+      'Si un compte existe pour {{email}}, nous venons d’y envoyer un code de {{digits}}\u00A0chiffres.',
     code: 'Code',
     codeHint:
       'Il est valide {{minutes}}\u00A0minutes. Vérifiez aussi vos courriels indésirables.',

@@ -21,7 +21,7 @@ export const contacts = {
   missing: {
     title: 'Membres à ajouter',
     add: 'Ajouter {{name}}',
-    detail: 'Pour pouvoir appeler la montre',
+    detail: 'Seuls les contacts peuvent appeler',
   },
   link: 'Lier à un membre de la famille',
   linkHint: 'Un membre lié peut appeler et écrire à partir de l’application.',

@@ -63,8 +63,7 @@ export const members = {
     accessOver: 'Cet accès a déjà pris fin. Envoyez une nouvelle invitation.',
     cancel: 'Annuler l’invitation',
     cancelTitle: 'Annuler cette invitation?',
-    cancelMessage:
-      'Le lien envoyé à {{email, wrappable}} ne fonctionnera plus.',
+    cancelMessage: 'Le lien envoyé à {{email}} ne fonctionnera plus.',
     cancelConfirm: 'Oui, l’annuler',
     keep: 'La garder',
   },
@@ -92,8 +91,7 @@ export const invitation = {
   pasteIntro:
     'Touchez le lien dans le courriel d’invitation, ou collez-le ici.',
   link: 'Lien d’invitation',
-  linkHint:
-    'Pas de courriel? Demandez à la famille d’inviter {{email, wrappable}}.',
+  linkHint: 'Pas de courriel? Demandez à la famille d’inviter {{email}}.',
   from: '{{name}} vous invite dans sa famille',
   shared:
     'La famille verra votre prénom. Ses admins verront aussi votre courriel.',
@@ -118,6 +116,6 @@ export const invitation = {
   wrong_account: {
     title: 'Cette invitation est pour un autre compte',
     advice:
-      'Vous utilisez le compte {{email, wrappable}}. Connectez-vous avec l’adresse qui a reçu l’invitation.',
+      'Vous utilisez le compte {{email}}. Connectez-vous avec l’adresse qui a reçu l’invitation.',
   },
 };

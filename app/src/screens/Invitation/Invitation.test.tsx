@@ -36,7 +36,7 @@ test('a link survives signing in and switching accounts, and asks for no camera'
   device.links.initial.mockResolvedValue('mitaine://invite/abc-123');
   launch();
   await signInAs(world.me);
-  await expectText(/You are signed in as camille\u200B@example.ca/);
+  await expectText(/You are signed in as camille@example.ca/);
 
   await press('Switch account');
   await expectText(/An invitation is waiting for you/);
