@@ -39,7 +39,8 @@ export function MembersScreen({
     <Page
       title={t('members.title')}
       footer={
-        manages && (
+        manages &&
+        members.data && (
           <Button
             icon="user-plus"
             label={t('members.invite')}
