@@ -8,7 +8,8 @@ import { Database } from '../database/database';
 import { FamiliesRepository } from '../families/families.repository';
 import { TrackingRepository } from '../tracking/tracking.repository';
 
-const server = useServer();
+// Every fault here is logged, as it should be.
+const server = useServer(() => ({ LOG_LEVEL: 'silent' }));
 afterEach(() => server.relay.behave('ok'));
 
 const nextRepeat = () => server.advance(LIMITS.sosRepeatEveryMs);

@@ -1,3 +1,4 @@
+import { SECOND } from '@mitaine/contract';
 import { aPosition } from '@mitaine/dev/canned/records';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -21,11 +22,21 @@ function watchRenders() {
   };
 }
 
-afterEach(() => jest.mocked(Date.now).mockRestore());
+/** Otherwise what follows the clock renders too, whenever its timer falls. */
+function stopClock() {
+  const { setInterval } = globalThis;
+  jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime());
+  jest
+    .spyOn(globalThis, 'setInterval')
+    .mockImplementation((tick, ms) =>
+      setInterval(ms < SECOND ? tick : () => {}, ms),
+    );
+}
+
+afterEach(() => [Date.now, setInterval].forEach(spy => spy.mockRestore()));
 
 test('with every tab open, a new fix renders only the map and the card that show it', async () => {
-  // Otherwise what follows the clock renders too, whenever its timer falls.
-  jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime());
+  stopClock();
   const { server, world, launch } = await setUpPhone();
   const { watch } = world;
   watch.lastPosition = aPosition(watch.id);
