@@ -57,25 +57,21 @@ const TabButton = memo(function TabButton({
       onPress={open}
       style={styles.tab}
     >
-      {focused ? (
-        <Gradient name="sky" style={styles.tile}>
-          {icon}
-        </Gradient>
-      ) : (
-        <>
-          {icon}
-          <AppText
-            variant="tiny"
-            color="textSecondary"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={Math.max(1, width / FILLED_WIDTH)}
-            style={width < FILLED_WIDTH && styles.narrow}
-          >
-            {title}
-          </AppText>
-        </>
-      )}
+      <Gradient name="sky" style={[styles.tile, !focused && styles.hidden]} />
+      {icon}
+      <AppText
+        variant="tiny"
+        color="textSecondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={Math.max(1, width / FILLED_WIDTH)}
+        style={[
+          width < FILLED_WIDTH && styles.narrow,
+          focused && styles.hidden,
+        ]}
+      >
+        {title}
+      </AppText>
       <Badge count={unread} style={styles.badge} />
     </Tappable>
   );
@@ -117,11 +113,12 @@ const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
   narrow: { fontSize: 10 },
   tile: {
+    position: 'absolute',
     width: 42,
     height: 42,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.control,
   },
+  // Rather than unmounted, so that a change of tab makes no view.
+  hidden: { display: 'none' },
   badge: { position: 'absolute', top: 3, left: '55%' },
 });
