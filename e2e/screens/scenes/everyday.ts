@@ -40,7 +40,7 @@ export const everyday: Scene = async (visit, stage) => {
   for (const day of await days.all())
     await expect(day).toBeInViewport({ ratio: 1 });
   await visit.see('history');
-  await visit.phone.getByRole('button', { name: 'École' }).click();
+  await visit.phone.getByRole('button', { name: 'Maison' }).first().click();
   await visit.see('history-stop');
   await visit.peek('Léa', 'choose-child', 'common.close');
 
