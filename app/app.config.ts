@@ -146,6 +146,8 @@ const config: ExpoConfig = {
   plugins: [
     '@config-plugins/react-native-webrtc',
     ['expo-audio', { enableBackgroundPlayback: false }],
+    // Built with Xcode 27, an app that has no scene stops at launch. Expo's template has one from SDK 58.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-camera',
     ['expo-dev-client', { addGeneratedScheme: false }],
     'expo-font',
@@ -182,7 +184,6 @@ const config: ExpoConfig = {
     './plugins/withCallService',
     './plugins/withoutDocumentsBackup',
     './plugins/withoutReplayedTap',
-    './plugins/withScene',
   ],
   extra: {
     serverUrl: process.env.PUBLIC_URL ?? 'http://localhost:3000',
