@@ -82,15 +82,19 @@ export class Queue<Data extends object> {
 
   /** As `enqueue`, in place of the jobs that have the same `field`. */
   async replace(field: keyof Data & string, jobs: Data[]): Promise<void> {
+    if (jobs.length === 0) return;
     const newer = jobs.map(data => ({ id: randomUUID(), data }));
-    await Promise.all([
-      this.discard(
-        field,
-        jobs.flatMap(data => data[field] ?? []),
-        newer.map(({ id }) => id),
-      ),
-      this.insert(newer),
-    ]);
+    // In no transaction, two at once could each discard the other's jobs.
+    await this.db.atomically(() =>
+      Promise.all([
+        this.discard(
+          field,
+          jobs.flatMap(data => data[field] ?? []),
+          newer.map(({ id }) => id),
+        ),
+        this.insert(newer),
+      ]),
+    );
   }
 
   /**

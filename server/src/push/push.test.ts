@@ -258,6 +258,33 @@ describe('faults', () => {
     expect(await messagesTo(family.admin)).toEqual(['made it']);
   });
 
+  test('of pushes that replace each other at once, one is left to send', async () => {
+    const family = await newFamily(server);
+    const db = server.get(Database);
+    const say = message =>
+      push(family, { ...saying(message), collapseKey: 'thread' });
+    const blocked = () =>
+      server.sql(
+        "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock' and query like '%with gone%'",
+      );
+    server.relay.behave('down');
+    await say('first');
+    await server.settle();
+
+    let racing;
+    await db.atomically(async () => {
+      await say('second');
+      racing = [1, 2].map(() => db.apart(() => say('last')));
+      await expect.poll(() => db.apart(blocked)).toHaveLength(2);
+    });
+    await Promise.all(racing);
+    await server.settle();
+    server.relay.behave('ok');
+    await server.advance(RETRY_MS);
+
+    expect(await messagesTo(family.admin)).toContain('last');
+  });
+
   test('a job that a dead server took 6 s ago is freed and sent', async () => {
     const family = await newFamily(server);
     const db = server.get(Database);
