@@ -28,10 +28,13 @@ export const MEMORY_ONLY = { meta: { memoryOnly: true } };
 const belongsOnDisk = ({ state, meta }: Query) =>
   state.data !== undefined && !meta?.memoryOnly;
 
-/** A save writes the whole cache, too much to do whenever a screen opens and asks for something. */
-const changesData = (event: QueryCacheNotifyEvent) =>
+/**
+ * A save writes the whole cache, too much to do whenever a screen opens and asks for something.
+ * A failure counts, or old fixes would never leave the disk of a phone that stays offline.
+ */
+const callsForSave = (event: QueryCacheNotifyEvent) =>
   event.type === 'updated'
-    ? event.action.type === 'success' || event.action.type === 'setState'
+    ? ['success', 'error', 'setState'].includes(event.action.type)
     : event.type === 'removed';
 
 function createQueryClient() {
@@ -99,7 +102,7 @@ export class ServerCache {
       maxAge: LIMITS.historyMs,
     }).catch(() => undefined);
     this.stopSaving = this.client.getQueryCache().subscribe(event => {
-      if (!changesData(event)) return;
+      if (!callsForSave(event)) return;
       void persistQueryClientSave({
         ...options,
         dehydrateOptions: { shouldDehydrateQuery: belongsOnDisk },
