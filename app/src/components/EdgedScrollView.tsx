@@ -1,14 +1,11 @@
-import { useRef, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
   View,
   type ScrollViewProps,
 } from 'react-native';
-import { colors, space } from '../styles/theme';
-
-/** No more than this is only the content's padding. */
-const SLACK = space.lg;
+import { colors } from '../styles/theme';
+import { useScrollEdges } from './useScrollEdges';
 
 interface Props extends Pick<
   ScrollViewProps,
@@ -20,29 +17,19 @@ interface Props extends Pick<
 
 /** Draws a line at an edge behind which its content goes on. */
 export function EdgedScrollView({ aboveFooter, ...scroll }: Props) {
-  const measures = useRef({ offset: 0, frame: Infinity, content: 0 });
-  const [hasMoreAbove, setHasMoreAbove] = useState(false);
-  const [hasMoreBelow, setHasMoreBelow] = useState(false);
-
-  function note(changes: Partial<typeof measures.current>) {
-    const { offset, frame, content } = Object.assign(measures.current, changes);
-    setHasMoreAbove(offset > SLACK);
-    setHasMoreBelow(!!aboveFooter && content - frame - offset > SLACK);
-  }
-
+  const { hasMoreAbove, hasMoreBelow, listeners } = useScrollEdges();
   return (
     <>
       <View style={[styles.edge, hasMoreAbove && styles.drawn]} />
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
-        onScroll={event => note({ offset: event.nativeEvent.contentOffset.y })}
-        onLayout={event => note({ frame: event.nativeEvent.layout.height })}
-        onContentSizeChange={(_width, content) => note({ content })}
+        {...listeners}
         {...scroll}
       />
-      <View style={[styles.edge, hasMoreBelow && styles.drawn]} />
+      <View
+        style={[styles.edge, aboveFooter && hasMoreBelow && styles.drawn]}
+      />
     </>
   );
 }

@@ -5,13 +5,15 @@ import { space } from '../styles/theme';
 /** No more than this is only the content's padding. */
 const SLACK = space.lg;
 
-/** Whether the content goes on below the `ScrollView` that is given `listeners`. */
+/** Whether the content goes on above and below the `ScrollView` that is given `listeners`. */
 export function useScrollEdges() {
   const measures = useRef({ offset: 0, frame: Infinity, content: 0 });
+  const [hasMoreAbove, setHasMoreAbove] = useState(false);
   const [hasMoreBelow, setHasMoreBelow] = useState(false);
 
   function note(changes: Partial<typeof measures.current>) {
     const { offset, frame, content } = Object.assign(measures.current, changes);
+    setHasMoreAbove(offset > SLACK);
     setHasMoreBelow(content - frame - offset > SLACK);
   }
 
@@ -21,5 +23,5 @@ export function useScrollEdges() {
     onLayout: event => note({ frame: event.nativeEvent.layout.height }),
     onContentSizeChange: (_width, content) => note({ content }),
   };
-  return { hasMoreBelow, measures, listeners };
+  return { hasMoreAbove, hasMoreBelow, measures, listeners };
 }
