@@ -80,9 +80,12 @@ export class HistoryService {
       to,
       oldestServed(this.clock.now()),
     );
-    const arounds = await this.surroundings.describe(stops);
-    const { language } = found(await this.users.findBy('id', reader.userId));
-    const zones = await this.zones.ofFamily(watch.familyId);
+    const [arounds, user, zones] = await Promise.all([
+      this.surroundings.describe(stops),
+      this.users.findBy('id', reader.userId),
+      this.zones.ofFamily(watch.familyId),
+    ]);
+    const { language } = found(user);
 
     return stops.map((stop, index) => {
       const { lat, lng, arrivedAt, leftAt } = stop;

@@ -1,6 +1,7 @@
 import { LIMITS, type LatLng } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
+import { builtOnce, type BlankOf } from '../database/built-once';
 import { Database } from '../database/database';
 import { json } from '../database/sql';
 import type { RuleMemory } from '../tracking/rule-memory';
@@ -14,6 +15,16 @@ export interface PlacedStop extends LatLng {
   lastFixAt: Date;
 }
 
+const saveStops = builtOnce(
+  (blank: BlankOf<{ stops: string }>) => sql`
+    insert into stops (watch_id, arrived_at, left_at)
+    select * from json_to_recordset(${blank('stops')}) as stop (
+      "watchId" uuid, "arrivedAt" timestamptz, "leftAt" timestamptz
+    )
+    on conflict (watch_id, arrived_at) do update set left_at = excluded.left_at
+  `,
+);
+
 @Injectable()
 export class StopsRepository {
   constructor(private readonly db: Database) {}
@@ -25,13 +36,7 @@ export class StopsRepository {
       arrivedAt: new Date(arrivedMs),
       leftAt: leftMs === null ? null : new Date(leftMs),
     }));
-    await sql`
-      insert into stops (watch_id, arrived_at, left_at)
-      select * from json_to_recordset(${json(stops)}) as stop (
-        "watchId" uuid, "arrivedAt" timestamptz, "leftAt" timestamptz
-      )
-      on conflict (watch_id, arrived_at) do update set left_at = excluded.left_at
-    `.execute(this.db.query);
+    await saveStops(this.db, { stops: JSON.stringify(stops) });
   }
 
   async lockMemory(watchId: string): Promise<RuleMemory | undefined> {
