@@ -1,8 +1,10 @@
-import type { LatLng } from '@mitaine/contract';
+import { isUsable, type LatLng } from '@mitaine/contract';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TIMING } from '../config/timing';
 import { useServices } from '../contexts/ServicesContext';
+import type { Sighting } from '../services/api/alerts';
 import {
   fetchSurroundings,
   searchPlaces,
@@ -30,14 +32,22 @@ export function usePlaceSearch(typed: string, around?: LatLng) {
   });
 }
 
-/** What a point is near. Undefined until that is known: never what an earlier point was near. */
-export function useSurroundings(point?: LatLng) {
+/** What a fix is near, once that is known: never what an earlier one was near. */
+export function useSurroundings(fix?: Sighting) {
+  const { t } = useTranslation();
   const { http } = useServices();
-  const at = point && spellPoint(point, 5);
-  return useQuery({
+  const at = fix && spellPoint(fix, 5);
+  const { data, isFetched } = useQuery({
     ...MEMORY_ONLY,
     queryKey: ['geo', 'reverse', at],
     queryFn: at ? () => fetchSurroundings(http, at) : skipToken,
     gcTime: 0,
-  }).data;
+  });
+  // A rough fix would send the family to a door that the child is nowhere near.
+  const address = fix && isUsable(fix) && data?.address;
+  return {
+    near: address ? t('geo.near', { address }) : undefined,
+    locality: data?.locality,
+    isPending: !isFetched,
+  };
 }

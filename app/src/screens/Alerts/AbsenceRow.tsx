@@ -14,11 +14,10 @@ function LastPlace({ alert, fix }: { alert: KnownAlert; fix: Sighting }) {
   const here = isUsable(fix) ? zoneAround(zones, fix) : undefined;
   // A missed arrival's zone is where the child was not.
   const zone = alert.type === 'watch_silent' ? alert.zoneName : here?.name;
-  const around = useSurroundings(zone ? undefined : fix);
+  const { near } = useSurroundings(zone ? undefined : fix);
   const spot =
-    isUsable(fix) && around?.address
-      ? t('geo.near', { address: around.address })
-      : `${format.coordinates(fix)} ±\u00A0${format.distance(fix.accuracyM)}`;
+    near ??
+    `${format.coordinates(fix)} ±\u00A0${format.distance(fix.accuracyM)}`;
   return (
     <AppText variant="detail" color="textSecondary">
       {t('absence.lastPlace', {

@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { useFormat } from '../../hooks/useFormat';
 import type { WatchNow } from '../../hooks/useWatchNow';
 import type { Whereabouts } from '../../utils/whereabouts';
+import { FixPlace } from './FixPlace';
 
 interface Props {
   watch: WatchNow;
@@ -30,14 +31,18 @@ export function FixAge({
       </>
     );
   }
+  const place = !zone && <FixPlace position={position} />;
   if (fresh) {
     const time = format.time(position.recordedAt);
     return (
-      <AppText variant="detail" color="textSecondary">
-        {zone?.since
-          ? t('zones.since', { since: format.moment(zone.since, now), time })
-          : t('home.fresh', { time })}
-      </AppText>
+      <>
+        <AppText variant="detail" color="textSecondary">
+          {zone?.since
+            ? t('zones.since', { since: format.moment(zone.since, now), time })
+            : t('home.fresh', { time })}
+        </AppText>
+        {place}
+      </>
     );
   }
   return (
@@ -50,6 +55,7 @@ export function FixAge({
           {t('zones.lastSeenIn', { name: zone.name })}
         </AppText>
       )}
+      {place}
     </>
   );
 }

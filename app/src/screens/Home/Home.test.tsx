@@ -64,6 +64,20 @@ test('the marker turns grey with no event, once the fix is 10 minutes old', asyn
   expect(screen.getByText(/^Last seen .*\d\d:\d\d$/)).toBeOnTheScreen();
 });
 
+test('outside every zone, the place is in words, and never an earlier fix’s', async () => {
+  const { server, moveTo } = await homeWithFix();
+  await expectText('Montréal · 45.53180, -73.58480');
+
+  const address = '4520, rue Fabre';
+  server.intercept('GET /geo/reverse', () => ({ address, locality: 'Laval' }));
+  await moveTo(45.54);
+  await expectText(`Near ${address}`);
+
+  server.intercept('GET /geo/reverse', () => new Promise(() => {}));
+  await moveTo(45.55);
+  expect(screen.queryByText(`Near ${address}`)).toBeNull();
+});
+
 test('an older fix names its day', async () => {
   await homeWithFix(3 * DAY);
   await expectText(/^Last seen \w+ \d+ at \d\d:\d\d$/);
@@ -106,7 +120,7 @@ test('back from the background, Online waits for the server, whatever event come
 test('the position is given as text while the tiles fail', async () => {
   await homeWithFix();
   fireEvent(map(), 'tiles', 'failed');
-  await expectText(/45\.53180, -73\.58480/);
+  await expectText(/Last position: 45\.53180, -73\.58480/);
   fireEvent(map(), 'tiles', 'loaded');
   await expectNoText(/The map is not loading/);
 });

@@ -1,4 +1,3 @@
-import { isUsable } from '@mitaine/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -19,7 +18,7 @@ export function SosPlace({ sos, latest, now }: Props) {
   const format = useFormat();
   const seesLocation = useMay(sos.familyId, 'seeLocation');
   const receivesSos = useMay(sos.familyId, 'receiveSos');
-  const around = useSurroundings(latest);
+  const { near, locality } = useSurroundings(latest);
 
   if (!latest) {
     const allowed = seesLocation || receivesSos;
@@ -42,10 +41,8 @@ export function SosPlace({ sos, latest, now }: Props) {
     });
   const own = sos.lastKnown ? 'lastKnown' : 'pressed';
   const hasMoved = latest !== sos.position;
-  // A rough fix would send the family to a door that the child is nowhere near.
-  const address = isUsable(latest) && around?.address;
   const facts = [`±\u00A0${format.distance(latest.accuracyM)}`];
-  if (around) facts.unshift(around.locality);
+  if (locality) facts.unshift(locality);
   if (sos.battery !== undefined) {
     facts.push(t('sos.battery', { percent: format.percent(sos.battery) }));
   }
@@ -59,7 +56,7 @@ export function SosPlace({ sos, latest, now }: Props) {
         variant="title"
         color="primary"
       >
-        {address ? t('geo.near', { address }) : format.coordinates(latest)}
+        {near ?? format.coordinates(latest)}
       </AppText>
       <AppText variant="detail" color="textSecondary">
         {facts.join(' · ')}
