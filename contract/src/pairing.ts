@@ -5,8 +5,8 @@ import type { Language } from './accounts';
 
 /** What a guardian agrees to. The server keeps the very words with each pairing. */
 export const CONSENT_TEXT: Record<Language, string> = {
-  fr: 'Je suis le parent ou le tuteur de cet enfant. J’accepte que Mitaine recueille son prénom, son année de naissance, sa photo, sa position, ses messages et la liste de ses appels pour que ma famille puisse le localiser et le joindre. Ces données restent au Canada, ne sont jamais vendues et sont effacées si je dissocie la montre.',
-  en: 'I am this child’s parent or guardian. I agree that Mitaine collects their first name, birth year, photo, location, messages and list of calls so that my family can locate and reach them. This data stays in Canada, is never sold, and is erased if I unpair the watch.',
+  fr: 'Je suis le parent ou le tuteur de cet enfant. J’accepte que Mitaine recueille son prénom, son année de naissance, sa photo, sa position, ses messages et la liste de ses appels pour que ma famille puisse le localiser et le joindre. Ces données sont hébergées au Canada, ne sont jamais vendues et sont effacées si je dissocie la montre. Les notifications et la carte passent par Apple ou Google, parfois hors du Canada.',
+  en: 'I am this child’s parent or guardian. I agree that Mitaine collects their first name, birth year, photo, location, messages and list of calls so that my family can locate and reach them. This data is stored in Canada, is never sold, and is erased if I unpair the watch. Notifications and the map go through Apple or Google, sometimes outside Canada.',
 };
 
 /** The Luhn digit that completes the first 14 digits of an IMEI. */
