@@ -48,5 +48,6 @@ export function useMyContact(watch: WatchRef) {
   return {
     contact: query.data?.find(({ userId }) => userId === me.id),
     isLoaded: query.data !== undefined,
+    isFetched: query.isFetched,
   };
 }

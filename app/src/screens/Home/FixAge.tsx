@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
 import { useFormat } from '../../hooks/useFormat';
 import type { WatchNow } from '../../hooks/useWatchNow';
+import { space } from '../../styles/theme';
 import type { Whereabouts } from '../../utils/whereabouts';
 import { FixPlace } from './FixPlace';
 
@@ -47,9 +50,16 @@ export function FixAge({
   }
   return (
     <>
-      <AppText variant="label">
-        {t('home.stale', { when: format.moment(position.recordedAt, now) })}
-      </AppText>
+      <View style={styles.age}>
+        <AppText variant="label">
+          {t('home.stale', { when: format.moment(position.recordedAt, now) })}
+        </AppText>
+        <Chip
+          icon="clock"
+          tone="warning"
+          label={format.ago(position.recordedAt, now)}
+        />
+      </View>
       {zone && (
         <AppText variant="detail" color="textSecondary">
           {t('zones.lastSeenIn', { name: zone.name })}
@@ -59,3 +69,13 @@ export function FixAge({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  age: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: 2,
+  },
+});

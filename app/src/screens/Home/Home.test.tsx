@@ -1,5 +1,6 @@
 import { DAY, LIMITS, MINUTE, SECOND } from '@mitaine/contract';
 import { anAlert, aPosition, aWatch } from '@mitaine/dev/canned/records';
+import { Refusal } from '@mitaine/dev/canned/routing';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
@@ -62,6 +63,7 @@ test('the marker turns grey with no event, once the fix is 10 minutes old', asyn
   act(() => jest.advanceTimersByTime(MINUTE + 5 * SECOND));
   expect(screen.getByTestId('child-marker-stale')).toBeOnTheScreen();
   expect(screen.getByText(/^Last seen .*\d\d:\d\d$/)).toBeOnTheScreen();
+  expect(screen.getByText('10 min ago')).toBeOnTheScreen();
 });
 
 test('outside every zone, the place is in words, and never an earlier fix’s', async () => {
@@ -76,6 +78,19 @@ test('outside every zone, the place is in words, and never an earlier fix’s', 
   server.intercept('GET /geo/reverse', () => new Promise(() => {}));
   await moveTo(45.55);
   expect(screen.queryByText(`Near ${address}`)).toBeNull();
+});
+
+test('Call stays when the contacts fail to load', async () => {
+  const { launch } = await setUpPhone({
+    routes: {
+      'GET /families/:familyId/watches/:watchId/contacts': () => {
+        throw new Refusal('server_error');
+      },
+    },
+  });
+  launch();
+  expect(await screen.findByRole('button', { name: 'Call' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Video' })).toBeNull();
 });
 
 test('an older fix names its day', async () => {
