@@ -33,6 +33,7 @@ export const sos: typeof fr.sos = {
     later: 'Latest position: {{when}}, {{ago}}',
   },
   battery: 'battery {{percent}}',
+  batteryThen: 'battery {{percent}} at the SOS',
   noPosition: 'No position',
   noPositionHelp: 'The watch has not sent one yet, or it is over 7 days old.',
   hiddenHelp: 'The family’s emergency contacts can see it.',

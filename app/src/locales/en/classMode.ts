@@ -3,7 +3,7 @@ import type * as fr from '../fr/classMode';
 export const classMode: typeof fr.classMode = {
   title: 'Class mode',
   titleOf: 'Class mode for {{name}}',
-  effect: 'Only SOS and emergency contacts get through.',
+  effect: 'During a schedule, only SOS and emergency contacts get through.',
   offEffect: 'Off: the watch can ring in class.',
   until: 'In class until {{time}}',
   next: 'Next: {{when}}',
@@ -11,6 +11,7 @@ export const classMode: typeof fr.classMode = {
   off: 'Off',
   noneActive: 'No schedule is on',
   schedules: 'Schedules',
+  pausedSchedules: 'Schedules, all paused',
   none: 'No schedule yet',
   noneHelp: 'Until there is one, the watch can ring at school.',
   add: 'Add a schedule',

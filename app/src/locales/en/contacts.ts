@@ -41,7 +41,7 @@ export const contacts: typeof fr.contacts = {
   permissions: 'Permissions',
   voice: 'Voice calls',
   video: 'Video calls',
-  emergency: 'Emergency contact',
+  emergency: 'Watch’s emergency contact',
   emergencyDetail: 'Can call in class. The watch calls them after an SOS.',
   marks: {
     voice: 'Voice',

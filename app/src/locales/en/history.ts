@@ -9,6 +9,7 @@ export const history: typeof fr = {
   summary_other: '{{count}} stops · {{distance}}',
   sinceEve: 'Overnight',
   since: 'Since {{day}}',
+  arrived: 'Arrived\u00A0{{time}}',
   left: 'left\u00A0{{when}}',
   stillThere: 'still there',
   silentSince: 'No signal since {{when}}',
@@ -16,5 +17,5 @@ export const history: typeof fr = {
   makeZone: 'Make this a safe zone',
   empty: 'No movement recorded',
   emptyHelp:
-    'The watch may have been off or out of coverage. Choose another day.',
+    'The watch has sent no position for this day. Keep it charged and turned on, or choose another day.',
 };

@@ -63,7 +63,7 @@ export const privacyInfo = {
   title: 'Vie privée',
   detail: 'Ce que nous gardons, et qui y a accès',
   summary:
-    'Aucune publicité, aucun traceur. Vous décidez qui voit votre enfant.',
+    'Ni publicité ni suivi publicitaire. Vous décidez qui voit votre enfant.',
   collected: {
     title: 'Ce que nous recueillons, et pourquoi',
     you: 'Sur vous\u00A0: votre nom, votre courriel, votre langue, vos choix et le nom de vos téléphones, pour gérer votre compte et vous alerter. L’application ne lit jamais la position ni le carnet d’adresses de votre téléphone.',

@@ -38,7 +38,7 @@ export const account = {
     endAction: 'Déconnecter',
     alone: 'Aucun autre téléphone n’est connecté à votre compte.',
     advice:
-      'Vous n’en reconnaissez pas un? Changez votre mot de passe\u00A0: tous les autres seront déconnectés.',
+      'Un téléphone vous est inconnu? Changez votre mot de passe\u00A0: tous les autres seront déconnectés.',
   },
   notifications: {
     title: 'Notifications',

@@ -31,6 +31,7 @@ export const sos = {
     later: 'Dernière position\u00A0: {{when}}, {{ago}}',
   },
   battery: 'pile à {{percent}}',
+  batteryThen: 'pile à {{percent}} lors du SOS',
   noPosition: 'Aucune position',
   noPositionHelp:
     'La montre n’en a pas encore envoyé, ou la dernière date de plus de 7 jours.',

@@ -23,7 +23,7 @@ export const auth = {
   },
   reset: {
     title: 'Mot de passe oublié',
-    intro: 'Nous vous enverrons un code pour en choisir un nouveau.',
+    intro: 'Nous vous enverrons un code pour choisir un nouveau mot de passe.',
     send: 'Envoyer le code',
     codeTitle: 'Consultez vos courriels',
     codeIntro:

@@ -1,7 +1,7 @@
 export const classMode = {
   title: 'Mode classe',
   titleOf: 'Mode classe {{name, de}}',
-  effect: 'Seuls le SOS et les contacts d’urgence passent.',
+  effect: 'Pendant un horaire, seuls le SOS et les contacts d’urgence passent.',
   offEffect: 'Désactivé\u00A0: la montre peut sonner en classe.',
   until: 'En classe jusqu’à {{time}}',
   next: 'Prochain\u00A0: {{when}}',
@@ -9,6 +9,7 @@ export const classMode = {
   off: 'Désactivé',
   noneActive: 'Aucun horaire actif',
   schedules: 'Horaires',
+  pausedSchedules: 'Horaires, tous en pause',
   none: 'Aucun horaire',
   noneHelp: 'Sans horaire, la montre peut sonner à l’école.',
   add: 'Ajouter un horaire',

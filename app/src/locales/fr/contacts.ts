@@ -14,7 +14,7 @@ export const contacts = {
   newcomer: {
     title: '{{name}} a rejoint la famille',
     detail:
-      'Pour appeler {{name}} ou lui écrire, il faut être dans ses contacts.',
+      'Ajoutez cette personne aux contacts pour qu’elle puisse joindre {{name}}.',
     add: 'Ajouter',
     decline: 'Non merci',
   },
@@ -40,7 +40,7 @@ export const contacts = {
   permissions: 'Autorisations',
   voice: 'Appels vocaux',
   video: 'Appels vidéo',
-  emergency: 'Contact d’urgence',
+  emergency: 'Contact d’urgence de la montre',
   emergencyDetail: 'Peut appeler en classe. La montre l’appelle après un SOS.',
   marks: {
     voice: 'Voix',

@@ -7,6 +7,7 @@ export const history = {
   summary_other: '{{count}} arrêts · {{distance}}',
   sinceEve: 'Depuis la veille',
   since: 'Depuis {{day}}',
+  arrived: 'Arrivée\u00A0{{time}}',
   left: 'départ\u00A0{{when}}',
   stillThere: 'encore sur place',
   silentSince: 'Aucun signal depuis {{when}}',
@@ -14,5 +15,5 @@ export const history = {
   makeZone: 'En faire une zone de sécurité',
   empty: 'Aucun déplacement enregistré',
   emptyHelp:
-    'La montre était peut-être éteinte ou sans réseau. Choisissez une autre journée.',
+    'La montre n’a envoyé aucune position pour cette journée. Gardez-la chargée et allumée, ou choisissez un autre jour.',
 };

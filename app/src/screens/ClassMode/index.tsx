@@ -21,6 +21,7 @@ export const ClassModeScreen = forWatch(function ClassMode() {
   const { update } = useChildEdits(child);
   const { schedules, daysOff, today } = useClassMode(child);
   const isFull = schedules.records.length >= LIMITS.schedulesPerWatch;
+  const isPaused = !child.classModeEnabled && schedules.records.length > 0;
   const effect = t(
     child.classModeEnabled ? 'classMode.effect' : 'classMode.offEffect',
   );
@@ -50,7 +51,11 @@ export const ClassModeScreen = forWatch(function ClassMode() {
         />
       </ListGroup>
       <View style={styles.schedules}>
-        <SectionHeading title={t('classMode.schedules')} />
+        <SectionHeading
+          title={t(
+            isPaused ? 'classMode.pausedSchedules' : 'classMode.schedules',
+          )}
+        />
         {schedules.records.length === 0 && (
           <Notice
             message={t('classMode.none')}

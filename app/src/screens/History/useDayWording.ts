@@ -31,7 +31,7 @@ export function useDayWording(clock: WatchClock, shownDay: LocalDay) {
 
   function arrival({ arrivedAt }: Stop) {
     const { day, time } = read(arrivedAt);
-    if (day === shownDay) return time;
+    if (day === shownDay) return t('history.arrived', { time });
     return dayAfter(day) === shownDay
       ? t('history.sinceEve')
       : t('history.since', { day: format.weekday(weekdayOf(day)) });

@@ -44,7 +44,8 @@ export function SosPlace({ sos, latest, now }: Props) {
   const facts = [`±\u00A0${format.distance(latest.accuracyM)}`];
   if (locality) facts.unshift(locality);
   if (sos.battery !== undefined) {
-    facts.push(t('sos.battery', { percent: format.percent(sos.battery) }));
+    const percent = format.percent(sos.battery);
+    facts.push(t(hasMoved ? 'sos.batteryThen' : 'sos.battery', { percent }));
   }
 
   return (

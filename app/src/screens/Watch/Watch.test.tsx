@@ -32,7 +32,10 @@ async function openClassMode() {
 
 test('class mode says what being off means', async () => {
   await openClassMode();
-  await press(/Only SOS and emergency contacts get through/, 'switch');
+  await press(
+    /During a schedule, only SOS and emergency contacts get through/,
+    'switch',
+  );
   await expectText('Off: the watch can ring in class.');
 });
 
