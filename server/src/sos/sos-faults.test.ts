@@ -101,7 +101,7 @@ test('an SOS waits for no batch of fixes, family lock or everyday connection, no
   let queued;
 
   await server.get(FamiliesRepository).inTurn(id, async () => {
-    await server.get(TrackingRepository).lockTracks([watch.id]);
+    await server.get(TrackingRepository).lockTracks([{ watchId: watch.id }]);
     queued = Array.from({ length: 30 }, () =>
       db.apart(() => server.get(FamiliesRepository).inTurn(id, async () => {})),
     );

@@ -2,7 +2,7 @@ import type { IsoTime } from '@mitaine/contract';
 import { Inject, Injectable } from '@nestjs/common';
 import { Clock } from '../config/clock';
 import { Database } from '../database/database';
-import { FrameRefusal } from '../watch-link/frame';
+import { FrameRefusal, type PairedWatch } from '../watch-link/frame';
 import { HandledFrames } from '../watch-link/handled-frames';
 import { spendQuota } from './quota';
 import type { Report } from './report';
@@ -46,28 +46,38 @@ export class BatchWriter {
 
   /** Answers those that it refused. */
   async write(reports: Report[]): Promise<Map<Report, FrameRefusal>> {
-    const refusals = new Map<Report, FrameRefusal>();
-    if (reports.length === 0) return refusals;
-    await this.db.atomically(async () => {
-      const trackOf = await this.repository.lockTracks([
-        ...new Set(reports.map(({ watchId }) => watchId)),
-      ]);
-      const now = this.clock.now();
-      const admitted: Report[] = [];
-      for (const report of reports) {
-        const refusal = admit(trackOf.get(report.watchId), now);
-        if (refusal) refusals.set(report, refusal);
-        else admitted.push(report);
-      }
+    if (reports.length === 0) return new Map();
+    const watches = [
+      ...new Map(
+        reports.map(({ watchId, sender }) => [watchId, sender]),
+      ).values(),
+    ];
+    const attempt = () =>
+      this.db.atomically(() => this.follow(reports, watches));
+    // Tracks at hand may prove outdated. The second attempt reads them.
+    return this.repository.hasAtHand(watches)
+      ? attempt().catch(attempt)
+      : attempt();
+  }
 
-      for (const report of await this.keepNew(admitted, trackOf)) {
-        const track = trackOf.get(report.watchId);
-        if (track) extend(track, report.position, report.battery);
-      }
-      const tracks = [...trackOf.values()];
-      for (const step of this.steps) await step.follow(tracks);
-      await this.repository.saveTracks(tracks, now);
-    });
+  private async follow(reports: Report[], watches: PairedWatch[]) {
+    const trackOf = await this.repository.lockTracks(watches);
+    const now = this.clock.now();
+    const refusals = new Map<Report, FrameRefusal>();
+    const admitted: Report[] = [];
+    for (const report of reports) {
+      const refusal = admit(trackOf.get(report.watchId), now);
+      if (refusal) refusals.set(report, refusal);
+      else admitted.push(report);
+    }
+
+    for (const report of await this.keepNew(admitted, trackOf)) {
+      const track = trackOf.get(report.watchId);
+      if (track) extend(track, report.position, report.battery);
+    }
+    const tracks = [...trackOf.values()];
+    for (const step of this.steps) await step.follow(tracks);
+    await this.repository.saveTracks(watches, trackOf, now);
     return refusals;
   }
 

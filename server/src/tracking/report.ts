@@ -22,6 +22,7 @@ export interface Received {
 
 /** The same frame, checked. */
 export interface Report {
+  sender: PairedWatch;
   watchId: string;
   imei: string;
   frameId: string;
@@ -50,6 +51,7 @@ export function readReport(received: Received): Report | FrameRefusal {
     const fix =
       frame.type === 'position' ? fieldsOf(frame, PositionFrameDto) : undefined;
     return {
+      sender: watch,
       watchId: watch.watchId,
       imei: watch.imei,
       frameId: frame.id,

@@ -4,8 +4,8 @@ import { sql, type RawBuilder } from 'kysely';
 import { builtOnce, type BlankOf } from '../database/built-once';
 import { Database } from '../database/database';
 import { anyId, json } from '../database/sql';
+import type { PairedWatch } from '../watch-link/frame';
 import { lockedWatches } from '../watches/locked-watches';
-import { Recent } from './recent';
 import { emptyTrack, type Track, type TrackState } from './track';
 
 interface Saved {
@@ -15,6 +15,11 @@ interface Saved {
 }
 
 type ReadRow = TrackState | { watchId: string; familyId: null };
+
+function requireNone(changed: ReadRow[]): void {
+  if (changed.length > 0)
+    throw new Error('A watch has changed since it was saved');
+}
 
 const insertFixes = (source: RawBuilder<unknown>) => sql`
   insert into positions (
@@ -52,7 +57,8 @@ const saveChanges = builtOnce(
 /** Each method is one statement, whatever the size of the batch. */
 @Injectable()
 export class TrackingRepository {
-  private readonly saved = new Recent<Saved>();
+  /** By link, since a new one rewrites the watch's row. */
+  private readonly saved = new WeakMap<PairedWatch, Saved>();
 
   private readonly lockAndReadChanged = builtOnce(
     (blank: BlankOf<{ watchIds: string[]; versions: string[] }>) => {
@@ -74,18 +80,30 @@ export class TrackingRepository {
 
   constructor(private readonly db: Database) {}
 
-  /** Locks every row, but reads only those that have changed since this server saved them. */
-  async lockTracks(watchIds: string[]): Promise<Map<string, Track>> {
+  hasAtHand(watches: PairedWatch[]): boolean {
+    return watches.every(watch => this.saved.has(watch));
+  }
+
+  /**
+   * Locks every row, but reads only those that have changed since this server saved them.
+   * With all at hand it does not wait to know: the transaction fails if one has.
+   */
+  async lockTracks(watches: PairedWatch[]): Promise<Map<string, Track>> {
     const tracks = new Map<string, Track>();
-    const versions = watchIds.map(watchId => {
-      const saved = this.saved.get(watchId);
+    const versions = watches.map(watch => {
+      const saved = this.saved.get(watch);
       // Steps change it in place, so it is only kept again if they commit.
-      this.saved.delete(watchId);
-      if (saved) tracks.set(watchId, saved.track);
+      this.saved.delete(watch);
+      if (saved) tracks.set(watch.watchId, saved.track);
       return saved?.version ?? '0';
     });
-    const rows = await this.lockAndReadChanged(this.db, { watchIds, versions });
-    for (const row of rows) {
+    const watchIds = watches.map(({ watchId }) => watchId);
+    const changed = this.lockAndReadChanged(this.db, { watchIds, versions });
+    if (tracks.size === watches.length) {
+      this.db.alongside(changed.then(requireNone));
+      return tracks;
+    }
+    for (const row of await changed) {
       if (row.familyId === null) tracks.delete(row.watchId);
       else tracks.set(row.watchId, emptyTrack(row));
     }
@@ -102,13 +120,20 @@ export class TrackingRepository {
   }
 
   /** Saves each watch, and those of its fixes that are not late. */
-  async saveTracks(tracks: Track[], seenAt: Date): Promise<void> {
-    const changes = tracks.map(({ watchId, fixes, battery, memory }) => ({
-      watchId,
-      fixes: fixes.filter(fix => !fix.isLate).map(fix => fix.position),
-      battery,
-      memory,
-    }));
+  async saveTracks(
+    watches: PairedWatch[],
+    tracks: Map<string, Track>,
+    seenAt: Date,
+  ): Promise<void> {
+    const changes = Array.from(
+      tracks.values(),
+      ({ watchId, fixes, battery, memory }) => ({
+        watchId,
+        fixes: fixes.filter(fix => !fix.isLate).map(fix => fix.position),
+        battery,
+        memory,
+      }),
+    );
     const rows = await saveChanges(this.db, {
       changes: JSON.stringify(changes),
       seenAt,
@@ -116,8 +141,9 @@ export class TrackingRepository {
 
     const version = rows[0]?.version ?? '0';
     this.db.afterCommit(() => {
-      for (const track of tracks.map(emptyTrack)) {
-        this.saved.set(track.watchId, { track, version });
+      for (const watch of watches) {
+        const track = tracks.get(watch.watchId);
+        if (track) this.saved.set(watch, { track: emptyTrack(track), version });
       }
     });
   }

@@ -115,6 +115,21 @@ it('sees a change to the watch that commits while a batch waits for its row', as
   expect((await shown()).battery).toBe(33);
 });
 
+it('has each effect once when a batch runs again on a changed watch', async () => {
+  const { family, link, phone, stored } = await trackedChild();
+  const { admin, watch } = family;
+  await link.sendFix({ battery: 80, recordedAt: server.clock.ago(MINUTE) });
+  await admin.patch(watch.path, { childName: 'Zoé' });
+
+  expect((await link.sendFix({ battery: 10 })).type).toBe('ack');
+  expect(await stored()).toHaveLength(2);
+  expect(await phone.received('position.new')).toHaveLength(2);
+  expect(await phone.received('alert.new')).toMatchObject([
+    { type: 'low_battery', childName: 'Zoé' },
+  ]);
+  expect(await server.pushesTo(admin)).toHaveLength(1);
+});
+
 it('keeps nothing in mind of a batch that failed', async () => {
   const { family, link, phone, shown } = await trackedChild();
   await link.sendFix({ battery: 80, recordedAt: server.clock.ago(2 * MINUTE) });

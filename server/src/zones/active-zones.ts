@@ -1,8 +1,8 @@
 import type { PlacedZone } from '@mitaine/contract';
 import { Injectable } from '@nestjs/common';
-import { Recent } from '../tracking/recent';
 import type { Track } from '../tracking/track';
 import { unknownSides } from './crossing';
+import { Recent } from './recent';
 import { newEdition, type ZoneMemory } from './zone-memory';
 import { ZonesRepository } from './zones.repository';
 
