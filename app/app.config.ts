@@ -87,7 +87,7 @@ const config: ExpoConfig = {
   name: 'Mitaine',
   slug: 'mitaine',
   scheme: 'mitaine',
-  version: '1.0.0',
+  version: '1.0.1',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   // Android follows these two only with expo-system-ui installed.
