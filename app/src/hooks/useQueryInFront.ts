@@ -16,6 +16,18 @@ export function useQueryInFront<Data>(options: UseQueryOptions<Data>) {
   const asking = { ...options, staleTime: 0 };
   const [asker] = useState(() => new QueryObserver(client, asking));
   useEffect(() => asker.setOptions(asking));
-  useFocusEffect(useCallback(() => asker.subscribe(() => undefined), [asker]));
+  useFocusEffect(
+    useCallback(() => {
+      let stopAsking: (() => void) | undefined;
+      // Any sooner, a quick answer would hold up the screen's first frame.
+      const frame = requestAnimationFrame(() => {
+        stopAsking = asker.subscribe(() => undefined);
+      });
+      return () => {
+        cancelAnimationFrame(frame);
+        stopAsking?.();
+      };
+    }, [asker]),
+  );
   return useQuery({ ...options, enabled: false });
 }
