@@ -26,7 +26,12 @@ test('permission is asked once, after the channels exist, and not before there i
   await waitFor(() => expect(device.push.ask).toHaveBeenCalled());
   device.push.register.mockResolvedValue({ token: 'later', platform: 'ios' });
   await restart();
-  await expectReport(server, { token: 'later' });
+  // Not always the last: a report of the launch before may still be on its way.
+  await waitFor(() =>
+    expect(
+      server.received('PUT /me/push-tokens').map(({ body }) => body.token),
+    ).toContain('later'),
+  );
   expect(device.push.ask).toHaveBeenCalledTimes(1);
 });
 

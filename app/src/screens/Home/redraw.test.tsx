@@ -23,9 +23,8 @@ function watchRenders() {
 }
 
 /** Otherwise what follows the clock renders too, whenever its timer falls. */
-function stopClock() {
+function stopTicking() {
   const { setInterval } = globalThis;
-  jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime());
   jest
     .spyOn(globalThis, 'setInterval')
     .mockImplementation((tick, ms) =>
@@ -33,10 +32,10 @@ function stopClock() {
     );
 }
 
-afterEach(() => [Date.now, setInterval].forEach(spy => spy.mockRestore()));
+afterEach(() => setInterval.mockRestore());
 
 test('with every tab open, a new fix renders only the map and the card that show it', async () => {
-  stopClock();
+  stopTicking();
   const { server, world, launch } = await setUpPhone();
   const { watch } = world;
   watch.lastPosition = aPosition(watch.id);
