@@ -102,7 +102,7 @@ export class ServerCache {
       maxAge: LIMITS.historyMs,
     }).catch(() => undefined);
     this.stopSaving = this.client.getQueryCache().subscribe(event => {
-      if (!callsForSave(event)) return;
+      if (event.query.meta?.memoryOnly || !callsForSave(event)) return;
       void persistQueryClientSave({
         ...options,
         dehydrateOptions: { shouldDehydrateQuery: belongsOnDisk },
